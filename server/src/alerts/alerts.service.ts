@@ -1,0 +1,85 @@
+import { Injectable } from '@nestjs/common';
+import {
+  STANDING_ALERTS,
+  type AlertContent,
+  type AlertKind,
+  type Answer,
+  type Member,
+} from '@tallyrun/contract';
+import type { PageQuery } from '../database/paging';
+import { Refusal, visible } from '../http/refusal';
+import type { Actor, Caller } from '../platform/actor';
+import {
+  countUnread,
+  deleteAlert,
+  findAlert,
+  listAlerts,
+  markRead,
+  upsertAlert,
+  type Recipient,
+} from './alerts.repository';
+
+export type NewAlert = AlertContent & {
+  subjectId: string;
+  memberId?: string | null;
+  vehicleId?: string | null;
+  orderId?: string;
+};
+
+const inboxOf = (caller: Caller): Recipient => (caller.isOwner ? null : caller.member.id);
+
+@Injectable()
+export class AlertsService {
+  /** Alerts the owner, once for each kind and subject. */
+  async raise(actor: Actor, alert: NewAlert, recipientId: Recipient = null): Promise<void> {
+    const row = { ...alert, recipientId, createdAt: actor.now };
+    if (await actor.asCompany(() => upsertAlert(actor.db, row)))
+      actor.announce('alerts', recipientId);
+  }
+
+  async clear(
+    actor: Actor,
+    kind: AlertKind,
+    subjectId: string,
+    recipient: Recipient = null,
+  ): Promise<void> {
+    const cleared = await actor.asCompany(() => deleteAlert(actor.db, recipient, kind, subjectId));
+    if (cleared) actor.announce('alerts', recipient);
+  }
+
+  /** Tells a worker of an event. It replaces an earlier one like it, and is unread again. */
+  async tell(actor: Actor, workerId: string, alert: NewAlert): Promise<void> {
+    await this.clear(actor, alert.kind, alert.subjectId, workerId);
+    await this.raise(actor, alert, workerId);
+  }
+
+  watchCashLimit(
+    actor: Actor,
+    { id, cashInHand, cashLimit }: Pick<Member, 'id' | 'cashInHand' | 'cashLimit'>,
+  ): Promise<void> {
+    return cashLimit !== null && cashInHand > cashLimit
+      ? this.raise(actor, {
+          kind: 'cash_limit',
+          subjectId: id,
+          memberId: id,
+          values: { cashInHand, cashLimit },
+        })
+      : this.clear(actor, 'cash_limit', id);
+  }
+
+  async list(caller: Caller, query: PageQuery): Promise<Answer<'listAlerts'>> {
+    const page = await listAlerts(caller.db, inboxOf(caller), query);
+    return { ...page, unread: await countUnread(caller.db, inboxOf(caller)) };
+  }
+
+  async markRead(caller: Caller, ids: string[]): Promise<void> {
+    await markRead(caller.db, inboxOf(caller), ids);
+    caller.announce('alerts', inboxOf(caller));
+  }
+
+  async dismiss(caller: Caller, id: string): Promise<void> {
+    const { kind, subjectId } = visible(await findAlert(caller.db, inboxOf(caller), id));
+    if (STANDING_ALERTS.includes(kind)) throw new Refusal('wrong_status');
+    await this.clear(caller, kind, subjectId, inboxOf(caller));
+  }
+}

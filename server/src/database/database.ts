@@ -1,0 +1,94 @@
+import pg from 'pg';
+import { Subject } from 'rxjs';
+import { StartupError } from '../platform/startup';
+import { Connection } from './connection';
+import { DatabaseAway, SQL_STATE, sqlStateOf } from './faults';
+import { migrateDatabase } from './migrate';
+import { Transaction, type Change } from './transaction';
+
+const POOL_SIZE = 10;
+const DEADLOCK_RETRIES = 3;
+
+type Work<Result> = (tx: Transaction) => Promise<Result>;
+
+const ignore = () => undefined;
+
+/** The only way into PostgreSQL. Its tuning stays here, and repositories are plain Drizzle. */
+export class Database {
+  /** What each committed transaction changed. */
+  readonly changes = new Subject<Change[]>();
+
+  private readonly pools: pg.Pool[] = [];
+  private readonly pool: pg.Pool;
+
+  private constructor(readonly clientConfig: pg.ClientConfig) {
+    this.pool = this.openPool(POOL_SIZE);
+  }
+
+  static async open(databaseUrl: string): Promise<Database> {
+    const { role } = await migrateDatabase(databaseUrl);
+    const database = new Database({
+      connectionString: databaseUrl,
+      connectionTimeoutMillis: 10_000,
+      keepAlive: true,
+      options: `-c timezone=UTC -c jit=off${role ? ` -c role=${role}` : ''}`,
+    });
+    const { rowCount } = await database.pool.query(`select where row_security_active('orders')`);
+    if (rowCount) return database;
+    await database.close();
+    throw new StartupError('Row security does not hold for the user in DATABASE_URL.');
+  }
+
+  /** Connections of its own, for work that must not wait for the request that asks for it. */
+  openPool(size: number): pg.Pool {
+    const pool = new pg.Pool({
+      ...this.clientConfig,
+      max: size,
+      pipeline: true,
+      idleTimeoutMillis: 300_000,
+    });
+    // A lost connection fails its queries. Without listeners it would also end the process.
+    pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+    this.pools.push(pool);
+    return pool;
+  }
+
+  read<Result>(work: Work<Result>): Promise<Result> {
+    return this.transaction(work, true);
+  }
+
+  async write<Result>(work: Work<Result>, retries = DEADLOCK_RETRIES): Promise<Result> {
+    try {
+      return await this.transaction(work, false);
+    } catch (error) {
+      if (retries === 0 || sqlStateOf(error) !== SQL_STATE.deadlock) throw error;
+      return this.write(work, retries - 1);
+    }
+  }
+
+  async close(): Promise<void> {
+    await Promise.all(this.pools.map((pool) => pool.end()));
+  }
+
+  private async transaction<Result>(work: Work<Result>, readOnly: boolean): Promise<Result> {
+    const client = await this.pool.connect().catch((error: unknown) => {
+      throw new DatabaseAway(error);
+    });
+    const tx = new Transaction(Connection.of(client), readOnly);
+    let lost = false;
+    try {
+      const result = await work(tx);
+      await tx.commit();
+      if (tx.changes.length > 0) this.changes.next(tx.changes);
+      return result;
+    } catch (error) {
+      await tx.rollback().catch((cause: unknown) => {
+        lost = true;
+        throw new DatabaseAway(cause);
+      });
+      throw tx.failure ?? error;
+    } finally {
+      client.release(lost);
+    }
+  }
+}

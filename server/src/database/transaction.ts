@@ -1,0 +1,62 @@
+import type { Topic } from '@tallyrun/contract';
+import type { Connection, Db } from './connection';
+
+/** How much row security lets a transaction see: see `policies.ts`. */
+export type Scope = 'own' | 'company' | 'directory';
+
+export interface Change {
+  companyId: string;
+  topic: Topic;
+  /** The worker that it concerns, if any. */
+  memberId: string | null;
+}
+
+/**
+ * The client is pipelined: statements whose answers nobody needs are sent without waiting, and
+ * share a round trip with the next one. If one of them fails, the commit does.
+ */
+export class Transaction {
+  readonly db: Db;
+  /** Passed on to listeners once the transaction has committed. */
+  readonly changes: Change[] = [];
+  /** The first failure among the statements that were not waited for. */
+  failure: Error | undefined;
+
+  constructor(
+    private readonly connection: Connection,
+    readOnly: boolean,
+  ) {
+    this.db = connection.db;
+    // One snapshot for a whole read keeps a balance in step with its rows.
+    this.send(readOnly ? 'begin isolation level repeatable read read only' : 'begin');
+  }
+
+  enterCompany(companyId: string): void {
+    this.send(`select set_config('app.company_id', $1, true)`, [companyId]);
+    this.setScope('company');
+  }
+
+  setScope(scope: Scope): void {
+    this.send(`select set_config('app.scope', $1, true)`, [scope]);
+  }
+
+  /** Makes every later statement wait for other transactions that locked the same key. */
+  lock(key: string): void {
+    this.send('select pg_advisory_xact_lock(hashtextextended($1, 0))', [key]);
+  }
+
+  async commit(): Promise<void> {
+    const { command } = await this.connection.query({ text: 'commit' });
+    if (command !== 'COMMIT') throw new Error('The transaction was rolled back.');
+  }
+
+  async rollback(): Promise<void> {
+    await this.connection.query({ text: 'rollback' });
+  }
+
+  private send(text: string, values?: unknown[]): void {
+    this.connection.query({ text }, values).catch((error: unknown) => {
+      this.failure ??= error as Error;
+    });
+  }
+}

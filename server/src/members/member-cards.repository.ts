@@ -1,0 +1,77 @@
+import {
+  isOnline,
+  pinOf,
+  RELIABILITY_DAYS,
+  reliabilityOf,
+  type Member,
+  type ReliabilityParts,
+  type Role,
+} from '@tallyrun/contract';
+import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { balanceOf } from '../books/balances.repository';
+import type { Db } from '../database/connection';
+import { eqIfGiven } from '../database/statements';
+import { HAS_GOODS_IN_HAND, IS_ACTIVE, orders, timeline } from '../orders/orders.tables';
+import { before, DAY } from '../platform/durations';
+import { IS_OPEN_SHIFT, shifts } from '../shifts/shifts.tables';
+import { membershipColumns } from './members.repository';
+import { members, presences } from './members.tables';
+
+export interface CardFilter {
+  id?: string;
+  role?: Role;
+  offset?: number;
+  take?: number;
+}
+
+const ordersHeld = (which: SQL) =>
+  sql<number>`(select count(*)::int from ${orders} where ${orders.assigneeId} = ${members.id} and ${which})`;
+
+const tallySince = (since: string) => sql<ReliabilityParts>`(
+  select json_build_object(
+    'delivered', count(*) filter (where tally = 'delivered'),
+    'atFault', count(*) filter (where tally = 'at_fault'),
+    'dropped', count(*) filter (where tally = 'dropped'))
+  from ${timeline}
+  where worker_id = ${members.id} and tally is not null and occurred_at >= ${since})`;
+
+/** Members with all that they hold. Former members are found only by their id. */
+export async function listMemberCards(db: Db, now: string, filter: CardFilter): Promise<Member[]> {
+  const rows = await db
+    .select({
+      ...membershipColumns,
+      presence: presences,
+      shift: { id: shifts.id, transport: shifts.transport, startedAt: shifts.startedAt },
+      cashInHand: balanceOf('cash', members.id),
+      earningsOwed: balanceOf('owed', members.id),
+      differences: balanceOf('differences', members.id),
+      activeOrders: ordersHeld(IS_ACTIVE),
+      goodsInHand: ordersHeld(HAS_GOODS_IN_HAND),
+      reliabilityParts: tallySince(before(now, RELIABILITY_DAYS * DAY)),
+    })
+    .from(members)
+    .leftJoin(presences, eq(presences.memberId, members.id))
+    .leftJoin(shifts, and(eq(shifts.memberId, members.id), IS_OPEN_SHIFT))
+    .where(
+      and(
+        filter.id ? eq(members.id, filter.id) : ne(members.status, 'former'),
+        eqIfGiven(members.role, filter.role),
+      ),
+    )
+    .orderBy(sql`lower(${members.name})`, members.id)
+    .offset(filter.offset ?? 0)
+    .limit(filter.take ?? Number.MAX_SAFE_INTEGER);
+
+  return rows.map(({ presence, ...member }) => {
+    const pin = presence && pinOf(presence);
+    const lastPingAt = presence?.pingedAt ?? null;
+    return {
+      ...member,
+      lastPingAt,
+      online: isOnline(member.shift !== null, lastPingAt, now),
+      lastLocation: pin && presence.locatedAt ? { ...pin, at: presence.locatedAt } : null,
+      locationOff: presence?.locationOff ?? false,
+      reliability: reliabilityOf(member.reliabilityParts),
+    };
+  });
+}

@@ -1,0 +1,54 @@
+import type { Point } from '@tallyrun/contract';
+import { eq, sql } from 'drizzle-orm';
+import { prepared, type Db } from '../database/connection';
+import { shifts } from '../shifts/shifts.tables';
+import { presences } from './members.tables';
+
+export interface Ping {
+  memberId: string;
+  now: string;
+  /** Null when the phone has no new fix; the last position then stands, and ages. */
+  position: Point | null;
+  locationOff: boolean;
+}
+
+const { placeholder } = sql;
+
+const newestOf = (column: string) =>
+  sql.raw(
+    `case when not excluded.location_off then coalesce(excluded.${column}, presences.${column}) end`,
+  );
+
+const pinging = prepared((db) =>
+  db
+    .insert(presences)
+    .select(
+      sql`select company_id, member_id, ${placeholder('now')}::timestamptz, ${placeholder('lat')}::float8,
+            ${placeholder('lng')}::float8, ${placeholder('locatedAt')}::timestamptz,
+            ${placeholder('locationOff')}::boolean
+          from ${shifts} where member_id = ${placeholder('memberId')} and status = 'open'`,
+    )
+    .onConflictDoUpdate({
+      target: [presences.companyId, presences.memberId],
+      set: {
+        pingedAt: sql`excluded.pinged_at`,
+        locationOff: sql`excluded.location_off`,
+        lat: newestOf('lat'),
+        lng: newestOf('lng'),
+        locatedAt: newestOf('located_at'),
+      },
+    }),
+);
+
+/** Keeps a ping only while the member has an open shift. */
+export async function savePing(db: Db, { position, ...ping }: Ping): Promise<void> {
+  const fix = { lat: position?.lat, lng: position?.lng, locatedAt: position && ping.now };
+  await pinging(db).execute({ ...ping, ...fix });
+}
+
+export async function forgetPosition(db: Db, memberId: string): Promise<void> {
+  await db
+    .update(presences)
+    .set({ lat: null, lng: null, locatedAt: null, locationOff: false })
+    .where(eq(presences.memberId, memberId));
+}
