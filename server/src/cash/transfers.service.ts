@@ -1,0 +1,54 @@
+import { Injectable } from '@nestjs/common';
+import type { Body, MoneyRow } from '@tallyrun/contract';
+import { getBalance } from '../books/balances.repository';
+import { BooksService } from '../books/books.service';
+import { StatementsService } from '../books/statements.service';
+import { invalid, Refusal } from '../http/refusal';
+import { lockWorker } from '../members/lock-worker';
+import type { Caller } from '../platform/actor';
+
+@Injectable()
+export class TransfersService {
+  constructor(
+    private readonly books: BooksService,
+    private readonly statements: StatementsService,
+  ) {}
+
+  async transfer(caller: Caller, body: Body<'transferCash'>): Promise<MoneyRow> {
+    const { kind, amount, note, method = 'cash' } = body;
+    if (method !== 'cash' && kind !== 'payout') throw invalid({ method: 'not_allowed' });
+    const memberId = await this.counterpart(caller, body);
+
+    const id = await this.books.newEventId(caller, body.id);
+    const event = {
+      eventId: id,
+      eventKind: 'transfer',
+      memberId,
+      occurredAt: caller.timeOf(body.occurredAt),
+    } as const;
+    await this.books.record(caller, event, [{ id, kind, amount, method, note }]);
+    return this.statements.onlyRow(caller, id);
+  }
+
+  private async counterpart(
+    caller: Caller,
+    { kind, amount, memberId }: Body<'transferCash'>,
+  ): Promise<string> {
+    if (kind === 'deposit' || kind === 'withdrawal') {
+      if (memberId) throw invalid({ memberId: 'not_allowed' });
+      return caller.member.id;
+    }
+    if (!memberId) throw invalid({ memberId: 'required' });
+    const worker = await lockWorker(caller, memberId);
+    if (kind === 'payout') {
+      if (amount > (await getBalance(caller.db, 'owed', memberId)))
+        throw new Refusal('exceeds_earnings');
+      return memberId;
+    }
+    // Repaying what a worker spent from their own pocket leaves none of the company's cash with them.
+    const onlyRepays = amount <= -(await getBalance(caller.db, 'cash', memberId));
+    if (!onlyRepays && !worker.canHandleCash) throw new Refusal('cannot_handle_cash');
+    if (!onlyRepays && worker.status !== 'active') throw new Refusal('worker_unavailable');
+    return memberId;
+  }
+}

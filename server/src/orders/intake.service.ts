@@ -1,0 +1,132 @@
+import { randomUUID } from 'node:crypto';
+import { Injectable } from '@nestjs/common';
+import { pinOf, type Body, type Order } from '@tallyrun/contract';
+import { BooksService } from '../books/books.service';
+import { takeOrderNumbers } from '../companies/companies.repository';
+import { matchCustomers } from '../customers/match-customers';
+import { blankToNull, theRow } from '../database/statements';
+import { lockActiveWorker } from '../members/lock-worker';
+import type { Caller } from '../platform/actor';
+import { mustSee } from '../platform/must-see';
+import { DispatchService } from './dispatch.service';
+import { applyStep, lockFor, recordStep } from './order-steps';
+import {
+  insertOrders,
+  searchTextOf,
+  updateOrders,
+  type NewOrderRow,
+  type OrderRow,
+} from './orders.repository';
+import { OrdersService } from './orders.service';
+
+/** An order to be made. One with a `flag` becomes a draft. */
+export type NewOrder = Omit<Body<'createOrder'>, 'assigneeId'> &
+  Partial<Pick<OrderRow, 'flag' | 'suggestion' | 'runId' | 'stop'>>;
+
+type Placing = Pick<Body<'editOrder'>, 'address' | 'lat' | 'lng'>;
+
+/** A pin belongs to its address, so a new address without one drops the old pin. */
+function placeOf(order: OrderRow, { address = order.address, lat, lng }: Placing) {
+  const pin = pinOf(lat === undefined && address === order.address ? order : { lat, lng });
+  return { address, lat: pin?.lat ?? null, lng: pin?.lng ?? null };
+}
+
+/** How orders come in, and how the owner changes what they say. */
+@Injectable()
+export class IntakeService {
+  constructor(
+    private readonly orders: OrdersService,
+    private readonly dispatch: DispatchService,
+    private readonly books: BooksService,
+  ) {}
+
+  async createOne(
+    caller: Caller,
+    { assigneeId = null, ...order }: Body<'createOrder'>,
+  ): Promise<Order> {
+    await mustSee(caller, order);
+    const id = await this.books.newEventId(caller, order.id);
+    await this.create(caller, [{ ...order, id }], assigneeId);
+    return this.orders.get(caller, id);
+  }
+
+  /** Makes any number of orders for one worker or the pool, in a fixed number of statements. */
+  async create(
+    caller: Caller,
+    wanted: NewOrder[],
+    assigneeId: string | null,
+  ): Promise<NewOrderRow[]> {
+    const { db, company, now } = caller;
+    if (assigneeId) await lockActiveWorker(caller, assigneeId);
+    // Taken before customers are matched: its lock keeps two imports from making one customer twice.
+    const firstNumber = await takeOrderNumbers(db, company.id, wanted.length);
+    const matched = await matchCustomers(
+      db,
+      wanted.map((order) => ({ ...order.customer, ...order })),
+    );
+
+    const rows = matched.map(
+      ({ customer: _, name: _name, phone: _phone, draft, ...order }, index): NewOrderRow => {
+        const published = assigneeId ? 'assigned' : 'open';
+        const status = draft || order.flag ? 'draft' : published;
+        return {
+          ...order,
+          id: order.id ?? randomUUID(),
+          number: firstNumber + index,
+          status,
+          items: order.items ?? '',
+          note: blankToNull(order.note),
+          reference: blankToNull(order.reference),
+          assigneeId,
+          assignedAt: status === 'assigned' ? now : null,
+          createdAt: now,
+          updatedAt: now,
+        };
+      },
+    );
+    await insertOrders(db, rows);
+    await recordStep(caller, rows, ({ status }) => ({ action: 'create', status }));
+    await this.dispatch.tellAssignees(caller, 'orders_assigned', rows);
+    return rows;
+  }
+
+  async edit(caller: Caller, id: string, { customer, ...body }: Body<'editOrder'>): Promise<Order> {
+    await mustSee(caller, body);
+    const order = await lockFor(caller, id, 'edit');
+    const place = placeOf(order, body);
+    const contact = {
+      ...customer,
+      address: place.address,
+      customerId: body.customerId ?? (customer ? undefined : order.customerId),
+    };
+    const { customerId } = theRow(await matchCustomers(caller.db, [contact]));
+    const changes = {
+      ...body,
+      ...place,
+      customerId,
+      note: blankToNull(body.note),
+      reference: blankToNull(body.reference),
+    };
+    await applyStep(
+      caller,
+      [order],
+      { ...changes, searchText: searchTextOf({ ...order, ...body }) },
+      { action: 'edit' },
+    );
+    return this.orders.get(caller, id);
+  }
+
+  async publish(caller: Caller, id: string, body: Body<'publishOrder'>): Promise<Order> {
+    const order = await lockFor(caller, id, 'publish');
+    if (order.assigneeId) await lockActiveWorker(caller, order.assigneeId);
+    const place = placeOf(order, body);
+    await updateOrders(
+      caller.db,
+      [id],
+      { ...place, searchText: searchTextOf({ ...order, ...place }) },
+      caller.now,
+    );
+    await this.dispatch.assign(caller, [order], order.assigneeId, 'publish');
+    return this.orders.get(caller, id);
+  }
+}

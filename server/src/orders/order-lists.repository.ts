@@ -1,0 +1,98 @@
+import {
+  pinOf,
+  type Order,
+  type OrderCounts,
+  type OrderSort,
+  type OrderView,
+  type Page,
+  type Query,
+} from '@tallyrun/contract';
+import { and, desc, or, sql, type SQL } from 'drizzle-orm';
+import type { Db } from '../database/connection';
+import { pageByNumber, pageByOffset } from '../database/paging';
+import { eqIfGiven, theRow } from '../database/statements';
+import { holdsWords } from '../database/text-search';
+import { orderRecord } from './orders.repository';
+import { HAS_GOODS_IN_HAND, IN_THE_POOL, IS_ACTIVE, orders } from './orders.tables';
+
+export type OrderFilter = Omit<Query<'listOrders'>, 'status'> & {
+  status?: OrderView | 'in_hand';
+  /** The worker who is looking. Their search does not reach the customers of the pool. */
+  workerId?: string;
+};
+
+function inView(view: OrderFilter['status']): SQL | undefined {
+  if (view === 'open') return IN_THE_POOL;
+  if (view === 'active') return IS_ACTIVE;
+  if (view === 'goods') return HAS_GOODS_IN_HAND;
+  if (view === 'in_hand') return or(IS_ACTIVE, HAS_GOODS_IN_HAND);
+  return eqIfGiven(orders.status, view);
+}
+
+function matching({ q, workerId }: OrderFilter): SQL | undefined {
+  if (!q) return undefined;
+  const readable = and(sql`id = orders.customer_id`, eqIfGiven(orders.assigneeId, workerId));
+  return holdsWords(
+    sql`concat_ws(' ', ${orders.searchText}, (select search_text from customers where ${readable}))`,
+    q,
+  );
+}
+
+/** Goods on board that are on no run come first, then runs and single orders as they were given. */
+const DRIVING_ORDER = [
+  sql`(orders.status = 'picked_up' and orders.run_id is null) desc`,
+  sql`coalesce((select created_at from runs where id = orders.run_id), orders.assigned_at)`,
+  sql`orders.run_id`,
+  sql`orders.stop`,
+];
+
+function ranking(sort: Exclude<OrderSort, 'newest'>, filter: OrderFilter): SQL[] {
+  const from = pinOf(filter);
+  if (sort === 'stop') return DRIVING_ORDER;
+  if (sort === 'fee') return [desc(orders.courierFee)];
+  if (sort === 'oldest' || !from) return [];
+  // Flat geometry ranks the stops of one town as the globe does.
+  const squeeze = Math.cos((from.lat * Math.PI) / 180);
+  return [sql`(orders.lat - ${from.lat}) ^ 2 + ((orders.lng - ${from.lng}) * ${squeeze}) ^ 2`];
+}
+
+export async function listOrders(db: Db, filter: OrderFilter): Promise<Page<Order>> {
+  const { sort = filter.runId ? 'stop' : 'newest' } = filter;
+  const wanted = and(
+    inView(filter.status),
+    eqIfGiven(orders.runId, filter.runId),
+    eqIfGiven(orders.assigneeId, filter.assigneeId),
+    eqIfGiven(orders.customerId, filter.customerId),
+    matching(filter),
+  );
+  const found = db.select(orderRecord).from(orders);
+  if (sort === 'newest') {
+    const { where, order, take, page } = pageByNumber(filter, orders.number);
+    return page(
+      await found
+        .where(and(wanted, where))
+        .orderBy(...order)
+        .limit(take),
+      (last) => last.number,
+    );
+  }
+  const { offset, take, page } = pageByOffset(filter);
+  return page(
+    await found
+      .where(wanted)
+      .orderBy(...ranking(sort, filter), orders.number)
+      .offset(offset)
+      .limit(take),
+  );
+}
+
+/** The company's counts, or one worker's beside the pool. */
+export async function countOrders(db: Db, workerId: string | undefined): Promise<OrderCounts> {
+  const count = (view: OrderView, assigneeId?: string) =>
+    sql`(select count(*)::int from ${orders} where ${and(inView(view), eqIfGiven(orders.assigneeId, assigneeId))})`;
+  const { rows } = await db.execute<Omit<OrderCounts, 'active'>>(sql`
+    select ${count('draft')} as draft, ${count('open')} as open, ${count('goods', workerId)} as goods,
+      ${count('assigned', workerId)} as assigned, ${count('picked_up', workerId)} as picked_up`);
+  const counts = theRow(rows);
+  return { ...counts, active: counts.assigned + counts.picked_up };
+}

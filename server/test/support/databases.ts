@@ -1,0 +1,26 @@
+import { randomBytes } from 'node:crypto';
+import pg from 'pg';
+
+const SERVER_URL =
+  process.env.DATABASE_URL ?? 'postgres://postgres:postgres@127.0.0.1:5432/tallyrun_dev';
+
+const urlOf = (name) => Object.assign(new URL(SERVER_URL), { pathname: name }).href;
+
+/** Runs one statement as the user in the address, outside the server and its row security. */
+export async function runSql(url, text, values = []) {
+  const client = new pg.Client(url);
+  await client.connect();
+  try {
+    return (await client.query(text, values)).rows;
+  } finally {
+    await client.end();
+  }
+}
+
+export const administer = (text, values = []) => runSql(urlOf('postgres'), text, values);
+
+export async function createDatabase(template = 'template1') {
+  const name = `tallyrun_test_${randomBytes(6).toString('hex')}`;
+  await administer(`create database ${name} template ${template}`);
+  return { name, url: urlOf(name), drop: () => administer(`drop database ${name} with (force)`) };
+}
