@@ -1,0 +1,57 @@
+import DateTimePicker, { type DateTimePickerEvent } from '@react-native-community/datetimepicker';
+import dayjs from 'dayjs';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+import { Button, FILL, IconButton, Inline, Sheet } from '@/components/ui';
+import { useFormat } from '@/hooks/account.hooks';
+import { useColors, useScheme } from '@/hooks/theme.hooks';
+import type { DateInputProps } from './date-input';
+import { SelectBox } from './Select';
+
+export function DateInput({ label, value, onChange, optional, invalid }: DateInputProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const colors = useColors();
+  const scheme = useScheme();
+  const [picking, setPicking] = useState<Date | null>(null);
+
+  function finish(date: Date | undefined) {
+    setPicking(null);
+    if (date) onChange(dayjs(date).format('YYYY-MM-DD'));
+  }
+  const onAndroidAnswer = ({ type }: DateTimePickerEvent, date?: Date) =>
+    finish(type === 'set' ? date : undefined);
+
+  return (
+    <Inline>
+      <View style={FILL}>
+        <SelectBox
+          label={label}
+          shown={value === null ? undefined : format.date(value)}
+          icon="calendar"
+          invalid={invalid}
+          onPress={() => setPicking(dayjs(value ?? format.today()).toDate())}
+        />
+      </View>
+      {optional && value !== null && (
+        <IconButton icon="x" label={t('common.clear')} onPress={() => onChange(null)} />
+      )}
+      {picking && Platform.OS === 'android' && (
+        <DateTimePicker value={picking} onChange={onAndroidAnswer} />
+      )}
+      {picking && Platform.OS === 'ios' && (
+        <Sheet title={label} onClose={() => finish(undefined)}>
+          <DateTimePicker
+            display="inline"
+            value={picking}
+            accentColor={colors.action}
+            themeVariant={scheme}
+            onChange={(_, date) => setPicking(date ?? picking)}
+          />
+          <Button label={t('common.done')} onPress={() => finish(picking)} />
+        </Sheet>
+      )}
+    </Inline>
+  );
+}

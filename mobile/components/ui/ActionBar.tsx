@@ -1,0 +1,39 @@
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
+import { use } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { READABLE, SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/theme.hooks';
+import { Button, type ButtonProps } from './Button';
+
+interface ActionBarProps {
+  main: ButtonProps;
+  other?: ButtonProps | false;
+}
+
+/** A screen's one big action, pinned to the bottom and above the keyboard. */
+export function ActionBar({ main, other }: ActionBarProps) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const aboveTabs = use(TabBarLayoutContext) !== undefined;
+  return (
+    <View style={[styles.bar, !aboveTabs && { paddingBottom: bottom }]}>
+      <View style={[READABLE, styles.buttons]}>
+        {other && <Button kind="secondary" style={styles.other} {...other} />}
+        <Button style={styles.main} {...main} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
+  buttons: {
+    flexDirection: 'row',
+    gap: SPACE.gap,
+    paddingHorizontal: SPACE.gutter,
+    paddingVertical: SPACE.gap,
+  },
+  other: { flex: 2 },
+  main: { flex: 3 },
+}));

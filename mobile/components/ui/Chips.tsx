@@ -1,0 +1,86 @@
+import { ScrollView, View } from 'react-native';
+import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/theme.hooks';
+import { Icon, type IconName } from './Icon';
+import type { ChooserProps } from './option';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ChipProps extends TouchableProps {
+  label: string;
+  icon?: IconName;
+  chosen: boolean;
+}
+
+export function Chip({ label, icon, chosen, ...props }: ChipProps) {
+  const styles = useStyles();
+  const ink = chosen ? 'onAction' : 'neutral';
+  return (
+    <Touchable style={styles.target} {...props}>
+      <View style={[styles.chip, chosen && styles.chosen]}>
+        {icon && <Icon name={icon} size={16} color={ink} />}
+        <Text variant="label" color={ink}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+/** One choice of several. In a header it scrolls sideways; in a form it wraps. */
+export function Chips<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  wrap,
+}: ChooserProps<Value> & { wrap?: boolean }) {
+  const styles = useStyles();
+  const chips = (
+    <View role="radiogroup" aria-label={label} style={[styles.group, wrap && styles.wrap]}>
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          role="radio"
+          aria-checked={option.value === value}
+          chosen={option.value === value}
+          icon={option.icon}
+          label={option.count ? `${option.label} · ${option.count}` : option.label}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+  if (wrap) return chips;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.stripContent}
+    >
+      {chips}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  strip: { flexGrow: 0, marginHorizontal: -SPACE.gutter },
+  stripContent: { paddingHorizontal: SPACE.gutter },
+  group: { flexDirection: 'row', columnGap: SPACE.tight },
+  wrap: { flexWrap: 'wrap' },
+  target: { minHeight: SIZE.touch, justifyContent: 'center' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    paddingVertical: SPACE.tight,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.neutralTint,
+  },
+  chosen: { borderColor: colors.action, backgroundColor: colors.action },
+}));

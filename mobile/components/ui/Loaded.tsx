@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOnline, type Loadable } from '@/hooks/read.hooks';
+import { failureCodeOf } from '@/services/api-error';
+import { EmptyState } from './EmptyState';
+import { Skeleton } from './Skeleton';
+
+export function AccessDenied() {
+  const { t } = useTranslation();
+  const action = {
+    label: t('common.goHome'),
+    kind: 'secondary',
+    onPress: () => router.replace('/'),
+  } as const;
+  return (
+    <EmptyState
+      icon="lock"
+      tone="danger"
+      title={t('states.deniedTitle')}
+      message={t('states.denied')}
+      action={action}
+    />
+  );
+}
+
+interface LoadedProps<Data> {
+  read: Loadable<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows a read's data, saved or fresh, or else why there is none: loading, offline, failed or denied. */
+export function Loaded<Data>({ read: { data, error, refetch }, children }: LoadedProps<Data>) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const failure = error && failureCodeOf(error);
+
+  if (failure === 'access_denied') return <AccessDenied />;
+  if (data !== undefined) return children(data);
+  if (!online)
+    return (
+      <EmptyState
+        icon="wifi-off"
+        tone="neutral"
+        title={t('states.offlineTitle')}
+        message={t('states.offline')}
+      />
+    );
+  if (!failure) return <Skeleton />;
+  return (
+    <EmptyState
+      icon="alert-triangle"
+      tone="danger"
+      title={t('states.failedTitle')}
+      message={t(`failures.${failure}`)}
+      action={{ label: t('common.tryAgain'), icon: 'refresh-cw', onPress: refetch }}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import { foldText } from '@tallyrun/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { Icon } from './Icon';
+import type { ChooserProps } from './option';
+import { Row } from './Row';
+import { SearchBox } from './SearchBox';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+const SEARCH_FROM = 9;
+
+/** One choice from a list, or a menu of actions. A long list gets a search box. */
+export function PickerSheet<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  onClose,
+}: ChooserProps<Value> & { onClose: () => void }) {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const searchable = options.length >= SEARCH_FROM;
+  const found = options.filter((option) =>
+    foldText(`${option.label} ${option.detail ?? ''}`).includes(foldText(typed)),
+  );
+
+  function choose(chosen: Value) {
+    onClose();
+    return onChange(chosen);
+  }
+
+  return (
+    <Sheet title={label} onClose={onClose} tall={searchable}>
+      {searchable && <SearchBox label={t('common.search')} value={typed} onChange={setTyped} />}
+      <FlatList
+        data={found}
+        keyExtractor={(option) => String(option.value)}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={
+          <Text color="muted" center>
+            {t('common.nothingFound')}
+          </Text>
+        }
+        renderItem={({ item }) => (
+          <Row
+            title={item.label}
+            detail={item.detail}
+            icon={item.icon}
+            chevron={false}
+            pill={
+              item.disabled ? (
+                <Icon name="lock" />
+              ) : (
+                item.value === value && <Icon name="check" color="action" />
+              )
+            }
+            onPress={item.disabled ? undefined : () => choose(item.value)}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}

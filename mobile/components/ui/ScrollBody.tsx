@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { READABLE, SPACE } from '@/constants/theme';
+import type { Action } from '@/hooks/action.hooks';
+import { PullToRefresh } from './PullToRefresh';
+
+export function ScrollBody({ children, onRefresh }: { children: ReactNode; onRefresh?: Action }) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <ScrollView
+      // So that a keyboard can scroll a page that holds no control.
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={onRefresh && <PullToRefresh refresh={onRefresh} />}
+      contentContainerStyle={[READABLE, styles.content, { paddingBottom: SPACE.gutter + bottom }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACE.gap, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.card },
+});

@@ -1,0 +1,14 @@
+import { StyleSheet } from 'react-native';
+import { Text } from './Text';
+
+export function SectionTitle({ children }: { children: string }) {
+  return (
+    <Text role="heading" aria-level={2} variant="tag" color="muted" style={styles.title}>
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { marginTop: 4, textTransform: 'uppercase', letterSpacing: 0.5 },
+});

@@ -1,0 +1,61 @@
+import { calls, type Debtor } from '@tallyrun/contract';
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { AmountField, MethodField, TextField } from '@/components/form';
+import { ActionBar, DetailHeader, Loaded, Screen, ScrollBody } from '@/components/ui';
+import { useFormat } from '@/hooks/account.hooks';
+import { useDebt, useRecordPayment } from '@/hooks/debts.hooks';
+import { useDraftForm } from '@/hooks/form.hooks';
+import { toast } from '@/stores/feedback.store';
+import { goBack } from '@/utils/go-back';
+
+export function PaymentScreen() {
+  const { t } = useTranslation();
+  const debt = useDebt(useLocalSearchParams<{ id: string }>().id);
+  return (
+    <Screen
+      header={<DetailHeader title={t('debts.recordPayment')} subtitle={debt.data?.customer.name} />}
+    >
+      <Loaded read={debt}>
+        {({ customer, balance }) => <PaymentForm customer={{ ...customer, balance }} />}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function PaymentForm({ customer }: { customer: Debtor }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const recordPayment = useRecordPayment();
+  const { control, submit } = useDraftForm({
+    name: `payment:${customer.id}`,
+    schema: calls.recordPayment.body,
+    defaults: {
+      amount: customer.balance > 0 ? format.typedAmount(customer.balance) : '',
+      method: 'cash',
+      note: '',
+    },
+  });
+
+  const save = submit(async (payment, origin) => {
+    await recordPayment(customer, payment, origin);
+    toast(t('debts.paymentSaved'));
+    goBack();
+  });
+
+  return (
+    <>
+      <ScrollBody>
+        <AmountField control={control} name="amount" label={t('common.amount')} large autoFocus />
+        <MethodField control={control} name="method" />
+        <TextField
+          control={control}
+          name="note"
+          label={t('common.note')}
+          placeholder={t('common.optional')}
+        />
+      </ScrollBody>
+      <ActionBar main={{ label: t('debts.savePayment'), icon: 'check-circle', onPress: save }} />
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+import { DebtsScreen } from '../debts/DebtsScreen';
+
+export function MoneyScreen() {
+  return <DebtsScreen />;
+}

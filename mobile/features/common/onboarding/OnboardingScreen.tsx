@@ -1,0 +1,55 @@
+import { Redirect } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ChoiceCards, Screen, ScrollBody, TabHeader } from '@/components/ui';
+import { useAccountActions, useMe } from '@/hooks/account.hooks';
+import { CreateCompanyForm } from './CreateCompanyForm';
+import { JoinCompanyForm } from './JoinCompanyForm';
+
+const FORMS = { create: CreateCompanyForm, join: JoinCompanyForm };
+
+export function OnboardingScreen() {
+  const { t } = useTranslation();
+  const me = useMe().data;
+  const account = useAccountActions();
+  const [path, setPath] = useState<keyof typeof FORMS>();
+  if (me?.member) return <Redirect href="/" />;
+
+  const Body = path ? FORMS[path] : ScrollBody;
+  const signOut = (
+    <Button compact kind="secondary" label={t('common.signOut')} onPress={account.signOut} />
+  );
+  return (
+    <Screen
+      header={
+        <TabHeader
+          title={t('onboarding.title')}
+          subtitle={me?.user.email ?? me?.user.phone ?? undefined}
+          end={signOut}
+        />
+      }
+    >
+      <Body>
+        <ChoiceCards
+          label={t('onboarding.choose')}
+          options={[
+            {
+              value: 'create',
+              icon: 'briefcase',
+              label: t('onboarding.create'),
+              detail: t('onboarding.createDetail'),
+            },
+            {
+              value: 'join',
+              icon: 'users',
+              label: t('onboarding.join'),
+              detail: t('onboarding.joinDetail'),
+            },
+          ]}
+          value={path}
+          onChange={setPath}
+        />
+      </Body>
+    </Screen>
+  );
+}

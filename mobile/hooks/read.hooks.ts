@@ -1,0 +1,70 @@
+import type { Page } from '@tallyrun/contract';
+import {
+  onlineManager,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryOptions,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import type { OutboxItem } from '@/services/outbox/outbox-item';
+import { writesAfter } from '@/services/outbox/preview';
+import type { Snapshot } from '@/services/reads';
+import { useOutboxStore } from '@/stores/outbox.store';
+
+/** What `Loaded` and `PagedList` turn into the five states of a screen. */
+export interface Loadable<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch: () => Promise<unknown>;
+}
+
+export interface LoadableList<Data> extends Loadable<Data> {
+  /** Absent at the end of the list. */
+  loadMore?: () => void;
+}
+
+/** `writes` are those that `data` does not hold yet. A domain's hook lays them over it. */
+type WithWrites<Read> = Read & { writes: readonly OutboxItem[] };
+
+const useWritesAfter = (readAt = 0) =>
+  useOutboxStore(useShallow(({ items }) => writesAfter(items, readAt)));
+
+export function useRead<Value>(
+  options: UseQueryOptions<Snapshot<Value>>,
+): WithWrites<Loadable<Value>> {
+  const { data, error, refetch } = useQuery(options);
+  return { data: data?.value, error, refetch, writes: useWritesAfter(data?.readAt) };
+}
+
+type PagedOptions<Value> = UseInfiniteQueryOptions<
+  Snapshot<Value>,
+  Error,
+  InfiniteData<Snapshot<Value>>,
+  QueryKey,
+  string
+>;
+
+/** The first page's answer, with the items of every page loaded so far. */
+export function usePages<Value extends Page<unknown>>(
+  options: PagedOptions<Value>,
+): WithWrites<LoadableList<Value>> {
+  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery(options);
+  const first = data?.pages[0];
+  const writes = useWritesAfter(first?.readAt);
+  return {
+    data: first && { ...first.value, items: data.pages.flatMap((page) => page.value.items) },
+    error,
+    refetch,
+    writes,
+    loadMore: hasNextPage ? () => void fetchNextPage({ cancelRefetch: false }) : undefined,
+  };
+}
+
+const subscribeToConnection = (notify: () => void) => onlineManager.subscribe(notify);
+
+export const useOnline = () =>
+  useSyncExternalStore(subscribeToConnection, () => onlineManager.isOnline());

@@ -1,0 +1,6 @@
+import { registerRootComponent } from 'expo';
+import { Root } from './Root';
+import { provideDevice } from './services/device';
+
+provideDevice({});
+registerRootComponent(Root);

@@ -1,0 +1,5 @@
+export * from './account';
+export * from './common';
+export * from './debts';
+export * from './failures';
+export * from './money';

@@ -1,0 +1,22 @@
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { usePreferenceStore } from '@/stores/preferences.store';
+import * as en from './en';
+import * as es from './es';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+void i18next.use(initReactI18next).init({
+  resources: { en: { translation: { ...en } }, es: { translation: { ...es } satisfies typeof en } },
+  lng: usePreferenceStore.getState().language,
+  fallbackLng: 'en',
+  initAsync: false,
+  // React Native shows strings as text, never as markup.
+  interpolation: { escapeValue: false },
+});
+
+usePreferenceStore.subscribe(({ language }) => void i18next.changeLanguage(language));

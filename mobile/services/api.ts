@@ -1,0 +1,55 @@
+import type { Answer, AnyPayload, CallName, Payload } from '@tallyrun/contract';
+import { onlineManager } from '@tanstack/react-query';
+import { create } from 'axios';
+import i18next from 'i18next';
+import { useSessionStore } from '@/stores/session.store';
+import { failureCodeOf } from './api-error';
+import { setClockOffset } from './server-clock';
+import { createTransport, type SendOptions, type Transport } from './transport';
+
+/** The web app that the server hosts needs no address. A phone build is given one. */
+export const API_URL = `${process.env.EXPO_PUBLIC_SERVER_URL ?? ''}/api`;
+
+const http = create({ baseURL: API_URL });
+
+http.interceptors.request.use((request) => {
+  request.headers.set('Accept-Language', i18next.language);
+  return request;
+});
+
+http.interceptors.response.use((answer) => {
+  setClockOffset(Date.parse(String(answer.headers.date)) + 500 - Date.now());
+  return answer;
+});
+
+/** A transport whose every outcome also tells the app whether it is online and still signed in. */
+export function transportFor(token: string | undefined): Transport {
+  const transport = createTransport(http, token);
+  return async (...request) => {
+    try {
+      const answer = await transport(...request);
+      onlineManager.setOnline(true);
+      return answer;
+    } catch (error) {
+      const code = failureCodeOf(error);
+      if (code === 'offline') onlineManager.setOnline(false);
+      if (code === 'no_session' && useSessionStore.getState().session?.token === token) {
+        useSessionStore.setState({ session: null });
+      }
+      throw error;
+    }
+  };
+}
+
+/** Makes a call now. Writes go through the outbox instead, unless they need an answer first. */
+export function send<N extends CallName>(
+  name: N,
+  payload: Payload<N>,
+  options?: SendOptions,
+): Promise<Answer<N>> {
+  return transportFor(useSessionStore.getState().session?.token)(
+    name,
+    payload as AnyPayload,
+    options,
+  );
+}

@@ -1,0 +1,91 @@
+import type {
+  CashHandoff,
+  Company,
+  Debtor,
+  LedgerEntry,
+  Member,
+  MoneyRow,
+  Order,
+  Shift,
+  Vehicle,
+} from '@tallyrun/contract';
+import type { OutboxItem } from './outbox-item';
+
+/** The kinds of record that a queued write can make or change. */
+export interface Records {
+  company: Company;
+  customer: Debtor;
+  entry: LedgerEntry;
+  handoff: CashHandoff;
+  member: Member;
+  order: Order;
+  shift: Shift;
+  vehicle: Vehicle;
+}
+
+export interface RecordChange<Kind extends keyof Records> {
+  kind: Kind;
+  id: string;
+  /** The whole record before `patch`, for lists that do not hold it yet. */
+  record?: Records[Kind];
+  patch?: Partial<Records[Kind]>;
+  removed?: true;
+}
+
+/** What a write will do once the server has it. Screens lay it over what they last read. */
+export interface Preview {
+  records?: { [Kind in keyof Records]: RecordChange<Kind> }[keyof Records][];
+  rows?: MoneyRow[];
+}
+
+/** A record as a screen shows it. While it is `pending`, `localFile` names its photo on the phone. */
+export type Shown<Record> = Record & { pending?: boolean; localFile?: string };
+
+/** The writes that a read does not hold yet. A refused write will never be in one. */
+export const writesAfter = (items: readonly OutboxItem[], readAt: number) =>
+  items.filter(({ sentAt, problem }) =>
+    sentAt === null ? problem?.about !== 'write' : sentAt > readAt,
+  );
+
+const marksOf = ({ sentAt, file }: OutboxItem): Shown<unknown> =>
+  sentAt === null ? { pending: true, ...(file && { localFile: file.name }) } : {};
+
+/** The money rows of those writes, newest first. `effectOf` turns them into balances and totals. */
+export const previewedRows = (writes: readonly OutboxItem[]): Shown<MoneyRow>[] =>
+  writes
+    .flatMap((write) => (write.preview?.rows ?? []).map((row) => ({ ...row, ...marksOf(write) })))
+    .reverse();
+
+/** A list as it will be after those writes. Records that it lacked come first, newest on top. */
+export function previewedList<Kind extends keyof Records, Item extends { id: string }>(
+  writes: readonly OutboxItem[],
+  kind: Kind,
+  items: readonly Item[],
+): Shown<Item | Records[Kind]>[] {
+  const listed = new Map<string, Shown<Item | Records[Kind]>>(items.map((item) => [item.id, item]));
+  const added: typeof listed = new Map();
+  for (const write of writes) {
+    const changes = (write.preview?.records ?? []).filter(
+      (change) => change.kind === kind,
+    ) as RecordChange<Kind>[];
+    for (const { id, record, patch, removed } of changes) {
+      const home = listed.has(id) ? listed : added;
+      const earlier = home.get(id) ?? record;
+      if (removed) home.delete(id);
+      else if (earlier) home.set(id, Object.assign({}, earlier, patch, marksOf(write)));
+    }
+  }
+  return [...[...added.values()].reverse(), ...listed.values()];
+}
+
+/** One record as it will be after those writes. */
+export function previewed<Item extends { id: string }>(
+  writes: readonly OutboxItem[],
+  kind: keyof Records,
+  item: Item,
+): Shown<Item> {
+  return (
+    (previewedList(writes, kind, [item]).find(({ id }) => id === item.id) as
+      Shown<Item> | undefined) ?? item
+  );
+}

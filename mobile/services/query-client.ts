@@ -1,0 +1,27 @@
+import { calls, TOPICS, type Call, type CallName, type Topic } from '@tallyrun/contract';
+import { QueryClient } from '@tanstack/react-query';
+import { failureCodeOf } from './api-error';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: 10_000,
+      // What was read stays for a whole shift without signal.
+      gcTime: 24 * 60 * 60_000,
+      // A retry waits until the server is back. A refusal would only be repeated.
+      retry: (failures, error) => failureCodeOf(error) === 'offline' && failures < 3,
+      retryDelay: 300,
+      refetchOnReconnect: 'always',
+    },
+  },
+});
+
+/** Reads again what is on screen about these topics, and marks the rest stale. */
+export function refreshTopics(topics: readonly Topic[] = TOPICS): Promise<void> {
+  return queryClient.invalidateQueries({
+    predicate: ({ queryKey }) => {
+      const call = (calls as Partial<Record<string, Call>>)[queryKey[0] as CallName];
+      return call?.topics?.some((topic) => topics.includes(topic)) ?? false;
+    },
+  });
+}

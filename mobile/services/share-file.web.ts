@@ -1,0 +1,7 @@
+/** Downloads a file. */
+export function shareFile(name: string, mimeType: string, bytes: ArrayBuffer): Promise<void> {
+  const href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  URL.revokeObjectURL(href);
+  return Promise.resolve();
+}

@@ -1,0 +1,5 @@
+import { read } from './reads';
+
+export const todayApi = {
+  today: () => read('getToday', {}),
+};

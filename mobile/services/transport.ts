@@ -1,0 +1,68 @@
+import {
+  calls,
+  pathOf,
+  REFUSALS,
+  type Answer,
+  type AnyPayload,
+  type CallName,
+  type RefusalBody,
+} from '@tallyrun/contract';
+import { isAxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
+import { ApiError } from './api-error';
+
+const TIMEOUT_MS = 15_000;
+const UPLOAD_TIMEOUT_MS = 90_000;
+
+export interface SendOptions extends Pick<
+  AxiosRequestConfig,
+  'signal' | 'timeout' | 'responseType'
+> {
+  idempotencyKey?: string;
+  file?: Blob;
+}
+
+export type Transport = <N extends CallName>(
+  name: N,
+  payload: AnyPayload,
+  options?: SendOptions,
+) => Promise<Answer<N>>;
+
+function asApiError(error: unknown): unknown {
+  if (!isAxiosError<Partial<RefusalBody> | null>(error) || error.code === 'ERR_CANCELED')
+    return error;
+  const { status = 0, data } = error.response ?? {};
+  if (data?.code && data.code !== 'unavailable') {
+    return new ApiError(data.code in REFUSALS ? data.code : 'unexpected', status, data.fields);
+  }
+  // The rest never came from our server: a proxy's page, a Wi-Fi login, or nothing at all.
+  const fromProxy = ({ 413: 'too_large', 429: 'too_often', 500: 'server_error' } as const)[status];
+  return new ApiError(fromProxy ?? 'offline', status);
+}
+
+/** Sends the contract's calls with one token, so that nothing queued can go out as someone else. */
+export function createTransport(http: AxiosInstance, token: string | undefined): Transport {
+  return async (name, { params, query, body }, { idempotencyKey, file, ...config } = {}) => {
+    const form = file && new FormData();
+    if (file) form?.append('file', file);
+    const answer = await http
+      .request<Answer<typeof name>>({
+        method: calls[name].method,
+        url: pathOf(name, params),
+        params: query,
+        data: form ?? body ?? (calls[name].method === 'POST' ? {} : undefined),
+        timeout: file ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+        headers: {
+          Authorization: token && `Bearer ${token}`,
+          'Idempotency-Key': idempotencyKey,
+          ...(file && { 'Content-Type': 'multipart/form-data' }),
+        },
+        ...config,
+      })
+      .catch((error: unknown) => {
+        throw asApiError(error);
+      });
+    // A Wi-Fi login page answers 200 to anything, and must not pass for a write that arrived.
+    if (!config.responseType && typeof answer.data !== 'object') throw new ApiError('offline');
+    return answer.data;
+  };
+}

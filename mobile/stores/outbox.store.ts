@@ -1,0 +1,11 @@
+import { create } from 'zustand';
+import type { Outbox } from '@/services/outbox/outbox';
+import type { OutboxItem } from '@/services/outbox/outbox-item';
+
+interface OutboxState {
+  /** The signed-in account's. */
+  outbox: Outbox | null;
+  items: readonly OutboxItem[];
+}
+
+export const useOutboxStore = create<OutboxState>(() => ({ outbox: null, items: [] }));
