@@ -4,6 +4,12 @@ export const money = {
     cash: 'Cash desk',
     debts: 'Debts',
   },
+  cashInHand: 'Cash in hand',
+  companyOwesYou: 'The company owes you',
+  outOfPocket: 'Expenses paid out of pocket',
+  limit: 'Limit {{amount}}',
+  overLimit: '{{amount}} over the limit',
+  myEarnings: 'My earnings',
   method: 'Paid by',
   methods: {
     cash: 'Cash',

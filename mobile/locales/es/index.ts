@@ -3,3 +3,4 @@ export * from './common';
 export * from './debts';
 export * from './failures';
 export * from './money';
+export * from './today';

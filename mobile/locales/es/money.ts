@@ -4,6 +4,12 @@ export const money = {
     cash: 'Caja',
     debts: 'Deudas',
   },
+  cashInHand: 'Efectivo en mano',
+  companyOwesYou: 'La empresa te debe',
+  outOfPocket: 'Gastos pagados del propio bolsillo',
+  limit: 'Límite de {{amount}}',
+  overLimit: '{{amount}} sobre el límite',
+  myEarnings: 'Mis ganancias',
   method: 'Forma de pago',
   methods: {
     cash: 'Efectivo',

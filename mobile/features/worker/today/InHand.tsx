@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { describeCash } from '@/components/money/describe-cash';
+import { Row, RowGroup } from '@/components/ui';
+import { useWorkplace } from '@/hooks/account.hooks';
+
+/** What the worker holds of the company's. `goods` is undefined until their orders are known. */
+export function InHand({ cash, goods }: { cash: number; goods?: number }) {
+  const { t } = useTranslation();
+  const { format, member } = useWorkplace();
+  const { tone, detail } = describeCash(t, format, cash, member.cashLimit);
+  return (
+    <RowGroup>
+      <Row
+        icon="briefcase"
+        tone={tone}
+        title={t(cash < 0 ? 'money.companyOwesYou' : 'money.cashInHand')}
+        detail={detail}
+        value={format.money(Math.abs(cash))}
+        onPress={() => router.navigate('/my-money?view=cash')}
+      />
+      {goods !== undefined && (
+        <Row
+          icon="rotate-ccw"
+          tone={goods > 0 ? 'warning' : 'neutral'}
+          title={t('today.goods')}
+          detail={t(goods > 0 ? 'today.goodsToReturn' : 'today.noGoods')}
+          value={format.number(goods)}
+          onPress={() => router.navigate('/my-orders?view=goods')}
+        />
+      )}
+    </RowGroup>
+  );
+}

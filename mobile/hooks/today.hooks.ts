@@ -1,0 +1,41 @@
+import { add, effectOf, totalsAfter, type Totals } from '@tallyrun/contract';
+import { useEffect } from 'react';
+import { previewedRows } from '@/services/outbox/preview';
+import { todayApi } from '@/services/today.api';
+import { useFormat } from './account.hooks';
+import { useNow } from './clock.hooks';
+import { useRead, type Loadable } from './read.hooks';
+
+const FRESH_DAY: Totals = { income: 0, expenses: 0, earnings: 0, profit: 0 };
+
+export interface WorkerDay extends Totals {
+  date: string;
+  dailyGoal: number;
+  cashInHand: number;
+  earningsOwed: number;
+}
+
+/** The worker's money on the company's day, queued work included. It turns over at midnight, online or not. */
+export function useToday(): Loadable<WorkerDay> {
+  const format = useFormat();
+  const clockDate = format.dateOf(useNow());
+  const { data: saved, writes, error, refetch } = useRead(todayApi.today());
+  const outdated = saved !== undefined && saved.day.date < clockDate;
+  useEffect(() => {
+    if (outdated) void refetch();
+  }, [outdated, refetch]);
+  if (!saved) return { data: undefined, error, refetch };
+
+  const date = outdated ? clockDate : saved.day.date;
+  const queued = previewedRows(writes);
+  const queuedToday = queued.filter((row) => format.dateOf(row.occurredAt) === date);
+  const { cash, owed } = effectOf(queued);
+  const data = {
+    ...totalsAfter<Totals>(outdated ? FRESH_DAY : saved, queuedToday),
+    date,
+    dailyGoal: saved.dailyGoal,
+    cashInHand: add(saved.cashInHand, cash),
+    earningsOwed: add(saved.earningsOwed, owed),
+  };
+  return { data, error, refetch };
+}
