@@ -4,7 +4,7 @@ import { StartupError } from '../platform/startup';
 import { Connection } from './connection';
 import { DatabaseAway, SQL_STATE, sqlStateOf } from './faults';
 import { migrateDatabase } from './migrate';
-import { Transaction, type Change } from './transaction';
+import { Detour, Transaction, type Change } from './transaction';
 
 const POOL_SIZE = 10;
 const DEADLOCK_RETRIES = 3;
@@ -71,10 +71,26 @@ export class Database {
   }
 
   private async transaction<Result>(work: Work<Result>, readOnly: boolean): Promise<Result> {
+    const fetched = new Map<string, unknown>();
+    for (;;) {
+      try {
+        return await this.attempt(work, readOnly, fetched);
+      } catch (error) {
+        if (!(error instanceof Detour)) throw error;
+        await error.errand();
+      }
+    }
+  }
+
+  private async attempt<Result>(
+    work: Work<Result>,
+    readOnly: boolean,
+    fetched: Map<string, unknown>,
+  ): Promise<Result> {
     const client = await this.pool.connect().catch((error: unknown) => {
       throw new DatabaseAway(error);
     });
-    const tx = new Transaction(Connection.of(client), readOnly);
+    const tx = new Transaction(Connection.of(client), readOnly, fetched);
     let lost = false;
     try {
       const result = await work(tx);

@@ -11,6 +11,13 @@ export interface Change {
   memberId: string | null;
 }
 
+/** Ends an attempt at a transaction, so that slow work can be done before the next. */
+export class Detour extends Error {
+  constructor(readonly errand: () => Promise<unknown>) {
+    super('The transaction starts again after slow work.');
+  }
+}
+
 /**
  * The client is pipelined: statements whose answers nobody needs are sent without waiting, and
  * share a round trip with the next one. If one of them fails, the commit does.
@@ -25,6 +32,7 @@ export class Transaction {
   constructor(
     private readonly connection: Connection,
     readOnly: boolean,
+    private readonly fetched: Map<string, unknown>,
   ) {
     this.db = connection.db;
     // One snapshot for a whole read keeps a balance in step with its rows.
@@ -43,6 +51,15 @@ export class Transaction {
   /** Makes every later statement wait for other transactions that locked the same key. */
   lock(key: string): void {
     this.send('select pg_advisory_xact_lock(hashtextextended($1, 0))', [key]);
+  }
+
+  /**
+   * Gives the result of slow work without holding a connection for it: the transaction rolls back,
+   * the work runs, and the transaction starts again with the result kept under `key`.
+   */
+  offConnection<Result>(key: string, work: () => Promise<Result>): Promise<Result> {
+    if (this.fetched.has(key)) return Promise.resolve(this.fetched.get(key) as Result);
+    return Promise.reject(new Detour(async () => this.fetched.set(key, await work())));
   }
 
   async commit(): Promise<void> {
