@@ -11,6 +11,7 @@ export default defineConfig({
   input: {
     main: 'src/main.ts',
     'books-check': 'src/commands/books-check.ts',
+    'map-import': 'src/commands/map-import.ts',
   },
   platform: 'node',
   external: (id) => installed.some((name) => id === name || id.startsWith(`${name}/`)),

@@ -9,6 +9,7 @@ export * from './domains/cash';
 export * from './domains/companies';
 export * from './domains/customers';
 export * from './domains/ledger';
+export * from './domains/maps';
 export * from './domains/media';
 export * from './domains/members';
 export * from './domains/order-calls';

@@ -137,6 +137,20 @@ CREATE TABLE "customers" (
 );
 --> statement-breakpoint
 ALTER TABLE "customers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "maps" (
+	"id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "streets" (
+	"key" text NOT NULL,
+	"name" text NOT NULL,
+	"town" text,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"postcodes" json NOT NULL,
+	"houses" json NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -384,6 +398,7 @@ CREATE INDEX "handoffs_by_member" ON "handoffs" USING btree ("company_id","membe
 CREATE INDEX "customers_by_age" ON "customers" USING btree ("company_id","seq");--> statement-breakpoint
 CREATE INDEX "customers_by_phone" ON "customers" USING btree ("company_id","phone_key");--> statement-breakpoint
 CREATE INDEX "customers_by_name" ON "customers" USING btree ("company_id","name_key");--> statement-breakpoint
+CREATE INDEX "streets_by_key" ON "streets" USING btree ("key");--> statement-breakpoint
 CREATE INDEX "media_by_member" ON "media" USING btree ("company_id","member_id");--> statement-breakpoint
 CREATE INDEX "members_by_user" ON "members" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_by_number" ON "orders" USING btree ("company_id","number");--> statement-breakpoint

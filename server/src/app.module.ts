@@ -11,6 +11,7 @@ import { CallInterceptor } from './http/call.interceptor';
 import { Idempotency } from './http/idempotency';
 import { RefusalFilter } from './http/refusal.filter';
 import { LedgerModule } from './ledger/ledger.module';
+import { MapsModule } from './maps/maps.module';
 import { MediaModule } from './media/media.module';
 import { MembersModule } from './members/members.module';
 import { OrdersModule } from './orders/orders.module';
@@ -29,6 +30,7 @@ import { VehiclesModule } from './vehicles/vehicles.module';
     CompaniesModule,
     CustomersModule,
     LedgerModule,
+    MapsModule,
     MediaModule,
     MembersModule,
     OrdersModule,

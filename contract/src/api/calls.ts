@@ -6,6 +6,7 @@ import { cashCalls } from '../domains/cash';
 import { companyCalls } from '../domains/companies';
 import { customerCalls } from '../domains/customers';
 import { ledgerCalls } from '../domains/ledger';
+import { mapCalls } from '../domains/maps';
 import { mediaCalls } from '../domains/media';
 import { memberCalls } from '../domains/members';
 import { orderCalls } from '../domains/order-calls';
@@ -23,6 +24,7 @@ export const calls = {
   ...companyCalls,
   ...customerCalls,
   ...ledgerCalls,
+  ...mapCalls,
   ...mediaCalls,
   ...memberCalls,
   ...orderCalls,

@@ -1,0 +1,42 @@
+import { sql } from 'drizzle-orm';
+import { prepared, type Db } from '../database/connection';
+import { insertAll } from '../database/statements';
+import { maps, streets, type Street } from './maps.tables';
+
+const STREETS_PER_INSERT = 1000;
+
+const theMap = prepared((db) => db.select().from(maps));
+
+export async function findMapId(db: Db): Promise<string | undefined> {
+  return (await theMap(db).execute())[0]?.id;
+}
+
+export async function replaceMap(db: Db, id: string, rows: Street[]): Promise<void> {
+  await db.delete(maps);
+  await db.delete(streets);
+  await db.insert(maps).values({ id });
+  for (let start = 0; start < rows.length; start += STREETS_PER_INSERT) {
+    await insertAll(db, streets, rows.slice(start, start + STREETS_PER_INSERT));
+  }
+}
+
+export const listStreetNames = (db: Db) =>
+  db
+    .select({
+      key: streets.key,
+      name: streets.name,
+      town: streets.town,
+      postcodes: streets.postcodes,
+    })
+    .from(streets)
+    .execute();
+
+const byKeys = prepared((db) =>
+  db
+    .select()
+    .from(streets)
+    .where(sql`${streets.key} = any(${sql.placeholder('keys')})`),
+);
+
+export const findStreets = (db: Db, keys: string[]): Promise<Street[]> =>
+  byKeys(db).execute({ keys });
