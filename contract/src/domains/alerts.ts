@@ -53,6 +53,9 @@ export type Alert = AlertContent & {
   createdAt: string;
 };
 
+// An alert may clear while a write about it is queued, so an id that is gone is no fault.
+const someAlerts = shape({ ids: ids(LIMITS.largestPage).required('required') });
+
 export const alertCalls = {
   listAlerts: {
     summary: "The caller's uncleared alerts, newest first",
@@ -68,14 +71,15 @@ export const alertCalls = {
     method: 'POST',
     path: '/alerts/read',
     access: 'member',
-    body: shape({ ids: ids(LIMITS.largestPage).required('required') }),
+    body: someAlerts,
     answer: gives<Done>(),
   },
-  dismissAlert: {
-    summary: 'Clears an alert that tells of an event',
-    method: 'DELETE',
-    path: '/alerts/:id',
+  dismissAlerts: {
+    summary: 'Clears those of these alerts that tell of an event',
+    method: 'POST',
+    path: '/alerts/dismiss',
     access: 'member',
+    body: someAlerts,
     answer: gives<Done>(),
   },
 } as const;

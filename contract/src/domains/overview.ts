@@ -39,6 +39,9 @@ export interface CommandCentre {
   alerts: Alert[];
 }
 
+/** What is known of where a worker on shift is. */
+export type Presence = Pick<Member, 'id' | 'lastPingAt' | 'lastLocation' | 'locationOff'>;
+
 export const overviewCalls = {
   getToday: {
     summary: "The caller's own day",
@@ -53,7 +56,15 @@ export const overviewCalls = {
     method: 'GET',
     path: '/command',
     access: 'owner',
-    topics: ['company', 'members', 'positions', 'shifts', 'orders', 'pool', 'money', 'alerts'],
+    topics: ['company', 'members', 'shifts', 'orders', 'pool', 'money', 'alerts'],
     answer: gives<CommandCentre>(),
+  },
+  listPresences: {
+    summary: 'Where the workers on shift are: light enough to read again as they move',
+    method: 'GET',
+    path: '/command/positions',
+    access: 'owner',
+    topics: ['positions', 'shifts'],
+    answer: gives<{ items: Presence[] }>(),
   },
 } as const;

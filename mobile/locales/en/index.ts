@@ -1,4 +1,6 @@
 export * from './account';
+export * from './alerts';
+export * from './command';
 export * from './common';
 export * from './debts';
 export * from './failures';

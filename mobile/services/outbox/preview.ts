@@ -1,4 +1,5 @@
 import type {
+  Alert,
   CashHandoff,
   Company,
   Debtor,
@@ -13,6 +14,7 @@ import type { OutboxItem } from './outbox-item';
 
 /** The kinds of record that a queued write can make or change. */
 export interface Records {
+  alert: Alert;
   company: Company;
   customer: Debtor;
   entry: LedgerEntry;

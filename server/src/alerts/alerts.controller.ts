@@ -17,9 +17,9 @@ export class AlertsController {
     return DONE;
   }
 
-  @Serves('dismissAlert')
-  async dismiss(@Input() { caller, params }: Asked<'dismissAlert'>) {
-    await this.alerts.dismiss(caller, params.id);
+  @Serves('dismissAlerts')
+  async dismiss(@Input() { caller, body }: Asked<'dismissAlerts'>) {
+    await this.alerts.dismiss(caller, body.ids);
     return DONE;
   }
 }

@@ -1,4 +1,4 @@
-import type { Alert, AlertKind, Page } from '@tallyrun/contract';
+import { STANDING_ALERTS, type Alert, type AlertKind, type Page } from '@tallyrun/contract';
 import { and, eq, getTableColumns, isNull, not, sql } from 'drizzle-orm';
 import type { Db } from '../database/connection';
 import { mapPage, pageByNumber, type PageQuery } from '../database/paging';
@@ -12,6 +12,8 @@ export type Recipient = string | null;
 
 const sentTo = (recipient: Recipient) =>
   recipient === null ? isNull(alerts.recipientId) : eq(alerts.recipientId, recipient);
+
+const TELLS_OF_AN_EVENT = not(isAnyOf(alerts.kind, STANDING_ALERTS));
 
 const { companyId, recipientId, ...shown } = getTableColumns(alerts);
 
@@ -37,14 +39,6 @@ export async function listAlerts(
 
 export const countUnread = async (db: Db, recipient: Recipient) =>
   await db.$count(alerts, and(sentTo(recipient), not(alerts.read)));
-
-export async function findAlert(db: Db, recipient: Recipient, id: string) {
-  const [alert] = await db
-    .select()
-    .from(alerts)
-    .where(and(sentTo(recipient), eq(alerts.id, id)));
-  return alert;
-}
 
 /** Adds an alert, or brings the values of the one that stands up to date. False if neither. */
 export async function upsertAlert(db: Db, alert: typeof alerts.$inferInsert): Promise<boolean> {
@@ -76,4 +70,8 @@ export async function markRead(db: Db, recipient: Recipient, ids: string[]): Pro
     .update(alerts)
     .set({ read: true })
     .where(and(sentTo(recipient), isAnyOf(alerts.id, ids)));
+}
+
+export async function deleteEventAlerts(db: Db, recipient: Recipient, ids: string[]) {
+  await db.delete(alerts).where(and(sentTo(recipient), isAnyOf(alerts.id, ids), TELLS_OF_AN_EVENT));
 }

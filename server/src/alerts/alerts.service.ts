@@ -1,18 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import {
-  STANDING_ALERTS,
-  type AlertContent,
-  type AlertKind,
-  type Answer,
-  type Member,
-} from '@tallyrun/contract';
+import type { AlertContent, AlertKind, Answer, Member } from '@tallyrun/contract';
 import type { PageQuery } from '../database/paging';
-import { Refusal, visible } from '../http/refusal';
 import type { Actor, Caller } from '../platform/actor';
 import {
   countUnread,
   deleteAlert,
-  findAlert,
+  deleteEventAlerts,
   listAlerts,
   markRead,
   upsertAlert,
@@ -77,9 +70,8 @@ export class AlertsService {
     caller.announce('alerts', inboxOf(caller));
   }
 
-  async dismiss(caller: Caller, id: string): Promise<void> {
-    const { kind, subjectId } = visible(await findAlert(caller.db, inboxOf(caller), id));
-    if (STANDING_ALERTS.includes(kind)) throw new Refusal('wrong_status');
-    await this.clear(caller, kind, subjectId, inboxOf(caller));
+  async dismiss(caller: Caller, ids: string[]): Promise<void> {
+    await deleteEventAlerts(caller.db, inboxOf(caller), ids);
+    caller.announce('alerts', inboxOf(caller));
   }
 }

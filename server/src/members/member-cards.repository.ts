@@ -1,6 +1,5 @@
 import {
   isOnline,
-  pinOf,
   RELIABILITY_DAYS,
   reliabilityOf,
   type Member,
@@ -16,6 +15,7 @@ import { before, DAY } from '../platform/durations';
 import { IS_OPEN_SHIFT, shifts } from '../shifts/shifts.tables';
 import { membershipColumns } from './members.repository';
 import { members, presences } from './members.tables';
+import { presenceOf } from './presence.repository';
 
 export interface CardFilter {
   id?: string;
@@ -62,16 +62,10 @@ export async function listMemberCards(db: Db, now: string, filter: CardFilter): 
     .offset(filter.offset ?? 0)
     .limit(filter.take ?? Number.MAX_SAFE_INTEGER);
 
-  return rows.map(({ presence, ...member }) => {
-    const pin = presence && pinOf(presence);
-    const lastPingAt = presence?.pingedAt ?? null;
-    return {
-      ...member,
-      lastPingAt,
-      online: isOnline(member.shift !== null, lastPingAt, now),
-      lastLocation: pin && presence.locatedAt ? { ...pin, at: presence.locatedAt } : null,
-      locationOff: presence?.locationOff ?? false,
-      reliability: reliabilityOf(member.reliabilityParts),
-    };
-  });
+  return rows.map(({ presence, ...member }) => ({
+    ...member,
+    ...presenceOf(presence),
+    online: isOnline(member.shift !== null, presence?.pingedAt ?? null, now),
+    reliability: reliabilityOf(member.reliabilityParts),
+  }));
 }

@@ -1,7 +1,7 @@
-import type { Point } from '@tallyrun/contract';
-import { eq, sql } from 'drizzle-orm';
+import { pinOf, type Point, type Presence } from '@tallyrun/contract';
+import { and, eq, sql } from 'drizzle-orm';
 import { prepared, type Db } from '../database/connection';
-import { shifts } from '../shifts/shifts.tables';
+import { IS_OPEN_SHIFT, shifts } from '../shifts/shifts.tables';
 import { presences } from './members.tables';
 
 export interface Ping {
@@ -51,4 +51,22 @@ export async function forgetPosition(db: Db, memberId: string): Promise<void> {
     .update(presences)
     .set({ lat: null, lng: null, locatedAt: null, locationOff: false })
     .where(eq(presences.memberId, memberId));
+}
+
+export function presenceOf(row: typeof presences.$inferSelect | null): Omit<Presence, 'id'> {
+  const pin = row && pinOf(row);
+  return {
+    lastPingAt: row?.pingedAt ?? null,
+    lastLocation: pin && row.locatedAt ? { ...pin, at: row.locatedAt } : null,
+    locationOff: row?.locationOff ?? false,
+  };
+}
+
+export async function listPresences(db: Db): Promise<Presence[]> {
+  const rows = await db
+    .select({ presence: presences })
+    .from(presences)
+    .innerJoin(shifts, and(eq(shifts.memberId, presences.memberId), IS_OPEN_SHIFT))
+    .orderBy(presences.memberId);
+  return rows.map(({ presence }) => ({ id: presence.memberId, ...presenceOf(presence) }));
 }

@@ -15,4 +15,9 @@ export class OverviewController {
   commandCentre(@Input() { caller }: Asked<'getCommandCentre'>) {
     return this.overview.commandCentre(caller);
   }
+
+  @Serves('listPresences')
+  presences(@Input() { caller }: Asked<'listPresences'>) {
+    return this.overview.presences(caller);
+  }
 }

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import {
   LIMITS,
   withProfit,
+  type Answer,
   type CommandCentre,
   type PeriodTotals,
   type Today,
@@ -12,6 +13,7 @@ import { sumPeriod } from '../books/journal.repository';
 import { getCompany } from '../companies/companies.repository';
 import type { Db } from '../database/connection';
 import { listMemberCards } from '../members/member-cards.repository';
+import { listPresences } from '../members/presence.repository';
 import { countOrders, listOrders } from '../orders/order-lists.repository';
 import { countDelivered } from '../orders/timeline.repository';
 import type { Caller } from '../platform/actor';
@@ -74,5 +76,9 @@ export class OverviewService {
       workers,
       alerts: alerts.items,
     };
+  }
+
+  async presences({ db }: Caller): Promise<Answer<'listPresences'>> {
+    return { items: await listPresences(db) };
   }
 }

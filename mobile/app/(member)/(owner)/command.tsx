@@ -1,0 +1,1 @@
+export { CommandScreen as default } from '@/features/owner/command/CommandScreen';

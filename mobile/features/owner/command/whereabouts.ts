@@ -1,0 +1,11 @@
+import type { Member } from '@tallyrun/contract';
+import type { TFunction } from 'i18next';
+import type { Format } from '@/utils/format';
+
+/** How far a worker's place on the map can be trusted. */
+export function whereaboutsOf(worker: Member, now: string, format: Format, t: TFunction): string {
+  if (!worker.shift) return t('command.offShift');
+  if (worker.locationOff) return t('command.locationOff');
+  if (!worker.lastLocation) return t('command.noPosition');
+  return t('command.located', { ago: format.ago(worker.lastLocation.at, now) });
+}

@@ -1,0 +1,83 @@
+export const alerts = {
+  title: 'Alerts',
+  bell: 'Alerts, {{unread}} unread',
+  unread: 'Unread',
+  emptyTitle: 'All clear',
+  empty: {
+    owner: 'Cash limits, hand-offs to count and vehicle dates show up here.',
+    worker: 'New orders, cancellations and counted hand-offs show up here.',
+  },
+  markingRead: 'Mark alerts as read',
+  dismiss: 'Dismiss: {{title}}',
+  grant: 'Allow claiming and cash',
+  granted: '{{name}} can claim orders and handle cash',
+  several: '{{total}} new alerts',
+  allowHelp: 'Get a notification when something needs you.',
+  allow: 'Turn on notifications',
+};
+
+export const alertTitles = {
+  member_joined: '{{name}} joined your team',
+  cash_limit: '{{name}} is over the cash limit',
+  handoff_pending: '{{name}} is handing off cash',
+  held_delivery: 'Order {{orderNumber}} needs your decision',
+  long_shift: '{{name}} is still on shift',
+  shift_clash: '{{name}} started two shifts at once',
+  vehicle_clash: '{{plate}} is on two shifts at once',
+  odometer_gap: 'Odometer gap on {{plate}}',
+  odometer_dispute: 'Two end readings for {{plate}}',
+  orders_assigned_one: 'Order {{orderNumber}} is yours',
+  orders_assigned_other: '{{count}} new orders are yours',
+  orders_taken_back_one: 'Order {{orderNumber}} was taken back',
+  orders_taken_back_other: '{{count}} orders were taken back',
+  orders_cancelled_one: 'Order {{orderNumber}} was cancelled',
+  orders_cancelled_other: '{{count}} orders were cancelled',
+  rights_changed: 'Your rights changed',
+  rights_changed_suspended: 'You are suspended',
+  handoff_confirmed: 'Your hand-off was counted',
+};
+
+export const alertDetails = {
+  member_joined: 'They cannot claim orders or handle cash yet',
+  cash_limit: '{{cash}} of {{limit}}',
+  handoff_pending: '{{amount}} to count',
+  held_delivery: '{{name}} delivered it after it changed, and collected {{amount}}',
+  long_shift: 'Started: {{when}}',
+  shift_clash: 'One of them was started offline',
+  vehicle_clash: '{{name}} took it while offline',
+  odometer_gap: '{{name}} started {{km}} above the last reading',
+  odometer_gap_below: '{{name}} started {{km}} below the last reading',
+  odometer_dispute: '{{name}} reported {{reading}} after the shift was closed',
+  orders_assigned_one: 'The owner assigned it to you',
+  orders_assigned_other: 'The owner assigned them to you',
+  orders_taken_back_one: 'You no longer need to deliver it',
+  orders_taken_back_other: 'You no longer need to deliver them',
+  orders_cancelled_one: 'If you picked it up, bring the goods back',
+  orders_cancelled_other: 'Bring back any goods that you picked up',
+  rights_changed: 'You cannot claim orders or handle cash',
+  rights_changed_both: 'You can claim orders and handle cash',
+  rights_changed_claim: 'You can claim orders, but not handle cash',
+  rights_changed_cash: 'You can handle cash, but not claim orders',
+  rights_changed_suspended: 'You can still return goods and hand off cash',
+  handoff_confirmed: '{{amount}}, as expected',
+  handoff_confirmed_short: '{{amount}}, which is {{difference}} short',
+  handoff_confirmed_over: '{{amount}}, which is {{difference}} over',
+};
+
+export const deadlines = {
+  insurance_due: {
+    ahead: 'Insurance ends in {{span}}',
+    now: 'Insurance ends today',
+    past: 'Insurance ended {{span}} ago',
+  },
+  service_due: {
+    ahead: 'Service is due in {{span}}',
+    now: 'Service is due now',
+    past: 'Service is {{span}} overdue',
+  },
+  document_expiring: {
+    ahead: 'A document expires in {{span}}',
+    now: 'A document expires today',
+    past: 'A document expired {{span}} ago',
+  },
+};

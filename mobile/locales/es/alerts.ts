@@ -1,0 +1,83 @@
+export const alerts = {
+  title: 'Avisos',
+  bell: 'Avisos, {{unread}} sin leer',
+  unread: 'Sin leer',
+  emptyTitle: 'Todo en orden',
+  empty: {
+    owner: 'Aquí verás límites de efectivo, entregas de caja por contar y fechas de vehículos.',
+    worker: 'Aquí verás pedidos nuevos, cancelaciones y entregas de caja contadas.',
+  },
+  markingRead: 'Marcar avisos como leídos',
+  dismiss: 'Descartar: {{title}}',
+  grant: 'Permitir bolsa y efectivo',
+  granted: '{{name}} puede tomar pedidos y manejar efectivo',
+  several: '{{total}} avisos nuevos',
+  allowHelp: 'Recibe una notificación cuando algo te necesite.',
+  allow: 'Activar notificaciones',
+};
+
+export const alertTitles = {
+  member_joined: '{{name}} se unió a tu equipo',
+  cash_limit: '{{name}} supera el límite de efectivo',
+  handoff_pending: '{{name}} entrega su caja',
+  held_delivery: 'El pedido {{orderNumber}} espera tu decisión',
+  long_shift: '{{name}} sigue de turno',
+  shift_clash: '{{name}} empezó dos turnos a la vez',
+  vehicle_clash: '{{plate}} está en dos turnos a la vez',
+  odometer_gap: 'Salto de kilometraje en {{plate}}',
+  odometer_dispute: 'Dos lecturas finales para {{plate}}',
+  orders_assigned_one: 'El pedido {{orderNumber}} es tuyo',
+  orders_assigned_other: 'Tienes {{count}} pedidos nuevos',
+  orders_taken_back_one: 'Te retiraron el pedido {{orderNumber}}',
+  orders_taken_back_other: 'Te retiraron {{count}} pedidos',
+  orders_cancelled_one: 'Se canceló el pedido {{orderNumber}}',
+  orders_cancelled_other: 'Se cancelaron {{count}} pedidos',
+  rights_changed: 'Tus permisos cambiaron',
+  rights_changed_suspended: 'Tu cuenta está suspendida',
+  handoff_confirmed: 'Tu entrega de caja está contada',
+};
+
+export const alertDetails = {
+  member_joined: 'Aún no puede tomar pedidos ni manejar efectivo',
+  cash_limit: '{{cash}} de {{limit}}',
+  handoff_pending: '{{amount}} por contar',
+  held_delivery: '{{name}} lo entregó tras un cambio y cobró {{amount}}',
+  long_shift: 'Inicio: {{when}}',
+  shift_clash: 'Uno de ellos empezó sin conexión',
+  vehicle_clash: '{{name}} lo tomó sin conexión',
+  odometer_gap: '{{name}} empezó {{km}} por encima de la última lectura',
+  odometer_gap_below: '{{name}} empezó {{km}} por debajo de la última lectura',
+  odometer_dispute: '{{name}} indicó {{reading}} con el turno ya cerrado',
+  orders_assigned_one: 'Te lo asignó el responsable',
+  orders_assigned_other: 'Te los asignó el responsable',
+  orders_taken_back_one: 'Ya no tienes que entregarlo',
+  orders_taken_back_other: 'Ya no tienes que entregarlos',
+  orders_cancelled_one: 'Si lo recogiste, devuelve la mercancía',
+  orders_cancelled_other: 'Devuelve la mercancía que hayas recogido',
+  rights_changed: 'No puedes tomar pedidos ni manejar efectivo',
+  rights_changed_both: 'Puedes tomar pedidos y manejar efectivo',
+  rights_changed_claim: 'Puedes tomar pedidos, pero no manejar efectivo',
+  rights_changed_cash: 'Puedes manejar efectivo, pero no tomar pedidos',
+  rights_changed_suspended: 'Aún puedes devolver mercancía y entregar la caja',
+  handoff_confirmed: '{{amount}}, lo esperado',
+  handoff_confirmed_short: '{{amount}}: faltan {{difference}}',
+  handoff_confirmed_over: '{{amount}}: sobran {{difference}}',
+};
+
+export const deadlines = {
+  insurance_due: {
+    ahead: 'El seguro vence en {{span}}',
+    now: 'El seguro vence hoy',
+    past: 'El seguro venció hace {{span}}',
+  },
+  service_due: {
+    ahead: 'Toca revisión en {{span}}',
+    now: 'Ya toca revisión',
+    past: 'La revisión lleva {{span}} de retraso',
+  },
+  document_expiring: {
+    ahead: 'Un documento caduca en {{span}}',
+    now: 'Un documento caduca hoy',
+    past: 'Un documento caducó hace {{span}}',
+  },
+};
