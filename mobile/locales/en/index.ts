@@ -5,4 +5,5 @@ export * from './common';
 export * from './debts';
 export * from './failures';
 export * from './money';
+export * from './orders';
 export * from './today';

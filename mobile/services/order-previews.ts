@@ -1,0 +1,104 @@
+import {
+  ACTIVE_STATUSES,
+  add,
+  effectOf,
+  foldText,
+  type Order,
+  type OrderDetail,
+  type OrderView,
+  type Query,
+} from '@tallyrun/contract';
+import type { OutboxItem } from './outbox/outbox-item';
+import { previewedList, previewedRows, type RecordChange, type Shown } from './outbox/preview';
+import { serverNow } from './server-clock';
+
+export type ShownOrder = Shown<OrderDetail>;
+
+const BLANK_DETAILS: Omit<OrderDetail, keyof Order> = {
+  customerBalance: null,
+  runStops: null,
+  copyOfId: null,
+  signature: null,
+  timeline: [],
+  heldDeliveries: [],
+  moneyRows: [],
+};
+
+export const withBlankDetails = (order: Shown<Order>): ShownOrder => ({
+  ...BLANK_DETAILS,
+  ...order,
+});
+
+/** What any order starts with. Its number is 0 until the server has given it one. */
+export const freshOrder = () => ({
+  ...BLANK_DETAILS,
+  number: 0,
+  version: 0,
+  goodsInHand: false,
+  held: false,
+  copyId: null,
+  flag: null,
+  suggestion: null,
+  claimedAt: null,
+  pickedUpAt: null,
+  deliveredAt: null,
+  recipientName: null,
+  proofPhotoKey: null,
+  collectedAmount: null,
+  method: null,
+  reasonCode: null,
+  reasonNote: null,
+  correction: null,
+  createdAt: serverNow(),
+});
+
+export function orderChange(
+  { pending: _pending, localFile: _localFile, ...order }: Shown<Order>,
+  patch: Partial<OrderDetail> = {},
+): RecordChange<'order'> {
+  // The details that a screen shows hold earlier queued money, which must not count twice.
+  const record = { ...order, ...BLANK_DETAILS };
+  return { kind: 'order', id: order.id, record, patch };
+}
+
+export function isInView(order: Order, view: OrderView | undefined): boolean {
+  if (view === 'active') return ACTIVE_STATUSES.includes(order.status);
+  if (view === 'goods') return order.goodsInHand;
+  return view === undefined || order.status === view;
+}
+
+/** A list after queued writes, which may have moved orders into it or out of it. */
+export function previewedOrders(
+  writes: readonly OutboxItem[],
+  orders: readonly Order[],
+  { status, assigneeId, runId, q = '' }: Query<'listOrders'>,
+): Shown<Order>[] {
+  const found = new Set(orders.map((order) => order.id));
+  const matchesSearch = ({ id, address, customer }: Order) =>
+    found.has(id) || foldText(`${address} ${customer?.name ?? ''}`).includes(foldText(q));
+  return previewedList(writes, 'order', orders).filter(
+    (order) =>
+      isInView(order, status) &&
+      (!assigneeId || order.assigneeId === assigneeId) &&
+      (!runId || order.runId === runId) &&
+      matchesSearch(order),
+  );
+}
+
+/** Orders in full after queued writes, with the money that those will book. */
+export function previewedDetails(
+  writes: readonly OutboxItem[],
+  orders: readonly OrderDetail[],
+): ShownOrder[] {
+  const rows = previewedRows(writes).reverse();
+  return previewedList(writes, 'order', orders)
+    .map(withBlankDetails)
+    .map((order) => {
+      const { debt } = effectOf(rows.filter((row) => row.customerId === order.customerId));
+      return {
+        ...order,
+        customerBalance: order.customerBalance === null ? null : add(order.customerBalance, debt),
+        moneyRows: [...order.moneyRows, ...rows.filter((row) => row.orderId === order.id)],
+      };
+    });
+}
