@@ -22,6 +22,7 @@ export * from './input/number-fields';
 export * from './input/problems';
 export * from './input/typed-number';
 export * from './rules/amounts';
+export * from './rules/desk-rules';
 export * from './rules/folded-text';
 export * from './rules/geometry';
 export * from './rules/money-events';
