@@ -16,6 +16,7 @@ CREATE TABLE "users" (
 	"identity" text NOT NULL,
 	"active_company_id" uuid,
 	"active_member_id" uuid,
+	"former_company_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "users_identity_unique" UNIQUE("identity")
 );
@@ -137,6 +138,18 @@ CREATE TABLE "customers" (
 );
 --> statement-breakpoint
 ALTER TABLE "customers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "documents" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"file_key" uuid NOT NULL,
+	"expires_at" date,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "documents_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "documents" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "maps" (
 	"id" uuid PRIMARY KEY NOT NULL
 );
@@ -155,6 +168,7 @@ CREATE TABLE "media" (
 	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"member_id" uuid NOT NULL,
+	"kind" text NOT NULL,
 	"content_type" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "media_company_id_id_pk" PRIMARY KEY("company_id","id")
@@ -363,6 +377,8 @@ ALTER TABLE "journal" ADD CONSTRAINT "journal_shift" FOREIGN KEY ("company_id","
 ALTER TABLE "journal" ADD CONSTRAINT "journal_vehicle" FOREIGN KEY ("company_id","vehicle_id") REFERENCES "public"."vehicles"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "handoffs" ADD CONSTRAINT "handoffs_member" FOREIGN KEY ("company_id","member_id") REFERENCES "public"."members"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_member" FOREIGN KEY ("company_id","member_id") REFERENCES "public"."members"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_file" FOREIGN KEY ("company_id","file_key") REFERENCES "public"."media"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_member" FOREIGN KEY ("company_id","member_id") REFERENCES "public"."members"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -398,6 +414,9 @@ CREATE INDEX "handoffs_by_member" ON "handoffs" USING btree ("company_id","membe
 CREATE INDEX "customers_by_age" ON "customers" USING btree ("company_id","seq");--> statement-breakpoint
 CREATE INDEX "customers_by_phone" ON "customers" USING btree ("company_id","phone_key");--> statement-breakpoint
 CREATE INDEX "customers_by_name" ON "customers" USING btree ("company_id","name_key");--> statement-breakpoint
+CREATE UNIQUE INDEX "documents_by_file" ON "documents" USING btree ("company_id","file_key");--> statement-breakpoint
+CREATE INDEX "documents_by_member" ON "documents" USING btree ("company_id","member_id");--> statement-breakpoint
+CREATE INDEX "documents_by_expiry" ON "documents" USING btree ("company_id","expires_at") WHERE expires_at is not null;--> statement-breakpoint
 CREATE INDEX "streets_by_key" ON "streets" USING btree ("key");--> statement-breakpoint
 CREATE INDEX "media_by_member" ON "media" USING btree ("company_id","member_id");--> statement-breakpoint
 CREATE INDEX "members_by_user" ON "members" USING btree ("user_id");--> statement-breakpoint
@@ -409,6 +428,8 @@ CREATE INDEX "orders_by_run" ON "orders" USING btree ("company_id","run_id","sto
 CREATE INDEX "orders_active" ON "orders" USING btree ("company_id","assignee_id") WHERE orders.status in ('assigned', 'picked_up');--> statement-breakpoint
 CREATE INDEX "orders_goods_in_hand" ON "orders" USING btree ("company_id","assignee_id") WHERE orders.goods_in_hand;--> statement-breakpoint
 CREATE INDEX "timeline_by_shift" ON "timeline" USING btree ("company_id","shift_id") WHERE shift_id is not null;--> statement-breakpoint
+CREATE INDEX "timeline_creations" ON "timeline" USING btree ("company_id","occurred_at") WHERE action = 'create';--> statement-breakpoint
+CREATE INDEX "timeline_refusals" ON "timeline" USING btree ("company_id","occurred_at") WHERE status = 'refused';--> statement-breakpoint
 CREATE INDEX "timeline_tally_by_time" ON "timeline" USING btree ("company_id","occurred_at","tally") WHERE tally is not null;--> statement-breakpoint
 CREATE INDEX "timeline_tally_by_worker" ON "timeline" USING btree ("company_id","worker_id","occurred_at","tally") WHERE tally is not null;--> statement-breakpoint
 CREATE INDEX "idempotency_keys_by_age" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
@@ -416,6 +437,7 @@ CREATE INDEX "runs_by_age" ON "runs" USING btree ("company_id","seq");--> statem
 CREATE UNIQUE INDEX "shifts_one_open" ON "shifts" USING btree ("company_id","member_id") WHERE shifts.status = 'open';--> statement-breakpoint
 CREATE INDEX "shifts_open_by_vehicle" ON "shifts" USING btree ("company_id","vehicle_id") WHERE shifts.status = 'open';--> statement-breakpoint
 CREATE INDEX "shifts_by_time" ON "shifts" USING btree ("company_id","started_at","seq");--> statement-breakpoint
+CREATE INDEX "shifts_driven_by_end" ON "shifts" USING btree ("company_id","ended_at") WHERE vehicle_id is not null;--> statement-breakpoint
 CREATE INDEX "shifts_by_member" ON "shifts" USING btree ("company_id","member_id","started_at","seq");--> statement-breakpoint
 CREATE INDEX "shifts_by_vehicle" ON "shifts" USING btree ("company_id","vehicle_id","started_at","seq");--> statement-breakpoint
 CREATE POLICY "may_select" ON "alerts" AS PERMISSIVE FOR SELECT TO public USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid) and (((select current_setting('app.scope', true) = 'company') or (recipient_id = (select nullif(current_setting('app.member_id', true), '')::uuid)))));--> statement-breakpoint
@@ -437,6 +459,8 @@ CREATE POLICY "may_delete" ON "companies" AS PERMISSIVE FOR DELETE TO public USI
 CREATE POLICY "may_select" ON "customers" AS PERMISSIVE FOR SELECT TO public USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid) and (((select current_setting('app.scope', true) = 'company') or (exists (select from orders where customer_id = customers.id and assignee_id = (select nullif(current_setting('app.member_id', true), '')::uuid) offset 0)))));--> statement-breakpoint
 CREATE POLICY "may_insert" ON "customers" AS PERMISSIVE FOR INSERT TO public WITH CHECK (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid) and ((select current_setting('app.scope', true) = 'company')));--> statement-breakpoint
 CREATE POLICY "may_update" ON "customers" AS PERMISSIVE FOR UPDATE TO public USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid) and ((select current_setting('app.scope', true) = 'company')));--> statement-breakpoint
+CREATE POLICY "may_select" ON "documents" AS PERMISSIVE FOR SELECT TO public USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid) and (((select current_setting('app.scope', true) = 'company') or (member_id = (select nullif(current_setting('app.member_id', true), '')::uuid)))));--> statement-breakpoint
+CREATE POLICY "may_insert" ON "documents" AS PERMISSIVE FOR INSERT TO public WITH CHECK (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid) and (((select current_setting('app.scope', true) = 'company') or (member_id = (select nullif(current_setting('app.member_id', true), '')::uuid)))));--> statement-breakpoint
 CREATE POLICY "may_select" ON "media" AS PERMISSIVE FOR SELECT TO public USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid) and (((select current_setting('app.scope', true) = 'company') or (member_id = (select nullif(current_setting('app.member_id', true), '')::uuid)))));--> statement-breakpoint
 CREATE POLICY "may_insert" ON "media" AS PERMISSIVE FOR INSERT TO public WITH CHECK (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid) and (((select current_setting('app.scope', true) = 'company') or (member_id = (select nullif(current_setting('app.member_id', true), '')::uuid)))));--> statement-breakpoint
 CREATE POLICY "may_update" ON "media" AS PERMISSIVE FOR UPDATE TO public USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid) and ((select current_setting('app.scope', true) = 'company')));--> statement-breakpoint

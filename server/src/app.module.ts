@@ -7,6 +7,8 @@ import { CashModule } from './cash/cash.module';
 import { CompaniesModule } from './companies/companies.module';
 import { CustomersModule } from './customers/customers.module';
 import type { Database } from './database/database';
+import { DeparturesModule } from './departures/departures.module';
+import { DocumentsModule } from './documents/documents.module';
 import { CallInterceptor } from './http/call.interceptor';
 import { Idempotency } from './http/idempotency';
 import { RefusalFilter } from './http/refusal.filter';
@@ -18,6 +20,7 @@ import { OrdersModule } from './orders/orders.module';
 import { OverviewModule } from './overview/overview.module';
 import { PlatformModule } from './platform/platform.module';
 import type { Surroundings } from './platform/surroundings';
+import { ReportsModule } from './reports/reports.module';
 import { ShiftsModule } from './shifts/shifts.module';
 import { VehiclesModule } from './vehicles/vehicles.module';
 
@@ -29,12 +32,15 @@ import { VehiclesModule } from './vehicles/vehicles.module';
     CashModule,
     CompaniesModule,
     CustomersModule,
+    DeparturesModule,
+    DocumentsModule,
     LedgerModule,
     MapsModule,
     MediaModule,
     MembersModule,
     OrdersModule,
     OverviewModule,
+    ReportsModule,
     ShiftsModule,
     VehiclesModule,
   ],

@@ -5,12 +5,15 @@ import { bookCalls } from '../domains/books';
 import { cashCalls } from '../domains/cash';
 import { companyCalls } from '../domains/companies';
 import { customerCalls } from '../domains/customers';
+import { departureCalls } from '../domains/departures';
+import { documentCalls } from '../domains/documents';
 import { ledgerCalls } from '../domains/ledger';
 import { mapCalls } from '../domains/maps';
 import { mediaCalls } from '../domains/media';
 import { memberCalls } from '../domains/members';
 import { orderCalls } from '../domains/order-calls';
 import { overviewCalls } from '../domains/overview';
+import { reportCalls } from '../domains/reports';
 import { shiftCalls } from '../domains/shifts';
 import { vehicleCalls } from '../domains/vehicles';
 import type { Call } from './call';
@@ -23,12 +26,15 @@ export const calls = {
   ...cashCalls,
   ...companyCalls,
   ...customerCalls,
+  ...departureCalls,
+  ...documentCalls,
   ...ledgerCalls,
   ...mapCalls,
   ...mediaCalls,
   ...memberCalls,
   ...orderCalls,
   ...overviewCalls,
+  ...reportCalls,
   ...shiftCalls,
   ...vehicleCalls,
 } satisfies Record<string, Call>;

@@ -26,6 +26,8 @@ export const REFUSALS = {
   already_exists: [409, 'A record with that id exists already.'],
   key_reused: [409, 'That Idempotency-Key was used for another request.'],
   already_member: [409, 'This account belongs to a company already.'],
+  still_in_hand: [409, 'The worker still has cash, goods, orders or an open shift.'],
+  owns_company: [409, "An owner's account goes by closing the company."],
   currency_fixed: [409, 'The currency cannot change once money is recorded.'],
   already_taken: [409, 'Already taken.'],
   wrong_status: [409, 'The record is not in a state that allows this.'],

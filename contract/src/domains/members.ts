@@ -12,6 +12,7 @@ import { amountOrZero, wholeNumber } from '../input/number-fields';
 import type { Point } from '../rules/geometry';
 import type { Rights } from '../rules/rights';
 import type { ReliabilityParts } from '../rules/standing';
+import type { DocumentRef } from './documents';
 import type { Transport } from './shifts';
 
 export const ROLES = ['owner', 'worker'] as const;
@@ -31,6 +32,9 @@ export interface Membership extends Rights {
 
 /** A membership with where the member is and what they hold. */
 export interface Member extends Membership {
+  /** The address that they sign in with, while they are in the company. */
+  email: string | null;
+  documents: DocumentRef[];
   online: boolean;
   lastPingAt: string | null;
   lastLocation: (Point & { at: string }) | null;
@@ -50,7 +54,8 @@ const topics = ['members', 'positions', 'shifts', 'orders', 'money'] as const;
 
 export const memberCalls = {
   listMembers: {
-    summary: 'The team by name; a worker gets only themselves',
+    summary:
+      'The team by name, with former workers until they are paid; a worker gets only themselves',
     method: 'GET',
     path: '/members',
     access: 'member',

@@ -19,6 +19,8 @@ export const failures = {
   already_exists: 'This has been saved already.',
   key_reused: 'An earlier version of this was saved already.',
   already_member: 'This account is in a company already.',
+  still_in_hand: 'You still have cash, goods, orders or an open shift.',
+  owns_company: 'Close the company to delete this account.',
   currency_fixed: 'The currency cannot change once money has been recorded.',
   already_taken: 'Already taken',
   wrong_status: 'It changed in the meantime, so this is no longer possible.',

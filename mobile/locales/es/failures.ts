@@ -19,6 +19,8 @@ export const failures = {
   already_exists: 'Esto ya estaba guardado.',
   key_reused: 'Ya se guardó una versión anterior de esto.',
   already_member: 'Esta cuenta ya está en una empresa.',
+  still_in_hand: 'Aún tienes efectivo, mercancía, pedidos o un turno abierto.',
+  owns_company: 'Cierra la empresa para eliminar esta cuenta.',
   currency_fixed: 'La moneda no se puede cambiar después de registrar dinero.',
   already_taken: 'Ya lo tomó otra persona',
   wrong_status: 'Cambió mientras tanto y ya no es posible.',

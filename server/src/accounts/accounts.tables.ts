@@ -8,6 +8,8 @@ export const users = pgTable('users', {
   // The way from a token into a company, which row security hides until this has been read.
   activeCompanyId: uuid(),
   activeMemberId: uuid(),
+  /** Where their name must be forgotten if they delete the account. */
+  formerCompanyIds: uuid().array().notNull().default([]),
   createdAt: instant().notNull(),
 });
 

@@ -1,5 +1,6 @@
 import pg from 'pg';
 import { Subject } from 'rxjs';
+import { logFault } from '../platform/logging';
 import { StartupError } from '../platform/startup';
 import { Connection } from './connection';
 import { DatabaseAway, SQL_STATE, sqlStateOf } from './faults';
@@ -96,6 +97,7 @@ export class Database {
       const result = await work(tx);
       await tx.commit();
       if (tx.changes.length > 0) this.changes.next(tx.changes);
+      for (const finish of tx.afterCommit) await finish().catch(logFault);
       return result;
     } catch (error) {
       await tx.rollback().catch((cause: unknown) => {

@@ -26,6 +26,8 @@ export class Transaction {
   readonly db: Db;
   /** Passed on to listeners once the transaction has committed. */
   readonly changes: Change[] = [];
+  /** What cannot be taken back, like deleting a file, and so waits for the commit. */
+  readonly afterCommit: (() => Promise<void>)[] = [];
   /** The first failure among the statements that were not waited for. */
   failure: Error | undefined;
 

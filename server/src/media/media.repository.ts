@@ -21,3 +21,7 @@ export async function insertFile(db: Db, file: typeof media.$inferInsert) {
 export async function setReader(db: Db, id: string, memberId: string) {
   await db.update(media).set({ memberId }).where(eq(media.id, id));
 }
+
+export async function deleteFile(db: Db, id: string) {
+  await db.delete(media).where(eq(media.id, id));
+}

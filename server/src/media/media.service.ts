@@ -4,7 +4,7 @@ import type { Answer, Query } from '@tallyrun/contract';
 import { Disk } from 'flydrive';
 import { Refusal, visible } from '../http/refusal';
 import type { Caller } from '../platform/actor';
-import { findFile, insertFile, setReader } from './media.repository';
+import { deleteFile, findFile, insertFile, setReader } from './media.repository';
 import { isPdf, redraw } from './pictures';
 
 const JPEG = 'image/jpeg';
@@ -19,7 +19,11 @@ const pathOf = ({ company }: Caller, fileKey: string, size?: 'thumbnail') =>
 export class MediaService {
   constructor(private readonly storage: Disk) {}
 
-  async upload(caller: Caller, file: Buffer, kind: FileKind): Promise<Answer<'uploadMedia'>> {
+  async upload(
+    caller: Caller,
+    file: Buffer,
+    kind: FileKind = 'photo',
+  ): Promise<Answer<'uploadMedia'>> {
     const fileKey = randomUUID();
     const contentType = kind === 'document' && isPdf(file) ? PDF : JPEG;
     if (contentType === PDF) {
@@ -34,6 +38,7 @@ export class MediaService {
     await insertFile(caller.db, {
       id: fileKey,
       memberId: caller.member.id,
+      kind,
       contentType,
       createdAt: caller.now,
     });
@@ -57,9 +62,20 @@ export class MediaService {
   ): Promise<void> {
     if (!fileKey) return;
     const file = visible(await findFile(caller.db, fileKey));
-    if (kind === 'photo' && file.contentType !== JPEG) throw new Refusal('unsupported_file');
+    if (file.kind !== kind) throw new Refusal('unsupported_file');
     if (file.memberId === memberId) return;
     if (file.memberId !== caller.member.id) throw new Refusal('access_denied');
     await setReader(caller.db, fileKey, memberId);
+  }
+
+  async erase(caller: Caller, fileKey: string): Promise<void> {
+    await caller.asCompany(() => deleteFile(caller.db, fileKey));
+    for (const size of [undefined, 'thumbnail'] as const) {
+      caller.tx.afterCommit.push(() => this.storage.delete(pathOf(caller, fileKey, size)));
+    }
+  }
+
+  eraseAll({ tx, company }: Caller): void {
+    tx.afterCommit.push(() => this.storage.deleteAll(company.id));
   }
 }

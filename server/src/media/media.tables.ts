@@ -9,6 +9,8 @@ export const media = pgTable(
     ...companyRecord(),
     /** Who may read it besides the owner: its sender, or the worker whose record it is on. */
     memberId: uuid().notNull(),
+    /** Documents can be deleted and proofs cannot, so a file never changes from one to the other. */
+    kind: text({ enum: ['photo', 'document'] }).notNull(),
     contentType: text().notNull(),
     createdAt: instant().notNull(),
   },

@@ -6,10 +6,12 @@ import {
   type ReliabilityParts,
   type Role,
 } from '@tallyrun/contract';
-import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, ne, or, sql, type SQL } from 'drizzle-orm';
+import { contactsOf } from '../accounts/identity';
 import { balanceOf } from '../books/balances.repository';
 import type { Db } from '../database/connection';
 import { eqIfGiven } from '../database/statements';
+import { documentsOf } from '../documents/documents.repository';
 import { HAS_GOODS_IN_HAND, IS_ACTIVE, orders, timeline } from '../orders/orders.tables';
 import { before, DAY } from '../platform/durations';
 import { IS_OPEN_SHIFT, shifts } from '../shifts/shifts.tables';
@@ -35,11 +37,20 @@ const tallySince = (since: string) => sql<ReliabilityParts>`(
   from ${timeline}
   where worker_id = ${members.id} and tally is not null and occurred_at >= ${since})`;
 
-/** Members with all that they hold. Former members are found only by their id. */
+const ON_THE_BOOKS = or(
+  ne(members.status, 'former'),
+  ne(balanceOf('cash', members.id), 0),
+  ne(balanceOf('owed', members.id), 0),
+);
+
+/** Members with all that they hold. Former members who are settled are found only by their id. */
 export async function listMemberCards(db: Db, now: string, filter: CardFilter): Promise<Member[]> {
   const rows = await db
     .select({
       ...membershipColumns,
+      identity: sql<string | null>`(
+        select identity from users where id = ${members.userId} and active_member_id = ${members.id})`,
+      documents: documentsOf(members.id),
       presence: presences,
       shift: { id: shifts.id, transport: shifts.transport, startedAt: shifts.startedAt },
       cashInHand: balanceOf('cash', members.id),
@@ -54,7 +65,7 @@ export async function listMemberCards(db: Db, now: string, filter: CardFilter): 
     .leftJoin(shifts, and(eq(shifts.memberId, members.id), IS_OPEN_SHIFT))
     .where(
       and(
-        filter.id ? eq(members.id, filter.id) : ne(members.status, 'former'),
+        filter.id ? eq(members.id, filter.id) : ON_THE_BOOKS,
         eqIfGiven(members.role, filter.role),
       ),
     )
@@ -62,9 +73,10 @@ export async function listMemberCards(db: Db, now: string, filter: CardFilter): 
     .offset(filter.offset ?? 0)
     .limit(filter.take ?? Number.MAX_SAFE_INTEGER);
 
-  return rows.map(({ presence, ...member }) => ({
+  return rows.map(({ presence, identity, ...member }) => ({
     ...member,
     ...presenceOf(presence),
+    email: identity && contactsOf(identity).email,
     online: isOnline(member.shift !== null, presence?.pingedAt ?? null, now),
     reliability: reliabilityOf(member.reliabilityParts),
   }));

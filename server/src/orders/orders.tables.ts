@@ -148,6 +148,12 @@ export const timeline = pgTable(
     index('timeline_by_shift')
       .on(t.companyId, t.shiftId)
       .where(sql`shift_id is not null`),
+    index('timeline_creations')
+      .on(t.companyId, t.occurredAt)
+      .where(sql`action = 'create'`),
+    index('timeline_refusals')
+      .on(t.companyId, t.occurredAt)
+      .where(sql`status = 'refused'`),
     index('timeline_tally_by_time')
       .on(t.companyId, t.occurredAt, t.tally)
       .where(sql`tally is not null`),

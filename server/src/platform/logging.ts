@@ -1,4 +1,4 @@
-import type { LoggerService } from '@nestjs/common';
+import { Logger, type LoggerService } from '@nestjs/common';
 import type { FastifyBaseLogger } from 'fastify';
 import { withoutParameters } from '../database/faults';
 
@@ -14,6 +14,10 @@ export function describeFault(fault: unknown): Record<string, unknown> {
     .map((frame) => frame.trim());
   const cause = error.cause === undefined ? undefined : describeFault(error.cause);
   return { fault: error.constructor.name, code, table, column, constraint, routine, frames, cause };
+}
+
+export function logFault(fault: unknown): void {
+  Logger.error(describeFault(fault));
 }
 
 /** Sends Nest's log through Fastify's pino, so that there is one log. */

@@ -1,14 +1,9 @@
-import {
-  Injectable,
-  Logger,
-  type OnApplicationBootstrap,
-  type OnModuleDestroy,
-} from '@nestjs/common';
+import { Injectable, type OnApplicationBootstrap, type OnModuleDestroy } from '@nestjs/common';
 import { listCompanies } from '../companies/companies.repository';
 import { Database } from '../database/database';
 import type { Transaction } from '../database/transaction';
 import { Actor, type ActingCompany } from './actor';
-import { describeFault } from './logging';
+import { logFault } from './logging';
 import { Clock } from './surroundings';
 
 const INTERVAL_MS = 5 * 60_000;
@@ -46,7 +41,7 @@ export class Sweeps implements OnApplicationBootstrap, OnModuleDestroy {
   }
 
   run(): Promise<void> {
-    return (this.running = this.running.then(() => this.sweep().catch(report)));
+    return (this.running = this.running.then(() => this.sweep().catch(logFault)));
   }
 
   onApplicationBootstrap(): void {
@@ -70,11 +65,7 @@ export class Sweeps implements OnApplicationBootstrap, OnModuleDestroy {
       if (!this.timer) return;
       await this.actFor(company, async (actor) => {
         for (const task of this.companyTasks) await task(actor);
-      }).catch(report);
+      }).catch(logFault);
     }
   }
-}
-
-function report(error: unknown): void {
-  Logger.error(describeFault(error));
 }

@@ -47,6 +47,9 @@ export const shifts = pgTable(
     uniqueIndex('shifts_one_open').on(t.companyId, t.memberId).where(IS_OPEN_SHIFT),
     index('shifts_open_by_vehicle').on(t.companyId, t.vehicleId).where(IS_OPEN_SHIFT),
     index('shifts_by_time').on(t.companyId, t.startedAt, t.seq),
+    index('shifts_driven_by_end')
+      .on(t.companyId, t.endedAt)
+      .where(sql`vehicle_id is not null`),
     index('shifts_by_member').on(t.companyId, t.memberId, t.startedAt, t.seq),
     index('shifts_by_vehicle').on(t.companyId, t.vehicleId, t.startedAt, t.seq),
     ...companyPolicies({ select: OWNER_OR_OWN, insert: OWNER_OR_OWN, update: OWNER }),
