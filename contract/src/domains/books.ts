@@ -33,7 +33,7 @@ export interface MoneyRow extends Required<MoneyLine> {
   recordedAt: string;
 }
 
-/** A row of a statement, with what it did to that statement's balance. */
+/** A row of a statement, with what it did to the balance. The API signs its `amount` the same way. */
 export interface StatementRow extends MoneyRow {
   change: number;
 }

@@ -42,7 +42,7 @@ export const customerCalls = {
     method: 'GET',
     path: '/customers',
     access: 'owner',
-    query: shape({ ...pageFields, q: text(200) }),
+    query: shape({ ...pageFields, q: text() }),
     topics: ['orders', 'money'],
     answer: gives<Page<Debtor>>(),
   },

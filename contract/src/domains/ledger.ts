@@ -6,22 +6,15 @@ import {
   filledText,
   flag,
   id,
-  instant,
   pageFields,
   shape,
   text,
 } from '../input/fields';
 import { positiveAmount } from '../input/number-fields';
-import {
-  AUTOMATIC_CATEGORIES,
-  ENTRY_TYPES,
-  METHODS,
-  type EntryType,
-  type Totals,
-} from '../rules/money-lines';
+import { ENTRY_TYPES, METHODS, type EntryType, type Totals } from '../rules/money-lines';
 import type { MoneyRow } from './books';
 
-/** The categories that the app offers. The API takes any short text but the automatic ones. */
+/** The categories that the app offers. The API takes any short text. */
 export const OFFERED_CATEGORIES = {
   expense: [
     'fuel',
@@ -69,9 +62,7 @@ const filterFields = {
 
 const entryFields = {
   type: choice(ENTRY_TYPES),
-  category: filledText(60).test('typed', 'not_allowed', (category) => {
-    return !AUTOMATIC_CATEGORIES.some((automatic) => automatic === category?.trim());
-  }),
+  category: filledText(60),
   amount: positiveAmount(),
   method: choice(METHODS),
   note: text().nullable(),
@@ -135,7 +126,9 @@ export const ledgerCalls = {
     method: 'DELETE',
     path: '/ledger/:id',
     access: 'member',
-    query: shape({ occurredAt: instant() }),
+    // Some clients and proxies drop the body of a DELETE.
+    query: shape(fieldWorkFields),
+    body: shape(fieldWorkFields),
     answer: gives<LedgerEntry>(),
   },
 } as const;

@@ -17,7 +17,7 @@ import {
 import { amountOrZero, wholeNumber } from '../input/number-fields';
 import { METHODS } from '../rules/money-lines';
 import { ORDER_STATUSES, REASON_CODES } from '../rules/order-path';
-import type { Order, OrderCounts, OrderDetail, OrderView } from './orders';
+import type { ListedHeldDelivery, Order, OrderCounts, OrderDetail, OrderView } from './orders';
 
 /** `stop` is the order to drive them in. `nearest` needs `lat` and `lng`. */
 export const ORDER_SORTS = ['newest', 'oldest', 'fee', 'nearest', 'stop'] as const;
@@ -67,7 +67,7 @@ export const orderCalls = {
       runId: id(),
       assigneeId: id(),
       customerId: id(),
-      q: text(200),
+      q: text(),
       sort: choice(ORDER_SORTS),
     }),
     answer: gives<Page<Order>>(),
@@ -222,6 +222,16 @@ export const orderCalls = {
       courierFee: amountOrZero(),
       reason: requiredText(),
     }),
+  },
+  listHeldDeliveries: {
+    summary:
+      'Held deliveries that wait, newest first; a worker also gets their dismissed ones for a day',
+    method: 'GET',
+    path: '/held-deliveries',
+    access: 'member',
+    query: shape(pageFields),
+    topics: ['orders', 'money'],
+    answer: gives<Page<ListedHeldDelivery>>(),
   },
   acceptHeldDelivery: {
     ...step,

@@ -104,6 +104,11 @@ export interface HeldDelivery extends Proof {
   occurredAt: string;
 }
 
+export interface ListedHeldDelivery extends HeldDelivery {
+  orderNumber: number;
+  address: string;
+}
+
 export interface OrderDetail extends Order {
   /** Null where the caller may not see it. */
   customerBalance: number | null;

@@ -2,6 +2,8 @@ export type NumberReading =
   | { value: number; problem?: undefined }
   | { value?: undefined; problem: 'not_a_number' | 'ambiguous_number' };
 
+// Far more than any amount needs. The patterns below are slow on a page of spaces.
+const LONGEST = 64;
 const CURRENCY_SIGN = /^[A-Z]{0,3}\p{Sc}\s*|\s*\p{Sc}$/u;
 const MINUS = /^[-−]\s*/;
 const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
@@ -14,6 +16,7 @@ const GROUPED = /^([1-9]\d{0,2}([.,'’ ])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d*|
  * `1.234` is a thousand in one country and a little over one in the next, so it is never guessed.
  */
 export function readNumber(typed: string): NumberReading {
+  if (typed.trim().length > LONGEST) return { problem: 'not_a_number' };
   const text = typed.normalize('NFKC').trim().replace(CURRENCY_SIGN, '');
   const digits = text.replace(MINUS, '').replace(CURRENCY_SIGN, '');
   if (AMBIGUOUS.test(digits)) return { problem: 'ambiguous_number' };

@@ -25,8 +25,6 @@ export const LINE_KINDS = [
 ] as const;
 export type LineKind = (typeof LINE_KINDS)[number];
 
-export const AUTOMATIC_CATEGORIES = ['delivery', 'debt_payment', 'fee', 'mileage'] as const;
-
 /** One movement of money. Every balance and every total is a sum of these. */
 export interface MoneyLine {
   kind: LineKind;

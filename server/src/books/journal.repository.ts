@@ -69,13 +69,19 @@ export async function statementRows(
   query: PageQuery,
 ): Promise<Page<StatementRow>> {
   const { where, order, take, page } = pageByTime(query, journal.occurredAt, journal.seq);
-  const rows = await selectMoneyRows(db, { change: journal[account] })
+  const rows = await selectMoneyRows(db, { change: journal[account], companyId: journal.companyId })
     .where(and(eq(journal[HOLDERS[account]], holderId), sql`${journal[account]} <> 0`, where))
     .orderBy(...order)
     .limit(take);
   return mapPage(
     page(rows, (last) => [last.row.occurredAt, last.seq]),
-    ({ row, change }) => ({ ...row, change }),
+    ({ row, change, companyId }) => ({
+      ...row,
+      companyId,
+      createdAt: row.occurredAt,
+      amount: change,
+      change,
+    }),
   );
 }
 

@@ -10,9 +10,9 @@ const source = sql<ExpectedLine['source']>`case
   when cause = 'correction' or kind in ('late_cash', 'write_off') then 'corrections'
   when kind = 'float' then 'float'
   when kind = 'expense' then 'expenses'
+  when event_kind = 'entry' then 'income'
   when category = 'delivery' then 'deliveries'
-  when category = 'debt_payment' then 'debt_payments'
-  else 'income' end`;
+  else 'debt_payments' end`;
 
 /** What a worker took and spent between their last confirmed hand-off and this one. */
 export async function takingsBefore(db: Db, { handoff, seq, lastRowSeq }: StoredHandoff) {

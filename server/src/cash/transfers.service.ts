@@ -3,6 +3,7 @@ import type { Body, MoneyRow } from '@tallyrun/contract';
 import { getBalance } from '../books/balances.repository';
 import { BooksService } from '../books/books.service';
 import { StatementsService } from '../books/statements.service';
+import { blankToNull } from '../database/statements';
 import { invalid, Refusal } from '../http/refusal';
 import { lockWorker } from '../members/lock-worker';
 import type { Caller } from '../platform/actor';
@@ -26,7 +27,7 @@ export class TransfersService {
       memberId,
       occurredAt: caller.timeOf(body.occurredAt),
     } as const;
-    await this.books.record(caller, event, [{ id, kind, amount, method, note }]);
+    await this.books.record(caller, event, [{ id, kind, amount, method, note: blankToNull(note) }]);
     return this.statements.onlyRow(caller, id);
   }
 

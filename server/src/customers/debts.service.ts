@@ -8,7 +8,7 @@ import { blankToNull } from '../database/statements';
 import { Refusal, visible } from '../http/refusal';
 import type { Caller } from '../platform/actor';
 import { mustSee } from '../platform/must-see';
-import { fieldWork, requireShift } from '../shifts/field-work';
+import { fieldWork, refuseIfSuspended, shiftOfWork } from '../shifts/field-work';
 import { findOpenShift } from '../shifts/shifts.repository';
 import { findDebtor, listDebtors } from './customers.repository';
 import { lostOrderDuring, servedCustomerIds } from './served-customers.repository';
@@ -49,10 +49,12 @@ export class DebtsService {
     customerId: string,
     body: Body<'recordPayment'>,
   ): Promise<MoneyRow> {
+    const shift = await shiftOfWork(caller, body);
+    if (caller.isOwner) await mustSee(caller, { customerId });
+    else await this.mustServe(caller, shift, customerId, body.occurredAt !== undefined);
+    refuseIfSuspended(caller, body);
     if (!caller.member.canHandleCash) throw new Refusal('cannot_handle_cash');
-    const shift = await requireShift(caller, body);
-    if (shift) await this.mustServe(caller, shift, customerId, body.occurredAt !== undefined);
-    else await mustSee(caller, { customerId });
+    if (!shift && !caller.isOwner) throw new Refusal('no_shift');
 
     const id = await this.books.newEventId(caller, body.id);
     const line = paymentLine(customerId, body.amount, body.method ?? 'cash');
@@ -91,12 +93,16 @@ export class DebtsService {
 
   private async mustServe(
     caller: Caller,
-    shift: Shift,
+    shift: Shift | undefined,
     customerId: string,
     queued: boolean,
   ): Promise<void> {
     if ((await this.customersInView(caller, shift))?.includes(customerId)) return;
-    if (queued && (await caller.asCompany(() => lostOrderDuring(caller.db, shift, customerId))))
+    if (
+      queued &&
+      shift &&
+      (await caller.asCompany(() => lostOrderDuring(caller.db, shift, customerId)))
+    )
       return;
     throw new Refusal('access_denied');
   }

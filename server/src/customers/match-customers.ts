@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../database/connection';
-import { customerFields, readPhone, type Contact } from './customer-keys';
+import { readPhone } from '../platform/phones';
+import { customerFields, type Contact } from './customer-keys';
 import { findByKeys, insertCustomers, type NewCustomer } from './customers.repository';
 
 type Known = Awaited<ReturnType<typeof findByKeys>>[number];

@@ -11,6 +11,7 @@ export class DatabaseAway extends Error {
 export const SQL_STATE = {
   outOfRange: '22003',
   uniqueViolation: '23505',
+  alreadyFailed: '25P02',
   deadlock: '40P01',
 } as const;
 

@@ -2,7 +2,8 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { MIGRATIONS_DIR } from '../paths';
-import { StartupError } from '../platform/startup';
+import { blame, StartupError } from '../platform/startup';
+import { withoutParameters } from './faults';
 
 const MIGRATION_LOCK = 7_411_786;
 const PLAIN_ROLE = 'tallyrun_app';
@@ -44,6 +45,8 @@ export async function migrateDatabase(databaseUrl: string): Promise<{ role: stri
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
     await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIR });
     return { role: await plainRoleFor(client) };
+  } catch (error) {
+    return blame('DATABASE_URL')(withoutParameters(error));
   } finally {
     await client.end();
   }

@@ -1,16 +1,20 @@
 import { foldText, isPhone } from '@tallyrun/contract';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { readPhone } from '../platform/phones';
 
 const SHORTEST_PHONE = 6;
 
-/** The words to look for. A phone number is one word, however it is spaced or prefixed. */
-function wordsOf(typed: string): string[] {
-  const digits = typed.replace(/\D/g, '').replace(/^0+/, '');
-  return isPhone(typed) && digits.length >= SHORTEST_PHONE ? [digits] : foldText(typed).split(' ');
+function holdsAll(foldedText: SQLWrapper, words: string[]): SQL {
+  const patterns = words.map((word) => (word === '' ? '' : `%${word}%`));
+  return sql`${foldedText} like all (${sql.param(patterns)})`;
 }
 
 /** Whether folded text holds every typed word. Folding leaves no wildcard in them. */
 export function holdsWords(foldedText: SQLWrapper, typed: string): SQL {
-  const patterns = wordsOf(typed).map((word) => (word === '' ? '' : `%${word}%`));
-  return sql`${foldedText} like all (${sql.param(patterns)})`;
+  const asWords = holdsAll(foldedText, foldText(typed).split(' '));
+  const phone = isPhone(typed) ? readPhone(typed).national : '';
+  // "2027-001234" may be a reference, or a phone number that was stored with other spacing.
+  return phone.length < SHORTEST_PHONE
+    ? asWords
+    : sql`(${asWords} or ${holdsAll(foldedText, [phone])})`;
 }

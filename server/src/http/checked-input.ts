@@ -1,10 +1,21 @@
-import { fieldProblems, shape, UUID, type Call } from '@tallyrun/contract';
+import { fieldProblems, LIMITS, shape, UUID, type Call } from '@tallyrun/contract';
 import type { FastifyRequest } from 'fastify';
 import type { AnyObjectSchema } from 'yup';
 import { invalid } from './refusal';
 
 const NO_FIELDS = shape({}) as AnyObjectSchema;
 const OPTIONS = { abortEarly: false, disableStackTrace: true };
+const DEEPEST = 5;
+
+/** yup checks every item of a list and prints any value that it refuses, whatever their size. */
+function checkBulk(value: unknown, path: string[] = []): void {
+  if (typeof value !== 'object' || value === null) return;
+  const [field = 'body'] = path;
+  if (path.length > DEEPEST) throw invalid({ [field]: 'wrong_type' });
+  const { length } = Array.isArray(value) ? value : Object.keys(value);
+  if (length > LIMITS.runRows) throw invalid({ [field]: 'too_many' });
+  for (const [key, inner] of Object.entries(value)) checkBulk(inner, [...path, key]);
+}
 
 function checked(check: () => unknown): unknown {
   try {
@@ -15,8 +26,11 @@ function checked(check: () => unknown): unknown {
 }
 
 /** JSON has types of its own, so nothing is converted until the body has passed as it came. */
-const checkBody = (schema: AnyObjectSchema, body: unknown) =>
-  checked(() => schema.cast(schema.validateSync(body, { ...OPTIONS, strict: true })));
+function checkBody(schema: AnyObjectSchema, body: unknown) {
+  if (Array.isArray(body)) throw invalid({ body: 'wrong_type' });
+  checkBulk(body);
+  return checked(() => schema.cast(schema.validateSync(body, { ...OPTIONS, strict: true })));
+}
 
 /** A query or a path is all text, so its values are converted first. */
 function checkText(schema: AnyObjectSchema, values: Record<string, unknown>) {
@@ -39,6 +53,8 @@ function checkIds(params: Record<string, string>) {
 }
 
 export function checkedInput(call: Call, request: FastifyRequest) {
+  // A form is never parsed into `body`, so its fields would pass for an empty request.
+  if (request.isMultipart() && !call.upload) throw invalid({ body: 'wrong_type' });
   const params = request.params as Record<string, string>;
   const hasBody = call.body !== undefined || request.body !== undefined;
   return {

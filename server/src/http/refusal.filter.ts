@@ -6,6 +6,7 @@ import {
   type ExceptionFilter,
 } from '@nestjs/common';
 import type { FastifyError, FastifyReply } from 'fastify';
+import { errors as storageErrors } from 'flydrive';
 import { DatabaseAway, SQL_STATE, sqlStateOf } from '../database/faults';
 import { describeFault } from '../platform/logging';
 import { invalid, Refusal } from './refusal';
@@ -13,6 +14,10 @@ import { invalid, Refusal } from './refusal';
 function asRefusal(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
   if (error instanceof DatabaseAway) return new Refusal('unavailable');
+  // As a 503, so that phones keep the photo and go on trying.
+  if (error instanceof storageErrors.E_CANNOT_WRITE_FILE) {
+    return new Refusal('unavailable', 'The file store is away. Try again shortly.');
+  }
 
   const state = sqlStateOf(error);
   if (state === SQL_STATE.uniqueViolation) return new Refusal('already_exists');

@@ -32,7 +32,7 @@ export class LedgerController {
   }
 
   @Serves('deleteEntry')
-  delete(@Input() { caller, params, query }: Asked<'deleteEntry'>) {
-    return this.ledger.delete(caller, params.id, query.occurredAt);
+  delete(@Input() { caller, params, query, body }: Asked<'deleteEntry'>) {
+    return this.ledger.delete(caller, params.id, body.occurredAt ?? query.occurredAt);
   }
 }

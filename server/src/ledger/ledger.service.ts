@@ -17,7 +17,12 @@ import { MediaService } from '../media/media.service';
 import { lockWorker } from '../members/lock-worker';
 import type { Caller } from '../platform/actor';
 import { mustSee } from '../platform/must-see';
-import { fieldWork, requireShift, wasClosedUnawares } from '../shifts/field-work';
+import {
+  fieldWork,
+  refuseIfSuspended,
+  requireShift,
+  wasClosedUnawares,
+} from '../shifts/field-work';
 import { findShift } from '../shifts/shifts.repository';
 import { toLedgerEntry } from './ledger-entry';
 import { findEntry, listEntries, sumEntries } from './ledger.repository';
@@ -84,6 +89,7 @@ export class LedgerService {
   async add(caller: Caller, body: Body<'addEntry'>): Promise<LedgerEntry> {
     await mustSee(caller, { memberId: body.memberId, vehicleId: body.vehicleId });
     checkRights(caller, lineOf(body));
+    if (body.type === 'income') refuseIfSuspended(caller, body);
     const memberId = await this.holderOf(caller, body);
     const shift = await requireShift(caller, body);
     await this.media.attach(caller, body.receiptKey, memberId);

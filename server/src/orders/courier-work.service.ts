@@ -12,7 +12,7 @@ import {
 import { blankToNull } from '../database/statements';
 import { invalid, Refusal, refuseIf } from '../http/refusal';
 import type { Caller } from '../platform/actor';
-import { fieldWork, shiftOfWork } from '../shifts/field-work';
+import { fieldWork, refuseIfSuspended, shiftOfWork } from '../shifts/field-work';
 import {
   applyStep,
   atTheDoor,
@@ -44,9 +44,9 @@ export class CourierWorkService {
     // The worker's writes run one at a time, so this count still holds at the update.
     const { shiftId, activeOrders } = await workloadOf(db, member.id);
     refuseIf(claimBlock(member, { onShift: shiftId !== null, activeOrders }));
-    if (!(await takeFromPool(db, { id, version: body.version, memberId: member.id, now }))) {
+    const claim = { id, version: body.version, memberId: member.id, now };
+    if (!(await caller.asCompany(() => takeFromPool(db, claim))))
       throw new Refusal('already_taken');
-    }
     await recordStep(caller, [{ id, status: 'open' }], {
       action: 'claim',
       status: 'assigned',
@@ -73,8 +73,7 @@ export class CourierWorkService {
 
   pickUp(caller: Caller, id: string, body: Body<'pickUpOrder'>): Promise<Order> {
     return this.work(caller, id, 'pickup', body, (order, step) => {
-      if (caller.member.status !== 'active' && body.occurredAt === undefined)
-        throw new Refusal('suspended');
+      refuseIfSuspended(caller, body);
       return applyStep(caller, [order], { status: 'picked_up', pickedUpAt: step.occurredAt }, step);
     });
   }

@@ -54,6 +54,11 @@ export class DeliveryController {
     return this.redeliveries.redeliver(caller, params.id, body);
   }
 
+  @Serves('listHeldDeliveries')
+  listHeld(@Input() { caller, query }: Asked<'listHeldDeliveries'>) {
+    return this.held.list(caller, query);
+  }
+
   @Serves('acceptHeldDelivery')
   accept(@Input() { caller, params }: Asked<'acceptHeldDelivery'>) {
     return this.held.accept(caller, params.id);

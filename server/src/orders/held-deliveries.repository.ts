@@ -1,22 +1,48 @@
-import type { HeldDelivery } from '@tallyrun/contract';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import type { HeldDelivery, ListedHeldDelivery, Page } from '@tallyrun/contract';
+import { and, desc, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import type { Db } from '../database/connection';
+import { pageByOffset, type PageQuery } from '../database/paging';
 import { eqIfGiven, isAnyOf } from '../database/statements';
-import { heldDeliveries as held } from './orders.tables';
+import { heldDeliveries as held, orders } from './orders.tables';
 
 export type HeldRow = typeof held.$inferSelect;
 
-const { companyId: _companyId, shiftId: _shiftId, ...shown } = getTableColumns(held);
+const { companyId: _companyId, shiftId: _shiftId, ...stored } = getTableColumns(held);
+const shown = {
+  ...stored,
+  memberName: sql<string>`(select name from members where id = held_deliveries.member_id)`,
+};
 
 export const heldDeliveriesOf = (db: Db, orderIds: string[]): Promise<HeldDelivery[]> =>
-  db
-    .select({
-      ...shown,
-      memberName: sql<string>`(select name from members where id = held_deliveries.member_id)`,
-    })
-    .from(held)
-    .where(isAnyOf(held.orderId, orderIds))
-    .orderBy(held.occurredAt);
+  db.select(shown).from(held).where(isAnyOf(held.orderId, orderIds)).orderBy(held.occurredAt);
+
+const dismissedSince = (instant: string) => sql`(${held.status} = 'dismissed' and exists (
+  select from timeline
+  where order_id = ${held.orderId} and worker_id = ${held.memberId}
+    and action = 'dismiss' and occurred_at >= ${instant}))`;
+
+/** All that wait; or one worker's, with those that were dismissed lately. */
+export async function listHeld(
+  db: Db,
+  query: PageQuery,
+  worker?: { id: string; dismissedSince: string },
+): Promise<Page<ListedHeldDelivery>> {
+  const { offset, take, page } = pageByOffset(query);
+  const ofInterest = or(
+    eq(held.status, 'waiting'),
+    worker && dismissedSince(worker.dismissedSince),
+  );
+  return page(
+    await db
+      .select({ ...shown, orderNumber: orders.number, address: orders.address })
+      .from(held)
+      .innerJoin(orders, eq(orders.id, held.orderId))
+      .where(and(eqIfGiven(held.memberId, worker?.id), ofInterest))
+      .orderBy(desc(held.occurredAt), held.id)
+      .offset(offset)
+      .limit(take),
+  );
+}
 
 export async function findHeld(db: Db, id: string): Promise<HeldRow | undefined> {
   return (await db.select().from(held).where(eq(held.id, id)))[0];

@@ -3,14 +3,20 @@ import { Injectable } from '@nestjs/common';
 import {
   ACTIVE_STATUSES,
   deliveryLines,
+  standingRows,
   type HoldCause,
+  type ListedHeldDelivery,
   type Order,
+  type Page,
   type Proof,
 } from '@tallyrun/contract';
 import { AlertsService } from '../alerts/alerts.service';
 import { BooksService } from '../books/books.service';
+import { storedRowsOfEvent } from '../books/journal.repository';
+import type { PageQuery } from '../database/paging';
 import { Refusal, visible } from '../http/refusal';
 import type { Caller } from '../platform/actor';
+import { before, DAY } from '../platform/durations';
 import type { FieldWork } from '../shifts/field-work';
 import { findShift } from '../shifts/shifts.repository';
 import { DispatchService } from './dispatch.service';
@@ -19,6 +25,7 @@ import {
   findHeld,
   hasWaiting,
   insertHeld,
+  listHeld,
   type HeldRow,
 } from './held-deliveries.repository';
 import { applyStep, type DoorStep } from './order-steps';
@@ -26,6 +33,17 @@ import { lockOrder, type OrderRow } from './orders.repository';
 import { OrdersService } from './orders.service';
 
 type LateDelivery = Proof & DoorStep & { cause: HoldCause; amountDue: number | undefined };
+
+/** The payment is read from the books, where the owner may have corrected it while it waited. */
+async function provenBy({ db }: Caller, delivery: HeldRow): Promise<Proof> {
+  const { recipientName, proofPhotoKey, signature } = delivery;
+  const [payment] = standingRows(await storedRowsOfEvent(db, delivery.id));
+  const paid = {
+    collectedAmount: payment?.amount ?? 0,
+    method: payment?.method ?? delivery.method,
+  };
+  return { ...paid, recipientName, proofPhotoKey, signature };
+}
 
 /** The payment of a held delivery is booked at once; its charge and fee wait for the owner. */
 @Injectable()
@@ -36,6 +54,15 @@ export class HeldDeliveriesService {
     private readonly books: BooksService,
     private readonly alerts: AlertsService,
   ) {}
+
+  list(caller: Caller, query: PageQuery): Promise<Page<ListedHeldDelivery>> {
+    const { db, member, now } = caller;
+    if (caller.isOwner) return listHeld(db, query);
+    // The order may be a colleague's by now.
+    return caller.asCompany(() =>
+      listHeld(db, query, { id: member.id, dismissedSince: before(now, DAY) }),
+    );
+  }
 
   hold(caller: Caller, order: OrderRow, delivery: LateDelivery, work: FieldWork): Promise<Order> {
     const { id: orderId, number: orderNumber } = order;
@@ -71,19 +98,9 @@ export class HeldDeliveriesService {
   async accept(caller: Caller, id: string): Promise<Order> {
     const { order, delivery, held } = await this.decide(caller, id, 'accepted');
     if (order.status === 'delivered') throw new Refusal('wrong_status');
-    const {
-      memberId,
-      shiftId,
-      occurredAt,
-      lat,
-      lng,
-      recipientName,
-      collectedAmount,
-      method,
-      proofPhotoKey,
-      signature,
-    } = delivery;
-    const proof: Proof = { recipientName, collectedAmount, method, proofPhotoKey, signature };
+    const { memberId, shiftId, occurredAt, lat, lng } = delivery;
+    const proof = await provenBy(caller, delivery);
+    const stillTheirs = order.assigneeId === memberId;
 
     await applyStep(
       caller,
@@ -94,6 +111,7 @@ export class HeldDeliveriesService {
         held,
         goodsInHand: false,
         assigneeId: memberId,
+        pickedUpAt: (stillTheirs ? order.pickedUpAt : null) ?? occurredAt,
         deliveredAt: occurredAt,
         shiftId,
         eventId: id,
@@ -110,8 +128,12 @@ export class HeldDeliveriesService {
       occurredAt,
       late,
     } as const;
-    await this.books.record(caller, event, deliveryLines({ ...order, method, collectedAmount: 0 }));
-    if (order.assigneeId !== memberId && ACTIVE_STATUSES.includes(order.status)) {
+    await this.books.record(
+      caller,
+      event,
+      deliveryLines({ ...order, ...proof, collectedAmount: 0 }),
+    );
+    if (!stillTheirs && ACTIVE_STATUSES.includes(order.status)) {
       await this.dispatch.tellAssignees(caller, 'orders_taken_back', [order]);
     }
     return this.orders.get(caller, order.id);

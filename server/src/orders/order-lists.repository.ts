@@ -31,6 +31,8 @@ function inView(view: OrderFilter['status']): SQL | undefined {
 
 function matching({ q, workerId }: OrderFilter): SQL | undefined {
   if (!q) return undefined;
+  const number = /^#(\d{1,9})$/.exec(q)?.[1];
+  if (number) return eqIfGiven(orders.number, number);
   const readable = and(sql`id = orders.customer_id`, eqIfGiven(orders.assigneeId, workerId));
   return holdsWords(
     sql`concat_ws(' ', ${orders.searchText}, (select search_text from customers where ${readable}))`,

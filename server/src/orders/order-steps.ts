@@ -40,12 +40,8 @@ export async function applyStep(
   step: Step,
 ): Promise<void> {
   if (orders.length === 0) return;
-  await updateOrders(
-    actor.db,
-    orders.map((order) => order.id),
-    changes,
-    actor.now,
-  );
+  const ids = orders.map((order) => order.id);
+  await actor.asCompany(() => updateOrders(actor.db, ids, changes, actor.now));
   await recordStep(actor, orders, { status: changes.status, ...step });
 }
 

@@ -45,7 +45,9 @@ export class OrdersService {
   async list(caller: Caller, query: Query<'listOrders'>): Promise<Page<Order>> {
     await mustSee(caller, query);
     const workerId = caller.subjectOf(undefined);
-    const assigneeId = hasPool(caller) ? query.assigneeId : workerId;
+    // Filtering the pool by customer would tell a worker whose order it is.
+    const withPool = hasPool(caller) && query.customerId === undefined;
+    const assigneeId = query.assigneeId ?? (withPool ? undefined : workerId);
     return mapPage(await listOrders(caller.db, { ...query, assigneeId, workerId }), (order) =>
       shownTo(caller, order),
     );

@@ -3,8 +3,9 @@ import type { Body, Order } from '@tallyrun/contract';
 import { BooksService } from '../books/books.service';
 import { takeOrderNumbers } from '../companies/companies.repository';
 import { Refusal } from '../http/refusal';
+import { lockActiveWorker } from '../members/lock-worker';
 import type { Caller } from '../platform/actor';
-import { fieldWork, shiftOfWork } from '../shifts/field-work';
+import { fieldWork, refuseIfSuspended, shiftOfWork } from '../shifts/field-work';
 import { DispatchService } from './dispatch.service';
 import { applyStep, atTheDoor, lockFor, recordStep } from './order-steps';
 import { insertOrders, type NewOrderRow, type OrderRow } from './orders.repository';
@@ -59,10 +60,14 @@ export class RedeliveryService {
   ) {}
 
   async redeliver(caller: Caller, id: string, body: Body<'redeliverOrder'>): Promise<Order> {
-    const { db, company, member, now } = caller;
+    const { db, company, now } = caller;
+    if (caller.isOwner) {
+      const { goodsInHand, assigneeId } = await this.orders.get(caller, id);
+      if (goodsInHand && assigneeId) await lockActiveWorker(caller, assigneeId);
+    }
     const order = await lockFor(caller, id, 'redeliver');
     if (!order.goodsInHand && !caller.isOwner) throw new Refusal('wrong_status');
-    if (member.status !== 'active' && body.occurredAt === undefined) throw new Refusal('suspended');
+    refuseIfSuspended(caller, body);
     const door = atTheDoor(fieldWork(caller, body, await shiftOfWork(caller, body)), body);
     const copyId = await this.books.newEventId(caller, body.id);
 

@@ -1,3 +1,4 @@
+import { unescape } from 'node:querystring';
 import { createTransport } from 'nodemailer';
 import type { Mailer, SmsSender } from './surroundings';
 
@@ -22,7 +23,7 @@ export function smsGateway(address: string): SmsSender {
   const url = new URL(address);
   const headers = new Headers({ 'content-type': 'application/json' });
   if (url.username) {
-    const login = Buffer.from(decodeURIComponent(`${url.username}:${url.password}`));
+    const login = Buffer.from(unescape(`${url.username}:${url.password}`));
     headers.set('authorization', `Basic ${login.toString('base64')}`);
     url.username = url.password = '';
   }

@@ -52,6 +52,11 @@ export async function requireShift(caller: Caller, claim: WorkClaim): Promise<Sh
   return shift;
 }
 
+/** A suspended worker takes on nothing new, but what their phone had queued still syncs. */
+export function refuseIfSuspended({ member }: Caller, { occurredAt }: WorkClaim): void {
+  if (member.status !== 'active' && occurredAt === undefined) throw new Refusal('suspended');
+}
+
 /** Dates work by the phone's time, but never in the future or before its shift began. */
 export function fieldWork(
   caller: Caller,

@@ -5,13 +5,16 @@ import { BooksService } from '../books/books.service';
 import { invalid, Refusal, visible } from '../http/refusal';
 import type { Caller } from '../platform/actor';
 import { VehiclesService } from '../vehicles/vehicles.service';
+import { refuseIfSuspended } from './field-work';
 import { ShiftEndService } from './shift-end.service';
 import { findOpenShift, findShift, insertShift } from './shifts.repository';
+import { ShiftsService } from './shifts.service';
 
 /** A start that was queued has happened already, so what would refuse it alerts the owner instead. */
 @Injectable()
 export class ShiftStartService {
   constructor(
+    private readonly shifts: ShiftsService,
     private readonly vehicles: VehiclesService,
     private readonly ending: ShiftEndService,
     private readonly books: BooksService,
@@ -22,8 +25,8 @@ export class ShiftStartService {
     const { db, member, now } = caller;
     const vehicle = await this.vehicleFor(caller, body);
     const running = await findOpenShift(db, member.id);
+    refuseIfSuspended(caller, body);
     if (body.occurredAt === undefined) {
-      if (member.status !== 'active') throw new Refusal('suspended');
       if (running) throw new Refusal('shift_open');
       if (vehicle?.archived) throw new Refusal('vehicle_archived');
       if (vehicle?.taken) throw new Refusal('vehicle_taken');
@@ -67,6 +70,7 @@ export class ShiftStartService {
         values: { km: readings.odometerGap },
       });
     }
+    await this.shifts.alertOfLongShifts(caller);
     return visible(await findShift(db, id));
   }
 

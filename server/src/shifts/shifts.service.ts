@@ -32,7 +32,8 @@ export class ShiftsService {
     return theRow(await withSummaries(db, [visible(await findShift(db, id))], now));
   }
 
-  private async alertOfLongShifts(actor: Actor): Promise<void> {
+  /** Covers the open shifts that the actor sees: the company's, or a worker's own. */
+  async alertOfLongShifts(actor: Actor): Promise<void> {
     for (const { id, memberId, startedAt } of await listOpenSince(
       actor.db,
       before(actor.now, LONG_SHIFT_HOURS * HOUR),
