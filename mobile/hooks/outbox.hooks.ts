@@ -1,3 +1,4 @@
+import type { WriteName } from '@tallyrun/contract';
 import { useShallow } from 'zustand/react/shallow';
 import { isUnsent } from '@/services/outbox/outbox-item';
 import { useOutboxStore } from '@/stores/outbox.store';
@@ -9,4 +10,16 @@ export const useOutboxCounts = () =>
       needAttention: items.filter((item) => item.problem).length,
       retrying: items.some((item) => isUnsent(item) && item.tries > 0),
     })),
+  );
+
+/** While the write that makes a record waits, the server would deny that there is one. */
+export const useIsQueued = (op: WriteName, subject: string) =>
+  useOutboxStore(({ items }) =>
+    items.some(
+      (item) =>
+        item.op === op &&
+        item.subject === subject &&
+        isUnsent(item) &&
+        item.problem?.about !== 'write',
+    ),
   );

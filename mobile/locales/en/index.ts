@@ -4,6 +4,8 @@ export * from './command';
 export * from './common';
 export * from './debts';
 export * from './failures';
+export * from './ledger';
 export * from './money';
 export * from './orders';
+export * from './shifts';
 export * from './today';

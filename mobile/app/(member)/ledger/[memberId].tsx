@@ -1,0 +1,1 @@
+export { MemberLedgerScreen as default } from '@/features/common/ledger/MemberLedgerScreen';

@@ -1,0 +1,106 @@
+import { ENTRY_TYPES, OFFERED_CATEGORIES, type EntryType } from '@tallyrun/contract';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { categoryIcon, categoryName } from '@/components/money/describe-row';
+import { Chip, PickerSheet, type Option } from '@/components/ui';
+import { SPACE } from '@/constants/theme';
+import { useWorkers } from '@/hooks/members.hooks';
+import type { LedgerFilter } from '@/services/ledger-preview';
+import { clearNarrowing, useIsNarrowed, useLedgerFilter } from './ledger-filter';
+import { PeriodChip } from './PeriodChip';
+
+const CATEGORIES = {
+  income: ['delivery', 'debt_payment', ...OFFERED_CATEGORIES.income],
+  expense: ['mileage', ...OFFERED_CATEGORIES.expense],
+  earning: ['fee', ...OFFERED_CATEGORIES.earning],
+} satisfies Record<EntryType, string[]>;
+
+export function LedgerFilters({ byWorker }: { byWorker?: boolean }) {
+  const { t } = useTranslation();
+  const { shiftId, type, noReceipt } = useLedgerFilter();
+  const narrowed = useIsNarrowed();
+  const categories = new Set(type ? CATEGORIES[type] : Object.values(CATEGORIES).flat());
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+    >
+      {narrowed && (
+        <Chip chosen={false} icon="x" label={t('common.clear')} onPress={clearNarrowing} />
+      )}
+      {!shiftId && <PeriodChip />}
+      {byWorker && <WorkerChip />}
+      <FilterChip
+        name="type"
+        label={t('ledger.type')}
+        options={ENTRY_TYPES.map((value) => ({ value, label: t(`ledger.totals.${value}`) }))}
+      />
+      <FilterChip
+        name="category"
+        label={t('ledger.category')}
+        options={[...categories].map((value) => ({
+          value,
+          label: categoryName(t, value),
+          icon: categoryIcon(value),
+        }))}
+      />
+      <Chip
+        role="checkbox"
+        aria-checked={noReceipt === true}
+        chosen={noReceipt === true}
+        icon="camera-off"
+        label={t('ledger.noReceipt')}
+        onPress={() => router.setParams({ noReceipt: noReceipt ? undefined : 'true' })}
+      />
+    </ScrollView>
+  );
+}
+
+function WorkerChip() {
+  const { t } = useTranslation();
+  const workers = useWorkers().data?.items ?? [];
+  const options = workers.map(({ id, name }) => ({ value: id, label: name }));
+  return <FilterChip name="memberId" label={t('ledger.courier')} options={options} />;
+}
+
+interface FilterChipProps {
+  name: keyof Pick<LedgerFilter, 'memberId' | 'type' | 'category'>;
+  label: string;
+  options: Option<string | undefined>[];
+}
+
+function FilterChip({ name, label, options }: FilterChipProps) {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const value = useLedgerFilter()[name];
+  const shown = options.find((option) => option.value === value)?.label;
+  return (
+    <>
+      <Chip
+        aria-label={`${label}: ${shown ?? t('ledger.any')}`}
+        chosen={value !== undefined}
+        icon="chevron-down"
+        label={shown ?? label}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <PickerSheet
+          label={label}
+          options={[{ value: undefined, label: t('ledger.any') }, ...options]}
+          value={value}
+          onChange={(chosen) => router.setParams({ [name]: chosen })}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, marginHorizontal: -SPACE.gutter, marginBottom: -4 },
+  chips: { gap: SPACE.tight, paddingHorizontal: SPACE.gutter },
+});

@@ -1,0 +1,54 @@
+import { calls, id, type EntryType, type LedgerEntry, type Method } from '@tallyrun/contract';
+import type { PhotoRef } from '@/hooks/media.hooks';
+import type { Format } from '@/utils/format';
+
+export interface EntryValues {
+  type: EntryType;
+  category: string;
+  amount: string;
+  method: Method;
+  note: string;
+  memberId: string;
+  vehicleId: string;
+  /** Only a photo taken in this form. The entry's own may still be waiting in the outbox. */
+  newReceipt: PhotoRef | null;
+  keepsReceipt: boolean;
+}
+
+const chosenId = () => id().transform((value: unknown) => (value === '' ? undefined : value));
+
+export const ENTRY_SCHEMA = calls.addEntry.body
+  .pick(['type', 'category', 'amount', 'method', 'note'])
+  .shape({
+    memberId: chosenId().when('type', { is: 'earning', then: (it) => it.required('required') }),
+    vehicleId: chosenId(),
+  });
+
+/** An expense has no usual category, and a guessed one would end up in the reports. */
+export const USUAL_CATEGORY = { expense: '', income: 'fare', earning: 'bonus' };
+
+export const blankEntry = (type: EntryType, memberId = ''): EntryValues => ({
+  type,
+  category: USUAL_CATEGORY[type],
+  amount: '',
+  method: 'cash',
+  note: '',
+  memberId,
+  vehicleId: '',
+  newReceipt: null,
+  keepsReceipt: true,
+});
+
+export const valuesOf = (entry: LedgerEntry, format: Format): EntryValues => ({
+  ...blankEntry(entry.type, entry.memberId),
+  category: entry.category,
+  amount: format.typedAmount(entry.amount),
+  method: entry.method ?? 'cash',
+  note: entry.note ?? '',
+});
+
+/** An earning is a worker's and other office entries are the owner's, so neither becomes the other. */
+export function typesOnOffer(isOwner: boolean, entry: LedgerEntry | undefined): EntryType[] {
+  if (entry?.type === 'earning') return ['earning'];
+  return isOwner && !entry ? ['expense', 'income', 'earning'] : ['expense', 'income'];
+}

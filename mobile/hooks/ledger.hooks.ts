@@ -1,0 +1,40 @@
+import { totalsAfter } from '@tallyrun/contract';
+import {
+  isFoundBy,
+  previewedEntries,
+  withFeesFolded,
+  type LedgerFilter,
+} from '@/services/ledger-preview';
+import { ledgerApi } from '@/services/ledger.api';
+import { previewedRows } from '@/services/outbox/preview';
+import { useWorkplace } from './account.hooks';
+import { useWrite } from './author.hooks';
+import { useIsQueued } from './outbox.hooks';
+import { usePages, useRead } from './read.hooks';
+
+export function useLedger(filter: LedgerFilter = {}) {
+  const { company, format } = useWorkplace();
+  const { data, writes, ...list } = usePages(ledgerApi.list(filter));
+  const entries = previewedEntries(writes, data?.items ?? [], company.id);
+  const items = withFeesFolded(entries.filter((entry) => isFoundBy(filter, entry, format)));
+  return { ...list, data: data && { items } };
+}
+
+export function useLedgerTotals(filter: LedgerFilter) {
+  const { format } = useWorkplace();
+  const { data, writes } = useRead(ledgerApi.totals(filter));
+  const queued = previewedRows(writes).filter((row) => isFoundBy(filter, row, format));
+  return data && totalsAfter(data, queued);
+}
+
+export function useEntry(id: string) {
+  const { company } = useWorkplace();
+  const enabled = !useIsQueued('addEntry', id);
+  const { data, writes, ...read } = useRead({ ...ledgerApi.one(id), enabled });
+  const entries = previewedEntries(writes, data ? [data] : [], company.id);
+  return { ...read, data: entries.find((entry) => entry.id === id) };
+}
+
+export const useAddEntry = () => useWrite(ledgerApi.add);
+export const useEditEntry = () => useWrite(ledgerApi.edit);
+export const useDeleteEntry = () => useWrite(ledgerApi.delete);
