@@ -6,6 +6,9 @@ const BRAND = '#134E4A';
 
 const asset = (name: string) => join(__dirname, 'assets', name);
 
+// Only Android needs one. Without it, maps there show markers and routes but no streets.
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
+
 const config: ExpoConfig = {
   name: 'Tallyrun',
   slug: 'tallyrun',
@@ -27,6 +30,7 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: asset('favicon.png'), themeColor: BRAND },
   plugins: [
     ['expo-router', { sitemap: false }],
+    ['react-native-maps', { androidGoogleMapsApiKey }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: asset('mark.png'), imageWidth: 220, backgroundColor: BRAND }],
     [
@@ -46,6 +50,7 @@ const config: ExpoConfig = {
       },
     ],
   ],
+  extra: { hasGoogleMapsKey: Boolean(androidGoogleMapsApiKey) },
   experiments: { reactCompiler: true },
 };
 

@@ -19,6 +19,7 @@ export * from './domains/orders';
 export * from './domains/overview';
 export * from './domains/reports';
 export * from './domains/shifts';
+export * from './domains/street-map';
 export * from './domains/vehicles';
 export * from './input/fields';
 export * from './input/number-fields';

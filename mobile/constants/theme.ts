@@ -82,6 +82,58 @@ const dark: Palette = {
 
 export const PALETTES = { light, dark };
 
+const mapByDay = {
+  land: '#F1F2EC',
+  built: '#F3F1EC',
+  field: '#E8EFDC',
+  park: '#D3E8C6',
+  wood: '#C3DEB8',
+  square: '#FBFAF7',
+  water: '#AFD5EE',
+  building: '#E3DFD7',
+  buildingEdge: '#D5D0C6',
+  road: '#FFFFFF',
+  roadEdge: '#D9D5CC',
+  mainRoad: '#FDECB8',
+  mainRoadEdge: '#E8CF8E',
+  highway: '#FBD793',
+  path: '#BDB6A6',
+  rail: '#A9AEB6',
+  halo: '#FFFFFF',
+  townName: '#1E293B',
+  name: '#55606F',
+  faintName: '#6B7280',
+  parkName: '#3F6B3A',
+  waterName: '#2B6289',
+};
+
+const mapByNight: typeof mapByDay = {
+  land: '#101927',
+  built: '#121B2C',
+  field: '#122026',
+  park: '#14302C',
+  wood: '#122B27',
+  square: '#202C42',
+  water: '#0E3350',
+  building: '#1C2739',
+  buildingEdge: '#243148',
+  road: '#303E57',
+  roadEdge: '#0F1726',
+  mainRoad: '#4A566E',
+  mainRoadEdge: '#0F1726',
+  highway: '#62656C',
+  path: '#41506A',
+  rail: '#4B5A73',
+  halo: '#121B2C',
+  townName: '#F8FAFC',
+  name: '#C3CEDF',
+  faintName: '#8E9DB5',
+  parkName: '#86C5A5',
+  waterName: '#7DB6DE',
+};
+
+export const MAP_PALETTES = { light: mapByDay, dark: mapByNight };
+
 export type Tone = 'brand' | 'success' | 'warning' | 'danger' | 'info' | 'neutral';
 
 export const tintOf = (tone: Tone) => `${tone}Tint` as const;

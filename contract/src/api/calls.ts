@@ -15,6 +15,7 @@ import { orderCalls } from '../domains/order-calls';
 import { overviewCalls } from '../domains/overview';
 import { reportCalls } from '../domains/reports';
 import { shiftCalls } from '../domains/shifts';
+import { streetMapCalls } from '../domains/street-map';
 import { vehicleCalls } from '../domains/vehicles';
 import type { Call } from './call';
 
@@ -36,6 +37,7 @@ export const calls = {
   ...overviewCalls,
   ...reportCalls,
   ...shiftCalls,
+  ...streetMapCalls,
   ...vehicleCalls,
 } satisfies Record<string, Call>;
 

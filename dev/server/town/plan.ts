@@ -1,5 +1,6 @@
+import { encloses } from '@tallyrun/server/maps/street-map/shapes';
 import type { Tags } from './osm-file';
-import { beside, closed, curve, encloses, rectangle, Spots, type Spot } from './plane';
+import { beside, closed, curve, rectangle, Spots, type Spot } from './plane';
 
 /** What is drawn by hand. Side streets and houses grow around it. */
 export interface Shape {

@@ -51,17 +51,6 @@ export function rectangle(centre: Spot, heading: number, width: number, depth: n
   return [corner(-1, -1), corner(1, -1), corner(1, 1), corner(-1, 1)];
 }
 
-export function encloses(ring: Spot[], [x, y]: Spot): boolean {
-  let inside = false;
-  let a = clamped(ring, Infinity);
-  for (const b of ring) {
-    if (a[1] > y !== b[1] > y && x < a[0] + ((y - a[1]) / (b[1] - a[1])) * (b[0] - a[0]))
-      inside = !inside;
-    a = b;
-  }
-  return inside;
-}
-
 const cellOf = (meters: number) => Math.floor(meters / 40);
 const keyOf = (column: number, row: number) => column * 1000 + row;
 

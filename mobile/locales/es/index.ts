@@ -5,6 +5,7 @@ export * from './common';
 export * from './debts';
 export * from './failures';
 export * from './ledger';
+export * from './map';
 export * from './money';
 export * from './orders';
 export * from './shifts';

@@ -8,6 +8,7 @@ import type { MapPart } from './map-part';
 import { findMapId, replaceMap } from './maps.repository';
 import type { Street } from './maps.tables';
 import { readExtract } from './osm/read-extract';
+import { StreetMapPart } from './street-map/street-map.part';
 
 interface MapImport {
   database: Database;
@@ -19,7 +20,7 @@ interface MapImport {
 const remove = (folder: string) => rm(folder, { recursive: true, force: true });
 
 async function build(folder: string, { files, report }: MapImport): Promise<Street[]> {
-  const parts: MapPart[] = [];
+  const parts: MapPart[] = [new StreetMapPart(folder)];
 
   for (const file of files) {
     await readExtract(

@@ -1,8 +1,11 @@
 import { Module } from '@nestjs/common';
 import { CurrentMap } from './current-map';
+import { StreetMapController } from './street-map/street-map.controller';
+import { StreetMapService } from './street-map/street-map.service';
 
 @Module({
-  providers: [CurrentMap],
+  controllers: [StreetMapController],
+  providers: [StreetMapService, CurrentMap],
   exports: [CurrentMap],
 })
 export class MapsModule {}
