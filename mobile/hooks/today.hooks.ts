@@ -1,8 +1,11 @@
 import { add, effectOf, totalsAfter, type Totals } from '@tallyrun/contract';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { cashApi } from '@/services/cash.api';
+import { debtsApi } from '@/services/debts.api';
 import { previewedRows } from '@/services/outbox/preview';
 import { todayApi } from '@/services/today.api';
-import { useFormat } from './account.hooks';
+import { useFormat, useWorkplace } from './account.hooks';
 import { useNow } from './clock.hooks';
 import { useRead, type Loadable } from './read.hooks';
 
@@ -38,4 +41,14 @@ export function useToday(): Loadable<WorkerDay> {
     earningsOwed: add(saved.earningsOwed, owed),
   };
   return { data, error, refetch };
+}
+
+/** Keeps the worker's cash desk and debts saved on the phone, for when the signal goes. It draws nothing. */
+export function useMoneyKeptOffline(): void {
+  const { member, isOwner } = useWorkplace();
+  const unseen = { enabled: !isOwner, notifyOnChangeProps: [] };
+  useInfiniteQuery({ ...cashApi.statement(member.id), ...unseen });
+  useInfiniteQuery({ ...cashApi.earnings(member.id), ...unseen });
+  useQuery({ ...cashApi.pendingHandoffs(), ...unseen });
+  useQuery({ ...debtsApi.wholeList(), ...unseen });
 }

@@ -11,17 +11,20 @@ interface MoneyRowItemProps extends Partial<RowProps> {
   row: Shown<MoneyRow>;
   /** What the row did to the balance or total that this list explains. */
   change: number;
+  /** The worker or customer that the whole list is about, whose name is then left out. */
+  holderId?: string;
 }
 
 /** Any row of the books, in a list whose headings give the day. It opens its money event. */
-export function MoneyRowItem({ row, change, ...overrides }: MoneyRowItemProps) {
+export function MoneyRowItem({ row, change, holderId, ...overrides }: MoneyRowItemProps) {
   const { t } = useTranslation();
   const { format, member } = useWorkplace();
   const { title, ...look } = describeRow(t, row);
+  const isDebt = row.customerId === holderId;
   const detail = dotted(
     format.time(row.occurredAt),
     row.method && t(`money.methods.${row.method}`).toLowerCase(),
-    row.memberId !== member.id && row.memberName,
+    row.memberId !== member.id && row.memberId !== holderId && row.memberName,
     row.reason ?? row.note,
   );
   return (
@@ -29,20 +32,22 @@ export function MoneyRowItem({ row, change, ...overrides }: MoneyRowItemProps) {
       {...look}
       title={dotted(
         title,
-        row.orderNumber ? t('money.order', { number: row.orderNumber }) : row.customerName,
+        row.orderNumber
+          ? t('money.order', { number: row.orderNumber })
+          : !isDebt && row.customerName,
       )}
       detail={detail}
       value={format.signedMoney(change)}
-      valueColor={change > 0 ? 'success' : 'strong'}
+      valueColor={change > 0 && !isDebt ? 'success' : 'strong'}
       pill={<RowPill row={row} />}
       chevron={false}
-      onPress={() => router.push(row.pending ? '/outbox' : `/money-event/${row.eventId}`)}
+      onPress={() => router.push(`/money-event/${row.eventId}`)}
       {...overrides}
     />
   );
 }
 
-function RowPill({ row }: { row: Shown<MoneyRow> }) {
+export function RowPill({ row }: { row: Shown<MoneyRow> }) {
   const { t } = useTranslation();
   if (row.pending) return <PendingPill />;
   if (row.reversesId) return <Pill label={t('money.reversal')} />;

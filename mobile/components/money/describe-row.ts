@@ -27,7 +27,7 @@ const CATEGORY_ICONS: Record<KnownCategory, IconName> = {
   other: 'more-horizontal',
 };
 
-const KIND_ICONS: Record<Exclude<LineKind, EntryType | 'difference'>, IconName> = {
+export const KIND_ICONS: Record<Exclude<LineKind, EntryType | 'difference'>, IconName> = {
   float: 'arrow-down-left',
   payout: 'arrow-up-right',
   deposit: 'plus-circle',

@@ -9,6 +9,21 @@ export const money = {
   outOfPocket: 'Expenses paid out of pocket',
   limit: 'Limit {{amount}}',
   overLimit: '{{amount}} over the limit',
+  underLimit: '{{amount}} to spare',
+  companyOwesThem: 'The company owes them',
+  allOwed: 'All {{amount}} owed',
+  reason: 'Reason',
+  original: 'Booked',
+  effects: {
+    cash: 'Courier’s cash in hand',
+    desk: 'Desk',
+    debt: 'Customer’s debt',
+    owed: 'Earnings owed',
+    income: 'Income',
+    expenses: 'Expenses',
+    differences: 'Hand-off differences',
+    profit: 'Profit',
+  },
   myEarnings: 'My earnings',
   method: 'Paid by',
   methods: {
@@ -54,4 +69,41 @@ export const money = {
     share: 'Fare share',
     other: 'Other',
   },
+};
+
+export const moneyEvent = {
+  delivery: 'Delivery',
+  takenBack: 'Taken back',
+  effect: 'What it did in all',
+  noEffect: 'Its rows cancel out, so it changes no balance.',
+  receipt: 'Receipt',
+  belongsTo: 'Belongs to',
+  entry: 'Ledger entry',
+  shift: 'Shift',
+};
+
+export const corrections = {
+  correct: 'Correct',
+  figures: {
+    amount: 'Amount',
+    collectedAmount: 'Amount collected',
+    amountToCollect: 'Amount due',
+    courierFee: 'Courier’s fee',
+    counted: 'Counted',
+    expected: 'Expected',
+    odoStart: 'Odometer at start',
+    odoEnd: 'Odometer at end',
+  },
+  was: 'Was {{value}}',
+  zeroHint: '0 takes it back whole.',
+  reasonExample: 'What went wrong?',
+  howItWorks: 'The original stays in the books. The correction shows beside it, dated today.',
+  changes: 'What this changes',
+  noChange: 'No balance changes so far.',
+  changeFirst: 'Change what was wrong first',
+  save: 'Save correction',
+  saved: 'Correction saved',
+  nothingTitle: 'Nothing to correct',
+  nothing:
+    'Only a delivered order, a confirmed hand-off or a closed shift with a vehicle can be corrected.',
 };

@@ -9,6 +9,21 @@ export const money = {
   outOfPocket: 'Gastos pagados del propio bolsillo',
   limit: 'Límite de {{amount}}',
   overLimit: '{{amount}} sobre el límite',
+  underLimit: '{{amount}} de margen',
+  companyOwesThem: 'La empresa le debe',
+  allOwed: 'Todo: {{amount}}',
+  reason: 'Motivo',
+  original: 'Registrado',
+  effects: {
+    cash: 'Efectivo del repartidor',
+    desk: 'Caja',
+    debt: 'Deuda del cliente',
+    owed: 'Ganancias por pagar',
+    income: 'Ingresos',
+    expenses: 'Gastos',
+    differences: 'Diferencias de caja',
+    profit: 'Beneficio',
+  },
   myEarnings: 'Mis ganancias',
   method: 'Forma de pago',
   methods: {
@@ -54,4 +69,42 @@ export const money = {
     share: 'Parte de carreras',
     other: 'Otro',
   },
+};
+
+export const moneyEvent = {
+  delivery: 'Entrega',
+  takenBack: 'Anulado',
+  effect: 'Su efecto total',
+  noEffect: 'Sus líneas se compensan, así que no cambia ningún saldo.',
+  receipt: 'Recibo',
+  belongsTo: 'Pertenece a',
+  entry: 'Apunte del libro',
+  shift: 'Turno',
+};
+
+export const corrections = {
+  correct: 'Corregir',
+  figures: {
+    amount: 'Importe',
+    collectedAmount: 'Importe cobrado',
+    amountToCollect: 'Importe debido',
+    courierFee: 'Tarifa del repartidor',
+    counted: 'Contado',
+    expected: 'Esperado',
+    odoStart: 'Cuentakilómetros al empezar',
+    odoEnd: 'Cuentakilómetros al terminar',
+  },
+  was: 'Era {{value}}',
+  zeroHint: 'Con 0 se anula por completo.',
+  reasonExample: '¿Qué salió mal?',
+  howItWorks:
+    'El original se queda en las cuentas. La corrección aparece a su lado, con fecha de hoy.',
+  changes: 'Qué cambia',
+  noChange: 'Por ahora no cambia ningún saldo.',
+  changeFirst: 'Cambia antes lo que estaba mal',
+  save: 'Guardar corrección',
+  saved: 'Corrección guardada',
+  nothingTitle: 'Nada que corregir',
+  nothing:
+    'Solo se corrige un pedido entregado, una entrega de caja confirmada o un turno cerrado con vehículo.',
 };

@@ -1,60 +1,68 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { MoneyRowItem } from '@/components/money/MoneyRowItem';
-import {
-  ActionBar,
-  Avatar,
-  DetailHeader,
-  PagedList,
-  ProfileCard,
-  Screen,
-  Tiles,
-} from '@/components/ui';
-import { useFormat } from '@/hooks/account.hooks';
-import { useDebt } from '@/hooks/debts.hooks';
+import { StatementList } from '@/components/money/StatementList';
+import { ActionBar, DetailHeader, IconButton, Screen, Text } from '@/components/ui';
+import { useWorkplace } from '@/hooks/account.hooks';
+import { useDebt, usePaymentBlock } from '@/hooks/debts.hooks';
+import { CustomerCard } from './CustomerCard';
 
 export function CustomerScreen() {
   const { t } = useTranslation();
-  const format = useFormat();
+  const { isOwner } = useWorkplace();
   const { id } = useLocalSearchParams<{ id: string }>();
   const debt = useDebt(id);
+  const block = usePaymentBlock();
+  const edit = isOwner && debt.data && (
+    <IconButton
+      icon="edit-2"
+      label={t('debts.editContact')}
+      onPress={() => router.push(`/customer/${id}/edit`)}
+    />
+  );
   return (
-    <Screen header={<DetailHeader title={t('debts.customer')} />}>
-      <PagedList
+    <Screen header={<DetailHeader title={t('debts.customer')} end={edit} />}>
+      <StatementList
         list={debt}
-        as="rows"
-        above={({ customer, balance }) => (
-          <ProfileCard
-            picture={<Avatar large name={customer.name} />}
-            name={customer.name}
-            detail={customer.address}
-          >
-            <Tiles
-              tiles={[
-                {
-                  label: t(balance < 0 ? 'debts.inCredit' : 'debts.owes'),
-                  figure: format.money(Math.abs(balance)),
-                  tone: balance > 0 ? 'warning' : 'brand',
-                },
-              ]}
-            />
-          </ProfileCard>
+        holderId={id}
+        above={({ customer, items, hasHistory }) => (
+          <>
+            <CustomerCard customer={customer} />
+            {!hasHistory && items.length > 0 && (
+              <Text variant="small" color="muted" center>
+                {t('debts.olderLater')}
+              </Text>
+            )}
+          </>
         )}
-        sectionOf={(row) => format.day(row.occurredAt)}
-        renderItem={(row) => <MoneyRowItem row={row} change={row.change} valueColor="strong" />}
-        empty={{
-          icon: 'file-text',
-          title: t('debts.noHistoryTitle'),
-          message: t('debts.noHistory'),
-        }}
+        empty={
+          debt.data?.hasHistory
+            ? {
+                icon: 'file-text',
+                title: t('debts.noHistoryTitle'),
+                message: t(isOwner ? 'debts.noHistory' : 'debts.noOwnHistory'),
+              }
+            : {
+                icon: 'wifi-off',
+                tone: 'neutral',
+                title: t('debts.historyNotSaved'),
+                message: t('states.offline'),
+              }
+        }
       />
       {debt.data && (
         <ActionBar
           main={{
             label: t('debts.recordPayment'),
             icon: 'plus',
+            locked: block && t(`debts.locks.${block}`),
             onPress: () => router.push(`/customer/${id}/payment`),
           }}
+          other={
+            isOwner && {
+              label: t('debts.adjust'),
+              onPress: () => router.push(`/customer/${id}/adjustment`),
+            }
+          }
         />
       )}
     </Screen>

@@ -7,7 +7,7 @@ import { useWorkplace } from '@/hooks/account.hooks';
 import { useOpenShift } from '@/hooks/author.hooks';
 
 /** What to do while there is no shift, or no order. */
-export function NextStep() {
+export function NextStep({ idle }: { idle: boolean }) {
   const { t } = useTranslation();
   const { member } = useWorkplace();
   const shift = useOpenShift();
@@ -26,6 +26,7 @@ export function NextStep() {
       />
     );
   }
+  if (!idle) return null;
   return (
     <Step
       icon="inbox"

@@ -1,0 +1,1 @@
+export { MemberCashScreen as default } from '@/features/common/cash/MemberCashScreen';

@@ -1,0 +1,1 @@
+export { NewHandoffScreen as default } from '@/features/common/cash/NewHandoffScreen';

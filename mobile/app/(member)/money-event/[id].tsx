@@ -1,0 +1,1 @@
+export { MoneyEventScreen as default } from '@/features/common/money/MoneyEventScreen';

@@ -1,0 +1,32 @@
+import type { StatementRow } from '@tallyrun/contract';
+import type { ReactNode } from 'react';
+import { PagedList, type EmptyStateProps } from '@/components/ui';
+import { useFormat } from '@/hooks/account.hooks';
+import type { LoadableList } from '@/hooks/read.hooks';
+import type { Shown } from '@/services/outbox/preview';
+import { MoneyRowItem } from './MoneyRowItem';
+
+interface StatementListProps<Data> {
+  list: LoadableList<Data>;
+  /** The worker or customer whose balance it is. The rows do not repeat their name. */
+  holderId?: string;
+  above: (data: Data) => ReactNode;
+  sectionOf?: (row: StatementRow) => string;
+  empty: EmptyStateProps;
+}
+
+/** A balance above the rows behind it, by day. */
+export function StatementList<Data extends { items: Shown<StatementRow>[] }>({
+  holderId,
+  ...list
+}: StatementListProps<Data>) {
+  const format = useFormat();
+  return (
+    <PagedList
+      as="rows"
+      sectionOf={(row) => format.day(row.occurredAt)}
+      renderItem={(row) => <MoneyRowItem row={row} change={row.change} holderId={holderId} />}
+      {...list}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import type { Order } from '@tallyrun/contract';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { OrderCard } from '@/components/orders/OrderCard';
+import { Button, FILL, Inline, SectionTitle } from '@/components/ui';
+import { useDeliveryBlock } from '@/hooks/order-rights.hooks';
+import type { Shown } from '@/services/outbox/preview';
+import { dotted } from '@/utils/format';
+import { navigateTo } from '@/utils/reach';
+
+/** The next stop. `more` is how many active orders come after it. */
+export function ActiveOrder({ order, more }: { order: Shown<Order>; more: number }) {
+  const { t } = useTranslation();
+  const block = useDeliveryBlock(order);
+  return (
+    <>
+      <SectionTitle>
+        {dotted(t('today.activeOrder'), more > 0 && t('today.moreOrders', { more }))}
+      </SectionTitle>
+      <OrderCard order={order}>
+        <Inline>
+          <Button
+            compact
+            kind="secondary"
+            icon="navigation"
+            label={t('today.navigate')}
+            onPress={() => navigateTo(order)}
+            style={FILL}
+          />
+          <Button
+            compact
+            icon="check-circle"
+            label={t('today.deliver')}
+            locked={block && t(`orders.locks.${block}`)}
+            onPress={() => router.push(`/order/${order.id}/proof`)}
+            style={FILL}
+          />
+        </Inline>
+      </OrderCard>
+    </>
+  );
+}

@@ -1,0 +1,111 @@
+import {
+  amountOrZero,
+  calls,
+  deliveryLines,
+  kmDriven,
+  mileageCost,
+  mileageLines,
+  negate,
+  subtract,
+  withoutZeros,
+  type Method,
+  type MoneyRow,
+  type Order,
+  type Shift,
+} from '@tallyrun/contract';
+import { countLines, handoffEvent, type CountableHandoff } from './cash.api';
+import type { Correctable } from './correctable';
+import { enqueue } from './outbox/enqueue';
+import type { Shown } from './outbox/preview';
+import { read } from './reads';
+
+type DeliveryValues = Record<'collectedAmount' | 'amountToCollect' | 'courierFee', number> & {
+  method: Method;
+};
+
+/** Each kind of money event, as the one correction form sees it. */
+export const correctionsApi = {
+  event: (id: string) => read('getMoneyEvent', { params: { id } }),
+
+  delivery(order: Order): Correctable<DeliveryValues> | null {
+    const { id, customerId, assigneeId } = order;
+    const { collectedAmount, amountToCollect, courierFee, method } = order.correction ?? order;
+    if (order.status !== 'delivered' || collectedAmount === null || !assigneeId) return null;
+    return {
+      schema: calls.correctDelivery.body,
+      values: { collectedAmount, method: method ?? 'cash', amountToCollect, courierFee },
+      linesFor: (money) => deliveryLines({ ...money, customerId }),
+      event: {
+        eventId: id,
+        eventKind: 'delivery',
+        memberId: assigneeId,
+        memberName: order.assigneeName ?? '',
+        orderId: id,
+        orderNumber: order.number,
+        customerName: order.customer?.name ?? null,
+      },
+      recordsFor: (correction) => [{ kind: 'order', id, patch: { correction } }],
+      enqueue: (body, write) => enqueue('correctDelivery', { params: { id }, body }, write),
+    };
+  },
+
+  handoff(handoff: CountableHandoff): Correctable<{ counted: number; expected: number }> | null {
+    const { id, lateCash } = handoff;
+    const { counted, expected } = handoff.correction ?? handoff;
+    if (counted === null) return null;
+    return {
+      schema: calls.correctHandoff.body,
+      values: { counted, expected },
+      linesFor: (count) => countLines(count.expected, count.counted, lateCash),
+      event: handoffEvent(handoff),
+      recordsFor(count) {
+        const correction = { ...count, difference: subtract(count.counted, count.expected) };
+        return [{ kind: 'handoff', id, patch: { correction } }];
+      },
+      enqueue: (body, write) => enqueue('correctHandoff', { params: { id }, body }, write),
+    };
+  },
+
+  shift(shift: Shift, currency: string): Correctable<{ odoStart: number; odoEnd: number }> | null {
+    const { id, memberId, memberName, vehicleId, costPerKm } = shift;
+    const { odoStart, odoEnd } = shift.correction ?? shift;
+    if (shift.status === 'open' || odoStart === null) return null;
+    return {
+      schema: calls.correctShift.body,
+      values: { odoStart, odoEnd: odoEnd ?? odoStart },
+      problemWith: (readings) => (kmDriven(readings) < 0 ? ['odoEnd', 'below_start'] : null),
+      linesFor: (readings) =>
+        mileageLines(mileageCost(kmDriven(readings), costPerKm ?? 0, currency)),
+      event: { eventId: id, eventKind: 'mileage', memberId, memberName, shiftId: id, vehicleId },
+      recordsFor: (correction) => [{ kind: 'shift', id, patch: { correction } }],
+      enqueue: (body, write) => enqueue('correctShift', { params: { id }, body }, write),
+    };
+  },
+
+  /** An entry, payment, adjustment, transfer or write-off. An adjustment keeps its direction. */
+  line(
+    latest: Shown<MoneyRow>,
+    takenBack: boolean,
+  ): Correctable<{ amount: number; method?: Method }> {
+    const { id: _id, pending: _pending, ...event } = latest;
+    const { kind, category, customerId, atDesk } = latest;
+    const signed = (amount: number) => (latest.amount < 0 ? negate(amount) : amount);
+    const hasMethod = kind === 'income' || kind === 'expense' || kind === 'payout';
+    return {
+      schema: calls.correctMoneyEvent.body.shape({ amount: amountOrZero().required('required') }),
+      values: {
+        amount: takenBack ? 0 : Math.abs(latest.amount),
+        ...(hasMethod && latest.method && { method: latest.method }),
+      },
+      linesFor: ({ amount, method = latest.method }) =>
+        withoutZeros([{ kind, category, customerId, atDesk, method, amount: signed(amount) }]),
+      event,
+      enqueue: (body, write) =>
+        enqueue(
+          'correctMoneyEvent',
+          { params: { id: event.eventId }, body: { ...body, amount: signed(body.amount) } },
+          write,
+        ),
+    };
+  },
+};
