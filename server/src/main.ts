@@ -22,6 +22,11 @@ await runCommand(async () => {
   });
   for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, () => void app.close());
   await app.init();
-  await app.listen(settings.PORT, settings.HOST).catch(blame('HOST and PORT'));
-  console.log(`Tallyrun is listening on ${await app.getUrl()}`);
+  // Nest's own `listen` would log a failure a second time.
+  const url = await app
+    .getHttpAdapter()
+    .getInstance()
+    .listen({ port: settings.PORT, host: settings.HOST })
+    .catch(blame('HOST and PORT'));
+  console.log(`Tallyrun is listening on ${url}`);
 });

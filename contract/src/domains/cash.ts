@@ -57,6 +57,8 @@ export interface HandoffDetail extends CashHandoff {
   cardTotal: number;
   transferTotal: number;
   cashInHand: number;
+  /** Cash that was taken before this hand-off began, and synced after. */
+  lateCash: number;
   /** The part of the overage that cash which synced later has explained. */
   explainedOverage: number;
   lastSyncedAt: string | null;

@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 import {
   effectOf,
   negate,
+  overageExplainedBy,
   standingRows,
   subtract,
   withoutZeros,
@@ -117,10 +118,9 @@ export class BooksService {
     if (handoffId) await this.explainOverage(caller, handoffId, event.memberId);
   }
 
-  /** Cash that missed a hand-off was in the bag that was counted, as far as the overage goes. */
   private async explainOverage(caller: Caller, eventId: string, memberId: string): Promise<void> {
     const { difference, missed, explained, countedAt } = await overageOf(caller.db, eventId);
-    const amount = subtract(Math.max(0, Math.min(missed, difference)), explained);
+    const amount = subtract(overageExplainedBy(missed, difference), explained);
     const event: BookEvent = { eventId, eventKind: 'handoff', memberId, occurredAt: countedAt };
     await this.append(
       caller,

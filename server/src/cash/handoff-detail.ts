@@ -48,6 +48,7 @@ export async function handoffDetail(db: Db, stored: StoredHandoff): Promise<Hand
     ...cashless,
     lines: expectedLines(stored, cash),
     cashInHand,
+    lateCash: overage.missed,
     explainedOverage: overage.explained,
     lastSyncedAt,
   };

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import {
+  expectedAfterSpending,
   handoffLines,
   subtract,
   type Body,
@@ -81,10 +82,9 @@ export class HandoffsService {
   ): Promise<CashHandoff> {
     const handoff = await this.lock(caller, id, 'pending');
     const { memberId } = handoff;
-    const left = body.spentFromThisCash
-      ? await getBalance(caller.db, 'cash', memberId)
+    const expected = body.spentFromThisCash
+      ? expectedAfterSpending(handoff.expected, await getBalance(caller.db, 'cash', memberId))
       : handoff.expected;
-    const expected = Math.max(0, Math.min(handoff.expected, left));
     const difference = subtract(counted, expected);
     const confirmedAt = laterOf(caller.timeOf(body.occurredAt), handoff.createdAt);
 

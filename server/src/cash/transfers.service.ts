@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import type { Body, MoneyRow } from '@tallyrun/contract';
+import { transferBlock, type Body, type MoneyRow } from '@tallyrun/contract';
 import { getBalance } from '../books/balances.repository';
 import { BooksService } from '../books/books.service';
 import { StatementsService } from '../books/statements.service';
 import { blankToNull } from '../database/statements';
-import { invalid, Refusal } from '../http/refusal';
+import { invalid, refuseIf } from '../http/refusal';
 import { lockWorker } from '../members/lock-worker';
 import type { Caller } from '../platform/actor';
 
@@ -41,15 +41,11 @@ export class TransfersService {
     }
     if (!memberId) throw invalid({ memberId: 'required' });
     const worker = await lockWorker(caller, memberId);
-    if (kind === 'payout') {
-      if (amount > (await getBalance(caller.db, 'owed', memberId)))
-        throw new Refusal('exceeds_earnings');
-      return memberId;
-    }
-    // Repaying what a worker spent from their own pocket leaves none of the company's cash with them.
-    const onlyRepays = amount <= -(await getBalance(caller.db, 'cash', memberId));
-    if (!onlyRepays && !worker.canHandleCash) throw new Refusal('cannot_handle_cash');
-    if (!onlyRepays && worker.status !== 'active') throw new Refusal('worker_unavailable');
+    const [cashInHand, earningsOwed] = await Promise.all([
+      getBalance(caller.db, 'cash', memberId),
+      getBalance(caller.db, 'owed', memberId),
+    ]);
+    refuseIf(transferBlock(kind, amount, { ...worker, cashInHand, earningsOwed }));
     return memberId;
   }
 }

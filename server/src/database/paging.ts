@@ -14,7 +14,10 @@ const TIME_AND_COUNT = tuple([instant().required(), COUNT]).required();
 function paging<Key>({ limit = LIMITS.pageSize, cursor }: PageQuery, key: Schema<Key>) {
   let after: Key | undefined;
   try {
-    if (cursor) after = key.validateSync(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+    if (cursor) {
+      const given: unknown = JSON.parse(Buffer.from(cursor, 'base64url').toString());
+      after = key.cast(key.validateSync(given, { strict: true }));
+    }
   } catch {
     throw invalid({ cursor: 'bad_cursor' });
   }

@@ -34,3 +34,11 @@ export function policies(rules: Rules, within: SQL = sql`true`) {
 }
 
 export const companyPolicies = (rules: Rules) => policies(rules, sql`company_id = ${THIS_COMPANY}`);
+
+/** Locking a row takes an update policy. Those that the rule admits can lock, but change nothing. */
+export const ownerUpdatesOthersLock = (rule: SQL) =>
+  pgPolicy('may_update', {
+    for: 'update',
+    using: sql`company_id = ${THIS_COMPANY} and (${rule})`,
+    withCheck: sql`company_id = ${THIS_COMPANY} and ${OWNER}`,
+  });

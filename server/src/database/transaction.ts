@@ -1,5 +1,6 @@
 import type { Topic } from '@tallyrun/contract';
 import type { Connection, Db } from './connection';
+import { SQL_STATE, sqlStateOf } from './faults';
 
 /** How much row security lets a transaction see: see `policies.ts`. */
 export type Scope = 'own' | 'company' | 'directory';
@@ -75,7 +76,8 @@ export class Transaction {
 
   private send(text: string, values?: unknown[]): void {
     this.connection.query({ text }, values).catch((error: unknown) => {
-      this.failure ??= error as Error;
+      // After any failure the rest only echo it, and must not hide its cause.
+      if (sqlStateOf(error) !== SQL_STATE.alreadyFailed) this.failure ??= error as Error;
     });
   }
 }

@@ -24,17 +24,9 @@ export class MediaService {
     file: Buffer,
     kind: FileKind = 'photo',
   ): Promise<Answer<'uploadMedia'>> {
-    const fileKey = randomUUID();
-    const contentType = kind === 'document' && isPdf(file) ? PDF : JPEG;
-    if (contentType === PDF) {
-      await this.storage.put(pathOf(caller, fileKey), file, { contentType });
-    } else {
-      const { photo, thumbnail } = await redraw(file);
-      await Promise.all([
-        this.storage.put(pathOf(caller, fileKey), photo, { contentType }),
-        this.storage.put(pathOf(caller, fileKey, 'thumbnail'), thumbnail, { contentType }),
-      ]);
-    }
+    const { fileKey, contentType } = await caller.tx.offConnection('upload', () =>
+      this.store(caller, file, kind),
+    );
     await insertFile(caller.db, {
       id: fileKey,
       memberId: caller.member.id,
@@ -77,5 +69,20 @@ export class MediaService {
 
   eraseAll({ tx, company }: Caller): void {
     tx.afterCommit.push(() => this.storage.deleteAll(company.id));
+  }
+
+  private async store(caller: Caller, file: Buffer, kind: FileKind) {
+    const fileKey = randomUUID();
+    const contentType = kind === 'document' && isPdf(file) ? PDF : JPEG;
+    if (contentType === PDF) {
+      await this.storage.put(pathOf(caller, fileKey), file, { contentType });
+    } else {
+      const { photo, thumbnail } = await redraw(file);
+      await Promise.all([
+        this.storage.put(pathOf(caller, fileKey), photo, { contentType }),
+        this.storage.put(pathOf(caller, fileKey, 'thumbnail'), thumbnail, { contentType }),
+      ]);
+    }
+    return { fileKey, contentType };
   }
 }

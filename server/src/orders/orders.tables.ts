@@ -36,7 +36,14 @@ import {
   sequence,
   sqlList,
 } from '../database/columns';
-import { companyPolicies, OWNER, OWNER_OR_OWN, ownerOr, THIS_MEMBER } from '../database/policies';
+import {
+  companyPolicies,
+  OWNER,
+  OWNER_OR_OWN,
+  ownerOr,
+  ownerUpdatesOthersLock,
+  THIS_MEMBER,
+} from '../database/policies';
 import { members } from '../members/members.tables';
 import { runs } from '../runs/runs.tables';
 
@@ -115,7 +122,8 @@ export const orders = pgTable(
       .where(sql`run_id is not null`),
     index('orders_active').on(t.companyId, t.assigneeId).where(IS_ACTIVE),
     index('orders_goods_in_hand').on(t.companyId, t.assigneeId).where(HAS_GOODS_IN_HAND),
-    ...companyPolicies({ select: THEIRS_OR_OPEN, insert: OWNER, update: THEIRS_OR_OPEN }),
+    ...companyPolicies({ select: THEIRS_OR_OPEN, insert: OWNER }),
+    ownerUpdatesOthersLock(THEIRS_OR_OPEN),
   ],
 );
 

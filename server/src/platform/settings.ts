@@ -1,4 +1,4 @@
-import { isIP } from 'node:net';
+import { isIP, isIPv4 } from 'node:net';
 import { number, object, string, ValidationError, type AnyObjectSchema, type InferType } from 'yup';
 import { StartupError } from './startup';
 
@@ -17,8 +17,11 @@ const url = (...schemes: string[]) =>
     },
   );
 
-const isNetwork = (text: string) =>
-  ['loopback', 'linklocal', 'uniquelocal'].includes(text) || isIP(text.replace(/\/\d+$/, '')) !== 0;
+function isNetwork(text: string): boolean {
+  if (['loopback', 'linklocal', 'uniquelocal'].includes(text)) return true;
+  const [, address = text, prefix = '1'] = /^(.+)\/([1-9]\d*)$/.exec(text) ?? [];
+  return isIP(address) !== 0 && Number(prefix) <= (isIPv4(address) ? 32 : 128);
+}
 
 const neededByBucket = string().when('S3_BUCKET', {
   is: Boolean,
