@@ -2,12 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, rm } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import type { Database } from '../database/database';
-import { blame } from '../platform/startup';
+import { blame, StartupError } from '../platform/startup';
+import { AddressCollector } from './addresses/address-collector';
+import { buildStreets } from './addresses/build-streets';
 import { mapsFolder } from './current-map';
 import type { MapPart } from './map-part';
 import { findMapId, replaceMap } from './maps.repository';
 import type { Street } from './maps.tables';
 import { readExtract } from './osm/read-extract';
+import { RoadGraphBuilder } from './roads/road-graph-builder';
 import { StreetMapPart } from './street-map/street-map.part';
 
 interface MapImport {
@@ -20,19 +23,28 @@ interface MapImport {
 const remove = (folder: string) => rm(folder, { recursive: true, force: true });
 
 async function build(folder: string, { files, report }: MapImport): Promise<Street[]> {
-  const parts: MapPart[] = [new StreetMapPart(folder)];
+  const addresses = new AddressCollector();
+  const parts: MapPart[] = [new StreetMapPart(folder), new RoadGraphBuilder(files)];
 
   for (const file of files) {
     await readExtract(
       file,
       (feature) => {
+        addresses.add(feature);
         for (const part of parts) part.add(feature);
       },
       (percent) => report(`Reading ${basename(file)}: ${percent}%`),
     );
   }
+
+  const streets = buildStreets(addresses);
+  if (streets.length === 0) {
+    throw new StartupError(`There are no streets or addresses in ${files.join(', ')}.`);
+  }
+  const houses = streets.reduce((sum, street) => sum + street.houses.length, 0);
+  report(`Address index: ${houses} addresses on ${streets.length} streets.`);
   for (const part of parts) report(await part.finish(folder));
-  return [];
+  return streets;
 }
 
 /** Builds a map in a new folder. One commit then puts it to use, so a failure changes nothing. */

@@ -4,7 +4,7 @@ import pg from 'pg';
 const SERVER_URL =
   process.env.DATABASE_URL ?? 'postgres://postgres:postgres@127.0.0.1:5432/tallyrun_dev';
 
-const urlOf = (name) => Object.assign(new URL(SERVER_URL), { pathname: name }).href;
+export const urlOf = (name) => Object.assign(new URL(SERVER_URL), { pathname: name }).href;
 
 /** Runs one statement as the user in the address, outside the server and its row security. */
 export async function runSql(url, text, values = []) {
@@ -19,8 +19,10 @@ export async function runSql(url, text, values = []) {
 
 export const administer = (text, values = []) => runSql(urlOf('postgres'), text, values);
 
-export async function createDatabase(template = 'template1') {
-  const name = `tallyrun_test_${randomBytes(6).toString('hex')}`;
+export async function createDatabase(
+  template = 'template1',
+  name = `tallyrun_test_${randomBytes(6).toString('hex')}`,
+) {
   await administer(`create database ${name} template ${template}`);
   return { name, url: urlOf(name), drop: () => administer(`drop database ${name} with (force)`) };
 }
