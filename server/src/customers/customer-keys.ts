@@ -1,5 +1,6 @@
 import { foldText } from '@tallyrun/contract';
 import { blankToNull } from '../database/statements';
+import { keyOfAddress } from '../maps/addresses/address-key';
 import { digest } from '../platform/digest';
 import { digitsOf, readPhone } from '../platform/phones';
 
@@ -17,7 +18,7 @@ export function customerFields({ name, phone, address }: Contact) {
     phone: blankToNull(phone) ?? null,
     address,
     phoneKey: blankToNull(national),
-    nameKey: name ? digest(`${foldText(name) || name}|${foldText(address)}`) : null,
+    nameKey: name ? digest(`${foldText(name) || name}|${keyOfAddress(address)}`) : null,
     searchText: foldText(`${name ?? ''} ${digitsOf(phone ?? '')} ${address}`),
   };
 }

@@ -5,6 +5,7 @@ import { BooksService } from '../books/books.service';
 import { takeOrderNumbers } from '../companies/companies.repository';
 import { matchCustomers } from '../customers/match-customers';
 import { blankToNull, theRow } from '../database/statements';
+import { Geocoder, type Located } from '../maps/addresses/geocoder';
 import { lockActiveWorker } from '../members/lock-worker';
 import type { Caller } from '../platform/actor';
 import { mustSee } from '../platform/must-see';
@@ -25,11 +26,12 @@ export type NewOrder = Omit<Body<'createOrder'>, 'assigneeId'> &
 
 type Placing = Pick<Body<'editOrder'>, 'address' | 'lat' | 'lng'>;
 
-/** A pin belongs to its address, so a new address without one drops the old pin. */
-function placeOf(order: OrderRow, { address = order.address, lat, lng }: Placing) {
-  const pin = pinOf(lat === undefined && address === order.address ? order : { lat, lng });
-  return { address, lat: pin?.lat ?? null, lng: pin?.lng ?? null };
-}
+const columnsOf = ({ pin, flag = null, suggestion = null }: Partial<Located>) => ({
+  lat: pin?.lat ?? null,
+  lng: pin?.lng ?? null,
+  flag,
+  suggestion,
+});
 
 /** How orders come in, and how the owner changes what they say. */
 @Injectable()
@@ -38,6 +40,7 @@ export class IntakeService {
     private readonly orders: OrdersService,
     private readonly dispatch: DispatchService,
     private readonly books: BooksService,
+    private readonly geocoder: Geocoder,
   ) {}
 
   async createOne(
@@ -46,7 +49,9 @@ export class IntakeService {
   ): Promise<Order> {
     await mustSee(caller, order);
     const id = await this.books.newEventId(caller, order.id);
-    await this.create(caller, [{ ...order, id }], assigneeId);
+    const pin = pinOf(order);
+    const place = columnsOf(pin ? { pin } : await this.geocoder.locate(caller.tx, order.address));
+    await this.create(caller, [{ ...order, ...place, id }], assigneeId);
     return this.orders.get(caller, id);
   }
 
@@ -93,7 +98,7 @@ export class IntakeService {
   async edit(caller: Caller, id: string, { customer, ...body }: Body<'editOrder'>): Promise<Order> {
     await mustSee(caller, body);
     const order = await lockFor(caller, id, 'edit');
-    const place = placeOf(order, body);
+    const place = await this.placeOf(caller, order, body);
     const contact = {
       ...customer,
       address: place.address,
@@ -113,20 +118,43 @@ export class IntakeService {
       { ...changes, searchText: searchTextOf({ ...order, ...body }) },
       { action: 'edit' },
     );
+    if (order.flag && !place.flag) await this.sendOut(caller, order);
     return this.orders.get(caller, id);
   }
 
+  /** A retyped address that is not found either leaves the draft flagged, unless `lat` is null. */
   async publish(caller: Caller, id: string, body: Body<'publishOrder'>): Promise<Order> {
     const order = await lockFor(caller, id, 'publish');
-    if (order.assigneeId) await lockActiveWorker(caller, order.assigneeId);
-    const place = placeOf(order, body);
-    await updateOrders(
-      caller.db,
-      [id],
-      { ...place, searchText: searchTextOf({ ...order, ...place }) },
-      caller.now,
-    );
-    await this.dispatch.assign(caller, [order], order.assigneeId, 'publish');
+    const place = await this.placeOf(caller, order, body);
+    const changes = { ...place, searchText: searchTextOf({ ...order, ...place }) };
+    if (place.flag && place.address !== order.address && body.lat !== null) {
+      await applyStep(caller, [order], changes, { action: 'edit' });
+    } else {
+      await updateOrders(caller.db, [id], changes, caller.now);
+      await this.sendOut(caller, order);
+    }
     return this.orders.get(caller, id);
+  }
+
+  private async sendOut(caller: Caller, draft: OrderRow): Promise<void> {
+    if (draft.assigneeId) await lockActiveWorker(caller, draft.assigneeId);
+    await this.dispatch.assign(caller, [draft], draft.assigneeId, 'publish');
+  }
+
+  /** A pin belongs to its address, so a new address without one is looked up afresh. */
+  private async placeOf(
+    caller: Caller,
+    order: OrderRow,
+    { address = order.address, lat, lng }: Placing,
+  ) {
+    const pin = pinOf({ lat, lng });
+    if (pin) return { address, ...columnsOf({ pin }) };
+    if (address === order.address) {
+      const kept = columnsOf({ pin: lat === null ? null : pinOf(order) });
+      return { address, ...kept, flag: order.flag, suggestion: order.suggestion };
+    }
+    const located = await this.geocoder.locate(caller.tx, address);
+    // An order that is out already stays out, with no pin if it must.
+    return { address, ...columnsOf(order.status === 'draft' ? located : { pin: located.pin }) };
   }
 }

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { AlertsModule } from '../alerts/alerts.module';
 import { BooksModule } from '../books/books.module';
 import { CustomersModule } from '../customers/customers.module';
+import { MapsModule } from '../maps/maps.module';
 import { MediaModule } from '../media/media.module';
 import { CourierWorkService } from './courier-work.service';
 import { DeliveryController } from './delivery.controller';
@@ -14,7 +15,7 @@ import { OrdersService } from './orders.service';
 import { RedeliveryService } from './redelivery.service';
 
 @Module({
-  imports: [AlertsModule, BooksModule, CustomersModule, MediaModule],
+  imports: [AlertsModule, BooksModule, CustomersModule, MapsModule, MediaModule],
   controllers: [OrdersController, DeliveryController],
   providers: [
     CourierWorkService,
