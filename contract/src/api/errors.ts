@@ -9,6 +9,8 @@ export const REFUSALS = {
     'The file is not a JPEG, PNG or WebP picture. Only a document may be a PDF.',
   ],
   sms_unavailable: [400, 'This server sends no text messages. Sign in by email.'],
+  unreadable_list: [400, 'The file is not CSV, plain text or an XLSX workbook without a password.'],
+  empty_list: [400, 'No line of the list can be imported.'],
 
   no_session: [401, 'Sign in first.'],
   wrong_code: [401, 'The code is wrong or has expired.'],
@@ -44,6 +46,11 @@ export const REFUSALS = {
 
   too_large: [413, 'The request is over the limit: 2 MB of JSON, or a file of 10 MB.'],
   too_many_pixels: [413, 'The picture is over the limit of 64 megapixels.'],
+  too_many_rows: [413, 'The list is over the limit of 5,000 rows a run.'],
+  sheet_too_large: [
+    413,
+    'The spreadsheet is over the limit: 40 MB unpacked, 5 million cells, or 1.8 MB of orders.',
+  ],
   too_often: [429, 'Too many tries. Wait and try again.'],
 
   server_error: [500, 'The server failed.'],

@@ -8,6 +8,9 @@ export const LIMITS = {
   textLength: 2000,
   signatureLength: 20_000,
   runRows: 5000,
+  runColumns: 200,
+  /** What a spreadsheet may unpack to. */
+  unpackedBytes: 40 * MEGABYTE,
   pageSize: 50,
   largestPage: 200,
   /** Every amount stays below this. */

@@ -36,6 +36,11 @@ export const failures = {
   exceeds_earnings: 'That is more than the earnings owed.',
   too_large: 'This is too large. A file can be up to 10 MB.',
   too_many_pixels: 'This picture is too large. It can have up to 64 megapixels.',
+  unreadable_list: 'This file cannot be read. Save it as CSV, or as XLSX without a password.',
+  empty_list: 'There are no orders in this list.',
+  too_many_rows: 'A run can have up to 5,000 orders. Import the list in parts.',
+  sheet_too_large:
+    'This spreadsheet holds too much: over 40 MB unpacked, 5 million cells, or 1.8 MB of orders. Copy the orders to a new one.',
   too_often: 'Too many tries. Wait a while, then try again.',
   server_error: 'The server ran into a problem. Try again in a moment.',
   code_not_sent: 'The code could not be sent. Check what you typed, and try again.',

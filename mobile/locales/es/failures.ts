@@ -36,6 +36,11 @@ export const failures = {
   exceeds_earnings: 'Es más de lo que se le debe.',
   too_large: 'Es demasiado grande. Un archivo puede tener hasta 10 MB.',
   too_many_pixels: 'La imagen es demasiado grande. Puede tener hasta 64 megapíxeles.',
+  unreadable_list: 'No se puede leer este archivo. Guárdalo como CSV, o como XLSX sin contraseña.',
+  empty_list: 'No hay pedidos en esta lista.',
+  too_many_rows: 'Una ruta puede tener hasta 5000 pedidos. Importa la lista por partes.',
+  sheet_too_large:
+    'Esta hoja es demasiado grande: más de 40 MB sin comprimir, 5 millones de celdas o 1,8 MB de pedidos. Copia los pedidos a una nueva.',
   too_often: 'Demasiados intentos. Espera un rato y reintenta.',
   server_error: 'El servidor tuvo un problema. Reintenta en un momento.',
   code_not_sent: 'No se pudo enviar el código. Revisa lo que escribiste y reintenta.',
