@@ -11,6 +11,7 @@ export * from './domains/customers';
 export * from './domains/departures';
 export * from './domains/documents';
 export * from './domains/ledger';
+export * from './domains/live';
 export * from './domains/maps';
 export * from './domains/media';
 export * from './domains/members';

@@ -13,6 +13,7 @@ import { CallInterceptor } from './http/call.interceptor';
 import { Idempotency } from './http/idempotency';
 import { RefusalFilter } from './http/refusal.filter';
 import { LedgerModule } from './ledger/ledger.module';
+import { LiveModule } from './live/live.module';
 import { MapsModule } from './maps/maps.module';
 import { MediaModule } from './media/media.module';
 import { MembersModule } from './members/members.module';
@@ -35,6 +36,7 @@ import { VehiclesModule } from './vehicles/vehicles.module';
     DeparturesModule,
     DocumentsModule,
     LedgerModule,
+    LiveModule,
     MapsModule,
     MediaModule,
     MembersModule,

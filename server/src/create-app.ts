@@ -2,6 +2,7 @@ import 'reflect-metadata';
 import multipart from '@fastify/multipart';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import { WsAdapter } from '@nestjs/platform-ws';
 import { LIMITS } from '@tallyrun/contract';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { AppModule } from './app.module';
@@ -50,6 +51,7 @@ export async function createApp(surroundings: Surroundings): Promise<NestFastify
     abortOnError: false,
   });
   app.setGlobalPrefix('api');
+  app.useWebSocketAdapter(new WsAdapter(app));
   void fastify.register(multipart, {
     limits: { fileSize: LIMITS.uploadBytes, files: 1, parts: 10 },
   });

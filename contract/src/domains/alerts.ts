@@ -63,7 +63,7 @@ export const alertCalls = {
     path: '/alerts',
     access: 'member',
     query: shape(pageFields),
-    topics: ['alerts'],
+    topics: ['alerts', 'orders'],
     answer: gives<Page<Alert> & { unread: number }>(),
   },
   markAlertsRead: {

@@ -100,6 +100,6 @@ export const memberCalls = {
     access: 'member',
     fleeting: true,
     body: shape({ ...positionFields, locationOff: flag() }),
-    answer: gives<Done>(),
+    answer: gives<Done & { onShift: boolean }>(),
   },
 } as const;

@@ -2,10 +2,13 @@ import { Injectable } from '@nestjs/common';
 import type { AlertContent, AlertKind, Answer, Member } from '@tallyrun/contract';
 import type { PageQuery } from '../database/paging';
 import type { Actor, Caller } from '../platform/actor';
+import { before, DAY } from '../platform/durations';
+import { Sweeps } from '../platform/sweeps';
 import {
   countUnread,
   deleteAlert,
   deleteEventAlerts,
+  deleteSpentAlerts,
   listAlerts,
   markRead,
   upsertAlert,
@@ -19,10 +22,19 @@ export type NewAlert = AlertContent & {
   orderId?: string;
 };
 
+const EVENT_ALERT_LIFE = 14 * DAY;
+
 const inboxOf = (caller: Caller): Recipient => (caller.isOwner ? null : caller.member.id);
 
 @Injectable()
 export class AlertsService {
+  constructor(sweeps: Sweeps) {
+    sweeps.forEachCompany(async (actor) => {
+      const readers = await deleteSpentAlerts(actor.db, before(actor.now, EVENT_ALERT_LIFE));
+      for (const reader of readers) actor.announce('alerts', reader);
+    });
+  }
+
   /** Alerts the owner, once for each kind and subject. */
   async raise(actor: Actor, alert: NewAlert, recipientId: Recipient = null): Promise<void> {
     const row = { ...alert, recipientId, createdAt: actor.now };

@@ -1,5 +1,5 @@
 import { Controller } from '@nestjs/common';
-import { DONE, Input, Serves, type Asked } from '../http/serves';
+import { Input, Serves, type Asked } from '../http/serves';
 import { MembersService } from './members.service';
 
 @Controller()
@@ -27,8 +27,7 @@ export class MembersController {
   }
 
   @Serves('ping')
-  async ping(@Input() { caller, params, body }: Asked<'ping'>) {
-    await this.members.ping(caller, params.id, body);
-    return DONE;
+  ping(@Input() { caller, params, body }: Asked<'ping'>) {
+    return this.members.ping(caller, params.id, body);
   }
 }

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { Injectable } from '@nestjs/common';
 import {
   pinOf,
+  type Answer,
   type Body,
   type Member,
   type Membership,
@@ -69,17 +70,18 @@ export class MembersService {
     return this.get(caller, id);
   }
 
-  async ping(caller: Caller, memberId: string, body: Body<'ping'>): Promise<void> {
+  async ping(caller: Caller, memberId: string, body: Body<'ping'>): Promise<Answer<'ping'>> {
     if (memberId !== caller.member.id) throw new Refusal('access_denied');
     const position = body.locationOff ? null : pinOf(body);
     if (!position && body.locationOff === undefined)
       throw invalid({ lat: 'required', lng: 'required' });
-    await savePing(caller.db, {
+    const onShift = await savePing(caller.db, {
       memberId,
       now: caller.now,
       position,
       locationOff: body.locationOff ?? false,
     });
-    caller.announce('positions');
+    if (onShift) caller.announce('positions');
+    return { ok: true, onShift };
   }
 }

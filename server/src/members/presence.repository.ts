@@ -40,10 +40,11 @@ const pinging = prepared((db) =>
     }),
 );
 
-/** Keeps a ping only while the member has an open shift. */
-export async function savePing(db: Db, { position, ...ping }: Ping): Promise<void> {
+/** Keeps a ping only while the member has an open shift, and says whether they have. */
+export async function savePing(db: Db, { position, ...ping }: Ping): Promise<boolean> {
   const fix = { lat: position?.lat, lng: position?.lng, locatedAt: position && ping.now };
-  await pinging(db).execute({ ...ping, ...fix });
+  const { rowCount } = await pinging(db).execute({ ...ping, ...fix });
+  return rowCount === 1;
 }
 
 export async function forgetPosition(db: Db, memberId: string): Promise<void> {
