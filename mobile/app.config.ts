@@ -9,6 +9,18 @@ const asset = (name: string) => join(__dirname, 'assets', name);
 // Only Android needs one. Without it, maps there show markers and routes but no streets.
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
+// The folder with Firebase's two files. Without it, the app is built without Crashlytics.
+const firebaseDir = process.env.GOOGLE_SERVICES_DIR;
+const firebaseFile = (name: string) => (firebaseDir ? join(firebaseDir, name) : undefined);
+const crashlyticsPlugins: NonNullable<ExpoConfig['plugins']> = [
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+  [
+    'expo-build-properties',
+    { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
+  ],
+];
+
 const config: ExpoConfig = {
   name: 'Tallyrun',
   slug: 'tallyrun',
@@ -17,9 +29,14 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: asset('icon.png'),
-  ios: { bundleIdentifier: 'app.tallyrun', supportsTablet: true },
+  ios: {
+    bundleIdentifier: 'app.tallyrun',
+    supportsTablet: true,
+    googleServicesFile: firebaseFile('GoogleService-Info.plist'),
+  },
   android: {
     package: 'app.tallyrun',
+    googleServicesFile: firebaseFile('google-services.json'),
     adaptiveIcon: {
       foregroundImage: asset('mark.png'),
       monochromeImage: asset('mark.png'),
@@ -49,8 +66,24 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'During a shift, Tallyrun shows your route and tells the owner where you are.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    ['expo-notifications', { icon: asset('mark.png'), color: BRAND }],
+    ...(firebaseDir ? crashlyticsPlugins : []),
   ],
-  extra: { hasGoogleMapsKey: Boolean(androidGoogleMapsApiKey) },
+  extra: {
+    hasCrashlytics: Boolean(firebaseDir),
+    hasGoogleMapsKey: Boolean(androidGoogleMapsApiKey),
+  },
   experiments: { reactCompiler: true },
 };
 

@@ -10,5 +10,6 @@ export * from './ledger';
 export * from './map';
 export * from './money';
 export * from './orders';
+export * from './shell';
 export * from './shifts';
 export * from './today';
