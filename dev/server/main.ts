@@ -10,6 +10,7 @@ import { seedDemo } from './demo/seed';
 import { addDevRoutes } from './dev-routes';
 import { lanAddress, startBundler } from './expo';
 import { Mailbox } from './mailbox';
+import { provideMap } from './map';
 import { TEST_LOGINS } from './test-logins';
 
 const DEFAULTS = {
@@ -46,6 +47,7 @@ await runCommand(async () => {
   addDevRoutes(app, mailbox);
   await app.init();
   await app.listen(settings.PORT, lan ? '0.0.0.0' : 'localhost').catch(blame('PORT'));
+  await provideMap(app, settings.DATA_DIR);
   await seedDemo(app);
 
   console.log(`\nTallyrun is at http://${host}:${appPort} and its API at ${serverUrl}/api`);

@@ -148,7 +148,7 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  buttons: { position: 'absolute', top: 4, right: 4 },
+  buttons: { position: 'absolute', top: 2, right: 2, flexDirection: 'row-reverse' },
   caption: {
     position: 'absolute',
     top: 9,

@@ -8,6 +8,7 @@ import type {
 } from 'maplibre-gl';
 import { FONTS, MAP_PALETTES } from '@/constants/theme';
 import type { Scheme } from '@/hooks/theme.hooks';
+import { ZOOM } from '../camera';
 
 export type OwnTiles = TileSet & { template: string };
 type Paper = (typeof MAP_PALETTES)[Scheme];
@@ -124,7 +125,10 @@ function names(paper: Paper): SymbolLayer[] {
   const along = { 'symbol-placement': 'line', 'text-size': growing([9, 10.5, 14]) } as const;
   // Where two collide, the later one stays.
   return [
-    label(select('labels', 'number'), [16.5], paper.faintName, { 'text-font': [FONTS.medium] }),
+    label(select('labels', 'number'), [ZOOM.street], paper.faintName, {
+      'text-font': [FONTS.medium],
+      'text-size': growing([8, 8, 12]),
+    }),
     label(select('water', 'river'), [12], paper.waterName, along),
     label(select('roads', 'path', 'service'), [16], paper.faintName, along),
     label(select('roads', 'street'), [14], paper.name, along),
