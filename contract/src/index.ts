@@ -36,3 +36,5 @@ export * from './rules/order-path';
 export * from './rules/rights';
 export * from './rules/shift-summary';
 export * from './rules/standing';
+export * from './rules/vehicle-costs';
+export * from './rules/vehicle-dues';

@@ -1,4 +1,10 @@
-import { ENTRY_TYPES, type LedgerEntry, type MoneyRow, type Query } from '@tallyrun/contract';
+import {
+  ENTRY_TYPES,
+  type LedgerEntry,
+  type MoneyRow,
+  type Query,
+  type Shift,
+} from '@tallyrun/contract';
 import type { Format } from '@/utils/format';
 import { matches } from '@/utils/matches';
 import type { OutboxItem } from './outbox/outbox-item';
@@ -12,8 +18,8 @@ export type LedgerLine = Shown<LedgerEntry> & { earned?: number };
 /** The server's filter, for rows that it does not have yet. */
 export function isFoundBy(filter: LedgerFilter, row: Shown<MoneyRow>, format: Format): boolean {
   const { type, from, to, noReceipt, ...same } = filter;
-  const lacksReceipt =
-    row.kind === 'expense' && row.eventKind === 'entry' && !row.receiptKey && !row.localFile;
+  const receipt = row.reversesId ? row.receiptKey : (row.localFile ?? row.receiptKey);
+  const lacksReceipt = row.kind === 'expense' && row.eventKind === 'entry' && !receipt;
   return (
     matches(row, { ...same, kind: type }) &&
     (!noReceipt || lacksReceipt) &&
@@ -38,7 +44,7 @@ export function previewedEntries(
       { ...row, companyId, type, category, createdAt, lock: typed ? 'corrected' : 'automatic' },
     ];
   });
-  const ended = previewedList(writes, 'shift', [] as never[]).filter(({ endedAt }) => endedAt);
+  const ended = previewedList<'shift', Shift>(writes, 'shift', []).filter(({ endedAt }) => endedAt);
 
   function lockOf({ lock, eventId, shiftId }: LedgerEntry): LedgerEntry['lock'] {
     if (lock) return lock;

@@ -6,7 +6,7 @@ import type { LedgerFilter } from './ledger-preview';
 import { listed } from './listed';
 import { enqueue } from './outbox/enqueue';
 import type { FormOrigin } from './outbox/outbox-item';
-import type { Shown } from './outbox/preview';
+import { unmarked, type Shown } from './outbox/preview';
 import { rowsFor } from './outbox/preview-rows';
 import { read, readPages } from './reads';
 import { serverNow } from './server-clock';
@@ -45,13 +45,16 @@ export function newEntry(author: Author, id: string, typed: TypedEntry): LedgerE
   return { ...row, ...line, companyId: member.companyId, lock: null, createdAt: row.occurredAt };
 }
 
-const editRow = (entry: LedgerEntry): MoneyRow => ({ ...entry, id: newId(), cause: 'edit' });
+/** These rows are only added up, so a receipt that is still on the phone goes by its file's name. */
+const editRow = (entry: Shown<LedgerEntry>): MoneyRow => ({
+  ...unmarked(entry),
+  id: newId(),
+  cause: 'edit',
+  receiptKey: entry.localFile ?? entry.receiptKey,
+});
 
-const reversalOf = (entry: LedgerEntry) =>
+const reversalOf = (entry: Shown<LedgerEntry>) =>
   editRow({ ...entry, reversesId: entry.id, amount: negate(entry.amount) });
-
-/** An entry without the marks of the queued writes that it was shown with. */
-const unmarked = ({ pending, localFile, ...entry }: Shown<LedgerEntry>): LedgerEntry => entry;
 
 const named = ({ format }: Author, { type, amount }: Pick<TypedEntry, 'type' | 'amount'>) => ({
   type: t(`ledger.types.${type}`),
@@ -101,7 +104,7 @@ export const ledgerApi = {
         file: receiptUpload(receiptFile),
         preview: {
           records: [{ kind: 'entry', id, record, patch }],
-          rows: [reversalOf(record), editRow({ ...record, ...patch })],
+          rows: [reversalOf(shown), editRow({ ...shown, ...patch })],
         },
         origin,
       },
@@ -118,7 +121,7 @@ export const ledgerApi = {
         subject: id,
         preview: {
           records: [{ kind: 'entry', id, removed: true }],
-          rows: [reversalOf(unmarked(shown))],
+          rows: [reversalOf(shown)],
         },
       },
     );

@@ -1,6 +1,17 @@
 import { gives, type Page } from '../api/call';
-import { choice, date, flag, pageFields, requiredText, shape, text } from '../input/fields';
-import { kilometres, ratePerKm } from '../input/number-fields';
+import {
+  choice,
+  date,
+  flag,
+  id,
+  instant,
+  pageFields,
+  requiredText,
+  shape,
+  text,
+} from '../input/fields';
+import { kilometres, positiveAmount, ratePerKm } from '../input/number-fields';
+import { METHODS } from '../rules/money-lines';
 
 export const VEHICLE_TYPES = ['scooter', 'car', 'van', 'taxi'] as const;
 export type VehicleType = (typeof VEHICLE_TYPES)[number];
@@ -20,11 +31,56 @@ export interface Vehicle {
   nextServiceAt: string | null;
   nextServiceKm: number | null;
   archived: boolean;
+  /** It has shifts or costs, so removing it archives it. */
+  hasHistory: boolean;
   /** It is on an open shift. */
   taken: boolean;
   /** Who has it now. Null for workers. */
   driver: { id: string; name: string } | null;
 }
+
+export const COST_PARTS = [
+  /** The expense that its kilometres booked. */
+  'mileage',
+  /** Expenses typed on its shifts. */
+  'receipts',
+  /** What the owner paid for it: service, insurance and the like. */
+  'upkeep',
+] as const;
+
+export type VehicleSpend = Record<(typeof COST_PARTS)[number] | 'total' | 'km', number>;
+
+export interface OdometerGap {
+  shiftId: string;
+  memberName: string;
+  startedAt: string;
+  km: number;
+}
+
+export const COST_MONTHS = 12;
+
+/** The company's current month and those before it, `COST_MONTHS` in all. */
+export interface VehicleCosts {
+  /** Oldest first, each with its first and last date. */
+  months: (VehicleSpend & { from: string; to: string })[];
+  totals: VehicleSpend;
+  /** Null until it has been driven. */
+  fullCostPerKm: number | null;
+  /** The latest 20, newest first, as they stand after corrections. */
+  gaps: OdometerGap[];
+}
+
+/** Without an amount nothing is booked, so there would be no entry to keep a note or a receipt. */
+export const upkeepFields = {
+  id: id(),
+  amount: positiveAmount().when(['receiptKey', 'note'], (kept: unknown[], amount) =>
+    kept.some(Boolean) ? amount.required('required') : amount,
+  ),
+  method: choice(METHODS),
+  note: text(),
+  receiptKey: id(),
+  occurredAt: instant(),
+};
 
 const topics = ['vehicles', 'shifts'] as const;
 
@@ -62,5 +118,49 @@ export const vehicleCalls = {
       nextServiceKm: kilometres().nullable(),
     }),
     answer: gives<Vehicle>(),
+  },
+  removeVehicle: {
+    summary: 'Archives a vehicle that has history, and deletes one that has none',
+    method: 'DELETE',
+    path: '/vehicles/:id',
+    access: 'owner',
+    answer: gives<Vehicle>(),
+  },
+  restoreVehicle: {
+    summary: 'Puts an archived vehicle back in use',
+    method: 'POST',
+    path: '/vehicles/:id/restore',
+    access: 'owner',
+    answer: gives<Vehicle>(),
+  },
+  recordService: {
+    summary:
+      'Books the cost of a service and sets the next one. A limit that is left out is cleared',
+    method: 'POST',
+    path: '/vehicles/:id/services',
+    access: 'owner',
+    body: shape({
+      ...upkeepFields,
+      nextServiceAt: date().nullable(),
+      nextServiceKm: kilometres().nullable(),
+    }),
+    answer: gives<Vehicle>(),
+  },
+  renewInsurance: {
+    summary: 'Books the premium and sets the new expiry',
+    method: 'POST',
+    path: '/vehicles/:id/insurance',
+    access: 'owner',
+    body: shape({ ...upkeepFields, insuranceUntil: date().required('required') }),
+    answer: gives<Vehicle>(),
+  },
+  getVehicleCosts: {
+    summary:
+      "A vehicle's kilometres and costs in each of the last 12 months, and its odometer gaps",
+    method: 'GET',
+    path: '/vehicles/:id/costs',
+    access: 'owner',
+    topics: ['company', 'shifts', 'money'],
+    answer: gives<VehicleCosts>(),
   },
 } as const;

@@ -1,5 +1,6 @@
 export * from './ActionBar';
 export * from './Avatar';
+export * from './BarChart';
 export * from './Button';
 export * from './Card';
 export * from './Chips';

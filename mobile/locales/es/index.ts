@@ -13,3 +13,4 @@ export * from './orders';
 export * from './shell';
 export * from './shifts';
 export * from './today';
+export * from './vehicles';

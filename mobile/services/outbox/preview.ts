@@ -43,6 +43,10 @@ export interface Preview {
 /** A record as a screen shows it. While it is `pending`, `localFile` names its photo on the phone. */
 export type Shown<Record> = Record & { pending?: boolean; localFile?: string };
 
+/** A shown record as it goes into a new write's preview, where old marks would outlast their write. */
+export const unmarked = <Record>({ pending, localFile, ...record }: Shown<Record>) =>
+  record as Record;
+
 /** The writes that a read does not hold yet. A refused write will never be in one. */
 export const writesAfter = (items: readonly OutboxItem[], readAt: number) =>
   items.filter(({ sentAt, problem }) =>

@@ -7,6 +7,7 @@ import { categoryIcon, categoryName } from '@/components/money/describe-row';
 import { Chip, PickerSheet, type Option } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { useWorkers } from '@/hooks/members.hooks';
+import { useVehicles } from '@/hooks/vehicles.hooks';
 import type { LedgerFilter } from '@/services/ledger-preview';
 import { clearNarrowing, useIsNarrowed, useLedgerFilter } from './ledger-filter';
 import { PeriodChip } from './PeriodChip';
@@ -17,9 +18,9 @@ const CATEGORIES = {
   earning: ['fee', ...OFFERED_CATEGORIES.earning],
 } satisfies Record<EntryType, string[]>;
 
-export function LedgerFilters({ byWorker }: { byWorker?: boolean }) {
+export function LedgerFilters({ companyWide }: { companyWide?: boolean }) {
   const { t } = useTranslation();
-  const { shiftId, type, noReceipt } = useLedgerFilter();
+  const { shiftId, vehicleId, type, noReceipt } = useLedgerFilter();
   const narrowed = useIsNarrowed();
   const categories = new Set(type ? CATEGORIES[type] : Object.values(CATEGORIES).flat());
   return (
@@ -33,7 +34,8 @@ export function LedgerFilters({ byWorker }: { byWorker?: boolean }) {
         <Chip chosen={false} icon="x" label={t('common.clear')} onPress={clearNarrowing} />
       )}
       {!shiftId && <PeriodChip />}
-      {byWorker && <WorkerChip />}
+      {vehicleId !== undefined && <VehicleChip />}
+      {companyWide && <WorkerChip />}
       <FilterChip
         name="type"
         label={t('ledger.type')}
@@ -67,8 +69,15 @@ function WorkerChip() {
   return <FilterChip name="memberId" label={t('ledger.courier')} options={options} />;
 }
 
+function VehicleChip() {
+  const { t } = useTranslation();
+  const vehicles = [useVehicles(), useVehicles(true)].flatMap(({ data }) => data?.items ?? []);
+  const options = vehicles.map(({ id, plate }) => ({ value: id, label: plate }));
+  return <FilterChip name="vehicleId" label={t('shifts.vehicle')} options={options} />;
+}
+
 interface FilterChipProps {
-  name: keyof Pick<LedgerFilter, 'memberId' | 'type' | 'category'>;
+  name: keyof Pick<LedgerFilter, 'memberId' | 'vehicleId' | 'type' | 'category'>;
   label: string;
   options: Option<string | undefined>[];
 }

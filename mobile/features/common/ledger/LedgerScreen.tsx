@@ -25,7 +25,7 @@ export function LedgerScreen() {
   };
   const header = (
     <MoneyHeader view="ledger" end={<Button compact {...add} label={t('common.add')} />}>
-      {filtered && <LedgerFilters byWorker={isOwner} />}
+      {filtered && <LedgerFilters companyWide={isOwner} />}
     </MoneyHeader>
   );
   return (

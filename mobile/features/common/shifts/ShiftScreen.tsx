@@ -72,7 +72,7 @@ function ShiftRemarks({ shift }: { shift: ShownShift }) {
           message={t(closedBy ? 'shifts.closedByOwner' : 'shifts.closedByNext')}
         />
       )}
-      {odometerGap !== 0 && (
+      {odometerGap !== 0 && !correction && (
         <Notice
           tone="warning"
           message={t(odometerGap > 0 ? 'shifts.gapAbove' : 'shifts.gapBelow', {
