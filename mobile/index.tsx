@@ -1,6 +1,14 @@
 import { registerRootComponent } from 'expo';
 import { Root } from './Root';
 import { provideDevice } from './services/device';
+import { createCrashReporter } from './services/phone/crashes';
+import { locationSource } from './services/phone/location';
+import { createNotifier } from './services/phone/notifier';
+import { takeReading } from './services/tracking/tracking';
 
-provideDevice({});
+provideDevice({
+  crashes: createCrashReporter(),
+  location: locationSource(takeReading),
+  notifier: createNotifier(),
+});
 registerRootComponent(Root);

@@ -1,3 +1,4 @@
+import { NavigationContext } from '@react-navigation/native';
 import type { Page } from '@tallyrun/contract';
 import {
   onlineManager,
@@ -8,7 +9,7 @@ import {
   type UseInfiniteQueryOptions,
   type UseQueryOptions,
 } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { use, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { OutboxItem } from '@/services/outbox/outbox-item';
 import { writesAfter } from '@/services/outbox/preview';
@@ -33,10 +34,20 @@ type WithWrites<Read> = Read & { writes: readonly OutboxItem[] };
 const useWritesAfter = (readAt = 0) =>
   useOutboxStore(useShallow(({ items }) => writesAfter(items, readAt)));
 
+/** A covered screen stays mounted. Its reads rest, and catch up when it shows again. */
+function useIsShowing(): boolean {
+  const screen = use(NavigationContext);
+  const subscribe = (notify: () => void) => {
+    const stops = [screen?.addListener('focus', notify), screen?.addListener('blur', notify)];
+    return () => stops.forEach((stop) => stop?.());
+  };
+  return useSyncExternalStore(subscribe, () => screen?.isFocused() ?? true);
+}
+
 export function useRead<Value>(
   options: UseQueryOptions<Snapshot<Value>>,
 ): WithWrites<Loadable<Value>> {
-  const { data, error, refetch } = useQuery(options);
+  const { data, error, refetch } = useQuery({ ...options, subscribed: useIsShowing() });
   return { data: data?.value, error, refetch, writes: useWritesAfter(data?.readAt) };
 }
 
@@ -52,7 +63,10 @@ type PagedOptions<Value> = UseInfiniteQueryOptions<
 export function usePages<Value extends Page<unknown>>(
   options: PagedOptions<Value>,
 ): WithWrites<LoadableList<Value>> {
-  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery(options);
+  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    ...options,
+    subscribed: useIsShowing(),
+  });
   const first = data?.pages[0];
   const writes = useWritesAfter(first?.readAt);
   return {

@@ -10,6 +10,13 @@ import { watchConnection } from '@/services/connection';
 
 void SplashScreen.preventAutoHideAsync();
 
+// The layout mounts again after a crash, and must then find the account as it was.
+let restoring: Promise<void> | undefined;
+
+function restoreOnce(): Promise<void> {
+  return (restoring = restoring?.catch(restoreAccount) ?? restoreAccount());
+}
+
 /** True once the fonts and the saved account are there. Routing any earlier would lose a deep link. */
 export function useStartup(): boolean {
   const [fontsLoaded, fontError] = useFonts({
@@ -22,7 +29,7 @@ export function useStartup(): boolean {
   const ready = restored !== false && (fontsLoaded || fontError !== null);
 
   useEffect(() => {
-    restoreAccount().then(() => setRestored(true), setRestored);
+    restoreOnce().then(() => setRestored(true), setRestored);
     return watchConnection();
   }, []);
   useEffect(() => {

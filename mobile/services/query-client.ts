@@ -1,5 +1,5 @@
 import { calls, TOPICS, type Call, type CallName, type Topic } from '@tallyrun/contract';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type Query } from '@tanstack/react-query';
 import { failureCodeOf } from './api-error';
 
 export const queryClient = new QueryClient({
@@ -16,12 +16,13 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** What a query's answer depends on. */
+export const topicsOf = ({ queryKey }: Query): readonly Topic[] =>
+  (calls as Partial<Record<string, Call>>)[queryKey[0] as CallName]?.topics ?? [];
+
 /** Reads again what is on screen about these topics, and marks the rest stale. */
 export function refreshTopics(topics: readonly Topic[] = TOPICS): Promise<void> {
   return queryClient.invalidateQueries({
-    predicate: ({ queryKey }) => {
-      const call = (calls as Partial<Record<string, Call>>)[queryKey[0] as CallName];
-      return call?.topics?.some((topic) => topics.includes(topic)) ?? false;
-    },
+    predicate: (query) => topicsOf(query).some((topic) => topics.includes(topic)),
   });
 }

@@ -3,9 +3,10 @@ import type { Alert } from '@tallyrun/contract';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AlertRow } from '@/components/alerts/AlertRow';
-import { DetailHeader, PagedList, Screen } from '@/components/ui';
+import { Button, DetailHeader, Notice, PagedList, Screen } from '@/components/ui';
 import { useWorkplace } from '@/hooks/account.hooks';
 import { useAlertActions, useAlerts } from '@/hooks/alerts.hooks';
+import { useAllowNotifications } from '@/hooks/notifications.hooks';
 import { showFailure } from '@/utils/show-failure';
 
 /** Marks alerts as read once they are on screen. Gives those that were new during this visit. */
@@ -27,12 +28,21 @@ export function AlertsScreen() {
   const { t } = useTranslation();
   const { format, member } = useWorkplace();
   const list = useAlerts();
+  const allow = useAllowNotifications();
   const newIds = useReading(list.data?.items);
   return (
     <Screen header={<DetailHeader title={t('alerts.title')} />}>
       <PagedList
         as="rows"
         list={list}
+        above={
+          allow &&
+          (() => (
+            <Notice tone="info" icon="bell" message={t('alerts.allowHelp')}>
+              <Button compact kind="secondary" label={t('alerts.allow')} onPress={allow} />
+            </Notice>
+          ))
+        }
         sectionOf={(alert) => format.day(alert.createdAt)}
         renderItem={(alert) => <AlertRow alert={alert} unread={newIds.includes(alert.id)} />}
         empty={{

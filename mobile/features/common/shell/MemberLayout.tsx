@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Loaded, Screen, TabHeader } from '@/components/ui';
 import { useMe, WorkplaceContext, type Workplace } from '@/hooks/account.hooks';
 import { createFormat } from '@/utils/format';
+import { Background } from './Background';
+import { StandDown } from './StandDown';
 
 /** The device's own way of writing numbers and dates, as long as it is one of the chosen language. */
 const localeFor = (language: string) =>
@@ -24,7 +26,10 @@ export function MemberLayout() {
   return member && company ? (
     <InCompany user={user} member={member} company={company} />
   ) : (
-    <Redirect href="/onboarding" />
+    <>
+      <StandDown />
+      <Redirect href="/onboarding" />
+    </>
   );
 }
 
@@ -34,6 +39,7 @@ function InCompany({ user, member, company }: Pick<Workplace, 'user' | 'member' 
   const format = createFormat({ locale: localeFor(i18n.language), currency, timezone, t });
   return (
     <WorkplaceContext value={{ user, member, company, format, isOwner: member.role === 'owner' }}>
+      <Background />
       <Stack screenOptions={{ headerShown: false }} />
     </WorkplaceContext>
   );

@@ -8,6 +8,7 @@ import { PALETTES } from '@/constants/theme';
 import { useStartup } from '@/hooks/startup.hooks';
 import { SchemeContext, useChosenScheme } from '@/hooks/theme.hooks';
 import { useSignedIn } from '@/stores/session.store';
+import { StandDown } from './StandDown';
 
 export function RootLayout() {
   const ready = useStartup();
@@ -33,6 +34,7 @@ export function RootLayout() {
             <Stack.Screen name="sign-in" />
           </Stack.Protected>
         </Stack>
+        {!signedIn && <StandDown />}
         <ToastHost />
         <DialogHost />
       </ThemeProvider>

@@ -1,32 +1,53 @@
 import type { Member } from '@tallyrun/contract';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { AlertsBell } from '@/components/alerts/AlertsBell';
-import { Loaded, Pill, Screen, ScrollBody, TabHeader } from '@/components/ui';
+import { FILL, Loaded, Pill, Screen, ScrollBody, TabHeader } from '@/components/ui';
+import { SPACE } from '@/constants/theme';
 import { useWorkplace } from '@/hooks/account.hooks';
-import { useCommandCentre } from '@/hooks/command.hooks';
+import type { Action } from '@/hooks/action.hooks';
+import { useCommandCentre, type ShownCentre } from '@/hooks/command.hooks';
 import { useOnline } from '@/hooks/read.hooks';
+import { useIsWide } from '@/hooks/theme.hooks';
 import { useLiveStore } from '@/stores/live.store';
 import { CashHeld } from './CashHeld';
 import { DayMoney, DayTiles } from './DayFigures';
 import { FirstSteps } from './FirstSteps';
+import { TeamMap } from './TeamMap';
 import { TopAlerts } from './TopAlerts';
+
+const PHONE_MAP_HEIGHT = 200;
 
 export function CommandScreen() {
   const read = useCommandCentre();
   return (
     <Screen header={<CommandHeader workers={read.data?.workers} />}>
-      <Loaded read={read}>
-        {(centre) => (
-          <ScrollBody onRefresh={read.refetch}>
-            <DayTiles centre={centre} />
-            <TopAlerts alerts={centre.alerts} />
-            <FirstSteps centre={centre} />
-            <CashHeld centre={centre} />
-            <DayMoney centre={centre} />
-          </ScrollBody>
-        )}
-      </Loaded>
+      <Loaded read={read}>{(centre) => <Overview centre={centre} refresh={read.refetch} />}</Loaded>
     </Screen>
+  );
+}
+
+function Overview({ centre, refresh }: { centre: ShownCentre; refresh: Action }) {
+  const hasMap = centre.workers.length > 0;
+  const mapIsBeside = useIsWide() && hasMap;
+  return (
+    <View style={styles.columns}>
+      {mapIsBeside && (
+        <View style={styles.largeMap}>
+          <TeamMap centre={centre} height="fill" />
+        </View>
+      )}
+      <View style={mapIsBeside ? styles.panels : FILL}>
+        <ScrollBody onRefresh={refresh}>
+          {hasMap && !mapIsBeside && <TeamMap centre={centre} height={PHONE_MAP_HEIGHT} />}
+          <DayTiles centre={centre} />
+          <TopAlerts alerts={centre.alerts} />
+          <FirstSteps centre={centre} />
+          <CashHeld centre={centre} />
+          <DayMoney centre={centre} />
+        </ScrollBody>
+      </View>
+    </View>
   );
 }
 
@@ -35,14 +56,13 @@ function CommandHeader({ workers = [] }: { workers?: readonly Member[] }) {
   const { company } = useWorkplace();
   const connected = useOnline();
   const live = useLiveStore((state) => state.live) && connected;
+  const count = workers.filter(({ status }) => status !== 'former').length;
   const online = workers.filter((worker) => worker.online).length;
   return (
     <TabHeader
       fullWidth
       title={t('tabs.command')}
-      subtitle={
-        workers.length > 0 ? t('command.online', { online, count: workers.length }) : company.name
-      }
+      subtitle={count > 0 ? t('command.online', { online, count }) : company.name}
       end={
         <>
           {live && <Pill tone="success" label={t('command.live')} />}
@@ -52,3 +72,9 @@ function CommandHeader({ workers = [] }: { workers?: readonly Member[] }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  largeMap: { flex: 1, paddingLeft: SPACE.gutter, paddingVertical: SPACE.card },
+  panels: { width: '42%', minWidth: 360, maxWidth: 480 },
+});
