@@ -22,6 +22,7 @@ import { OverviewModule } from './overview/overview.module';
 import { PlatformModule } from './platform/platform.module';
 import type { Surroundings } from './platform/surroundings';
 import { ReportsModule } from './reports/reports.module';
+import { RunsModule } from './runs/runs.module';
 import { ShiftsModule } from './shifts/shifts.module';
 import { VehiclesModule } from './vehicles/vehicles.module';
 
@@ -43,6 +44,7 @@ import { VehiclesModule } from './vehicles/vehicles.module';
     OrdersModule,
     OverviewModule,
     ReportsModule,
+    RunsModule,
     ShiftsModule,
     VehiclesModule,
   ],

@@ -14,6 +14,8 @@ import { memberCalls } from '../domains/members';
 import { orderCalls } from '../domains/order-calls';
 import { overviewCalls } from '../domains/overview';
 import { reportCalls } from '../domains/reports';
+import { runImportCalls } from '../domains/run-imports';
+import { runCalls } from '../domains/runs';
 import { shiftCalls } from '../domains/shifts';
 import { streetMapCalls } from '../domains/street-map';
 import { vehicleCalls } from '../domains/vehicles';
@@ -36,6 +38,8 @@ export const calls = {
   ...orderCalls,
   ...overviewCalls,
   ...reportCalls,
+  ...runCalls,
+  ...runImportCalls,
   ...shiftCalls,
   ...streetMapCalls,
   ...vehicleCalls,

@@ -1,0 +1,103 @@
+import { foldText, LIMITS } from '@tallyrun/contract';
+import { meaningOfHeader } from './headers';
+import { NO_SEPARATOR, plainText, readRecords, type TextRecord } from './records';
+
+export interface Table {
+  header: string[] | null;
+  /** How many cells a row may have before a separator inside its text must be suspected. */
+  width: number;
+  rows: TextRecord[];
+  /** Titles, headers and sums. */
+  headings: TextRecord[];
+  /** Reading stopped early, because there is far more than a run can hold. */
+  cutShort: boolean;
+}
+
+const SEPARATORS = ['\t', ';', ',', '|'];
+const SAMPLE = { records: 30, characters: 100_000 };
+const MOST_TITLES_ABOVE_A_LIST = 3;
+// A shop's export has a row for each item of an order.
+const MOST_RECORDS = 5 * LIMITS.runRows;
+const RULED_LINE = /^[-=_:]*$/;
+const SUM_LABEL = /^((grand |sub)?totals?|totales|sum|suma|summe)$/;
+
+const knownHeaders = ({ cells }: TextRecord) =>
+  new Set(cells.slice(0, LIMITS.runColumns).flatMap((cell) => meaningOfHeader(cell) ?? []));
+
+function isHeader(record: TextRecord, index: number): boolean {
+  const known = knownHeaders(record);
+  const holdsNumbers = record.cells.some((cell) => /\d/.test(cell) && !meaningOfHeader(cell));
+  if (holdsNumbers) return known.size >= 2 && known.has('address');
+  if (known.size !== 1) return known.size > 1;
+  return index <= (known.has('address') ? MOST_TITLES_ABOVE_A_LIST : 0);
+}
+
+/** The row near the top that names the most columns. */
+const headerAmong = (records: TextRecord[]) =>
+  records
+    .slice(0, SAMPLE.records)
+    .filter(isHeader)
+    .sort((a, b) => knownHeaders(b).size - knownHeaders(a).size)[0];
+
+/** How sure it is that a separator makes columns. 0 means that it does not. */
+function evidenceFor(separator: string, sample: string): number {
+  const records = readRecords(sample, separator, SAMPLE.records);
+  const header = headerAmong(records);
+  if (header && header.cells.length > 1) return 1 + knownHeaders(header).size;
+
+  const divided = records.filter(({ cells }) => cells.length > 1).length;
+  if (separator === '\t') return Number(divided > 0);
+  // People put a space after the commas of an address. Programs put none between cells.
+  const typedByHand = separator === ',' && sample.replace(/"[^"]*"/g, '').includes(', ');
+  return Number(!header && !typedByHand && divided > records.length / 2);
+}
+
+function separatorOf(text: string): string {
+  const sample = text.slice(0, SAMPLE.characters);
+  const evidence = SEPARATORS.map((separator) => evidenceFor(separator, sample));
+  return SEPARATORS[evidence.indexOf(Math.max(1, ...evidence))] ?? NO_SEPARATOR;
+}
+
+/** A header in words that we do not know: a full row with no digit, above one that has some. */
+function foreignHeader(records: TextRecord[]): TextRecord | undefined {
+  const hasDigits = ({ cells }: TextRecord) => cells.some((cell) => /\d/.test(cell));
+  const [first, next] = records.slice(0, SAMPLE.records).filter(({ cells }) => cells.length > 1);
+  return first &&
+    next &&
+    !hasDigits(first) &&
+    hasDigits(next) &&
+    first.cells.every(Boolean) &&
+    first.cells.length >= Math.max(3, next.cells.length)
+    ? first
+    : undefined;
+}
+
+function isSum({ cells }: TextRecord): boolean {
+  const words = cells.filter((cell) => /\p{L}{3}/u.test(cell.replace(/\b[A-Z]{3}\b(?<!SUM)/, '')));
+  return words.length === 1 && SUM_LABEL.test(foldText(words.join()));
+}
+
+function isHeading(record: TextRecord, header: TextRecord | undefined): boolean {
+  if (isSum(record) || record.cells.every((cell) => RULED_LINE.test(cell))) return true;
+  if (!header) return false;
+  if (record.line >= header.line)
+    return header.cells.every((cell, at) => cell === record.cells[at]);
+  // A full row above the header is an order from an earlier paste, not a title.
+  return record.cells.filter(Boolean).length <= Math.max(2, header.cells.length / 2);
+}
+
+/** Finds the columns and the header of a pasted list or a CSV file. */
+export function readTable(typed: string): Table {
+  const text = plainText(typed);
+  const separator = separatorOf(text);
+  const records = readRecords(text, separator, MOST_RECORDS);
+  const header = headerAmong(records) ?? foreignHeader(records);
+  const headings = new Set(records.filter((record) => isHeading(record, header)));
+  return {
+    header: header?.cells.slice(0, LIMITS.runColumns) ?? null,
+    width: header && separator !== '\t' ? header.cells.length : LIMITS.runColumns,
+    rows: records.filter((record) => !headings.has(record)),
+    headings: [...headings],
+    cutShort: records.length >= MOST_RECORDS,
+  };
+}
