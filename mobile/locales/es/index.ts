@@ -10,6 +10,7 @@ export * from './ledger';
 export * from './map';
 export * from './money';
 export * from './orders';
+export * from './runs';
 export * from './shell';
 export * from './shifts';
 export * from './today';

@@ -7,6 +7,7 @@ import type {
   Member,
   MoneyRow,
   Order,
+  Run,
   Shift,
   Vehicle,
 } from '@tallyrun/contract';
@@ -21,6 +22,7 @@ export interface Records {
   handoff: CashHandoff;
   member: Member;
   order: Order;
+  run: Run;
   shift: Shift;
   vehicle: Vehicle;
 }

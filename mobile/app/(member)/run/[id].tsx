@@ -1,0 +1,4 @@
+import { onlyFor } from '@/components/navigation/only-for';
+import { RunScreen } from '@/features/owner/runs/RunScreen';
+
+export default onlyFor('owner', RunScreen);

@@ -1,0 +1,53 @@
+import { calls } from '@tallyrun/contract';
+import { useTranslation } from 'react-i18next';
+import { AmountField } from '@/components/form';
+import { Button, Sheet, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/account.hooks';
+import { useDraftForm } from '@/hooks/form.hooks';
+import type { ImportChoices } from '@/hooks/run-import.hooks';
+
+const schema = calls.previewRun.body.pick(['amountToCollect', 'courierFee']);
+
+interface DefaultsSheetProps {
+  choices: ImportChoices;
+  onSave: (defaults: ImportChoices) => void;
+  onClose: () => void;
+}
+
+export function DefaultsSheet({ choices, onSave, onClose }: DefaultsSheetProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const typed = (amount: number | undefined) => (amount ? format.typedAmount(amount) : '');
+  const { control, submit } = useDraftForm({
+    name: null,
+    schema,
+    defaults: {
+      amountToCollect: typed(choices.amountToCollect),
+      courierFee: typed(choices.courierFee),
+    },
+  });
+
+  const save = submit(({ amountToCollect, courierFee }) => {
+    onSave({ amountToCollect, courierFee });
+    onClose();
+    return Promise.resolve();
+  });
+
+  return (
+    <Sheet title={t('importing.defaults')} onClose={onClose}>
+      <Text color="muted">{t('importing.defaultsHint')}</Text>
+      <AmountField
+        control={control}
+        name="amountToCollect"
+        label={t('importing.meanings.amount')}
+      />
+      <AmountField
+        control={control}
+        name="courierFee"
+        label={t('importing.meanings.fee')}
+        onEnter={save}
+      />
+      <Button label={t('common.save')} onPress={save} />
+    </Sheet>
+  );
+}
