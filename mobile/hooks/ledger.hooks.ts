@@ -29,7 +29,7 @@ export function useLedgerTotals(filter: LedgerFilter) {
 
 export function useEntry(id: string) {
   const { company } = useWorkplace();
-  const enabled = !useIsQueued('addEntry', id);
+  const enabled = !useIsQueued(id, 'addEntry', 'recordService', 'renewInsurance');
   const { data, writes, ...read } = useRead({ ...ledgerApi.one(id), enabled });
   const entries = previewedEntries(writes, data ? [data] : [], company.id);
   return { ...read, data: entries.find((entry) => entry.id === id) };

@@ -13,11 +13,11 @@ export const useOutboxCounts = () =>
   );
 
 /** While the write that makes a record waits, the server would deny that there is one. */
-export const useIsQueued = (op: WriteName, subject: string) =>
+export const useIsQueued = (subject: string, ...ops: WriteName[]) =>
   useOutboxStore(({ items }) =>
     items.some(
       (item) =>
-        item.op === op &&
+        ops.includes(item.op) &&
         item.subject === subject &&
         isUnsent(item) &&
         item.problem?.about !== 'write',

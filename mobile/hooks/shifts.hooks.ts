@@ -14,7 +14,7 @@ export function useShifts(filter: ShiftFilter = {}) {
 
 /** Without an id it reads nothing, as between shifts. */
 export function useShift(id = '') {
-  const enabled = !useIsQueued('startShift', id) && id !== '';
+  const enabled = !useIsQueued(id, 'startShift') && id !== '';
   const { data, writes, ...read } = useRead({ ...shiftsApi.one(id), enabled });
   const openShift = useOpenShift();
   const known = data ?? openShift;

@@ -15,7 +15,7 @@ export function useVehicles(archived = false) {
 }
 
 export function useVehicle(id: string) {
-  const enabled = !useIsQueued('saveVehicle', id);
+  const enabled = !useIsQueued(id, 'saveVehicle');
   const { data, writes, ...read } = useRead({ ...vehiclesApi.one(id), enabled });
   const vehicles = previewedList(writes, 'vehicle', data ? [data] : []);
   return { ...read, data: vehicles.find((vehicle) => vehicle.id === id) };
@@ -23,7 +23,7 @@ export function useVehicle(id: string) {
 
 export function useVehicleCosts(id: string) {
   const format = useFormat();
-  const enabled = !useIsQueued('saveVehicle', id);
+  const enabled = !useIsQueued(id, 'saveVehicle');
   const { data, writes, ...read } = useRead({ ...vehiclesApi.costs(id), enabled });
   return { ...read, data: data && previewedCosts(writes, id, data, format) };
 }

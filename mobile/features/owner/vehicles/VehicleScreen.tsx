@@ -28,13 +28,14 @@ export function VehicleScreen() {
   const read = useVehicle(id);
   const costs = useVehicleCosts(id);
   const fullCost = costs.data?.fullCostPerKm ?? null;
+  const refresh = () => Promise.all([read.refetch(), costs.refetch()]);
   const pill = read.data && <VehiclePill vehicle={read.data} />;
   return (
     <Screen header={<DetailHeader title={t('shifts.vehicle')} end={pill} />}>
       <Loaded read={read}>
         {(vehicle) => (
           <>
-            <ScrollBody onRefresh={() => Promise.all([read.refetch(), costs.refetch()])}>
+            <ScrollBody onRefresh={vehicle.pending ? undefined : refresh}>
               <ProfileCard
                 picture={<TransportBadge large transport={vehicle.type} />}
                 name={vehicle.plate}
