@@ -13,7 +13,9 @@ async function tileAt(server, version, z, { lat, lng }) {
   const sine = Math.sin((lat * Math.PI) / 180);
   const x = Math.floor(((lng + 180) / 360) * 2 ** z);
   const y = Math.floor((0.5 - Math.log((1 + sine) / (1 - sine)) / (4 * Math.PI)) * 2 ** z);
-  const { status, headers, body } = await apiClient(server.url).try.get(`/map/tiles/${version}/${z}/${x}/${y}`);
+  const { status, headers, body } = await apiClient(server.url).try.get(
+    `/map/tiles/${version}/${z}/${x}/${y}`,
+  );
   const layers = Object.entries(new VectorTile(new PbfReader(body)).layers).map(([name, layer]) => [
     name,
     Array.from({ length: layer.length }, (_, index) => {
@@ -37,8 +39,12 @@ describe('with the demo town', () => {
 
     const { layers, headers } = await tileAt(server, tiles.version, 15, house);
 
-    expect(layers.roads).toContainEqual(expect.objectContaining({ kind: 'main', name: 'High Street' }));
-    const atTheHouse = layers.labels.filter(({ coordinates: [lng, lat] }) => metersBetween({ lat, lng }, house) < 1);
+    expect(layers.roads).toContainEqual(
+      expect.objectContaining({ kind: 'main', name: 'High Street' }),
+    );
+    const atTheHouse = layers.labels.filter(
+      ({ coordinates: [lng, lat] }) => metersBetween({ lat, lng }, house) < 1,
+    );
     expect(atTheHouse).toMatchObject([{ kind: 'number', name: '12' }]);
     expect(headers.get('content-encoding')).toBe('gzip');
     expect(headers.get('cache-control')).toContain('immutable');
@@ -62,7 +68,9 @@ describe('with the demo town', () => {
     expect(await stranger.try.get('/map/tiles/..%2F..%2Fmedia/15/1/1')).toMatchObject(
       refused(400, 'invalid_input', { version: 'bad_id' }),
     );
-    expect(await stranger.try.get(`/map/tiles/${tiles.version}/16/1/1`)).toMatchObject(refused(400, 'invalid_input'));
+    expect(await stranger.try.get(`/map/tiles/${tiles.version}/16/1/1`)).toMatchObject(
+      refused(400, 'invalid_input'),
+    );
   });
 });
 
@@ -72,7 +80,12 @@ describe('starting with no map', () => {
 
   const shore = { lat: 50.0035, lng: 6.0035 };
   const square = (firstId, from, to) =>
-    [[from, from], [from, to], [to, to], [to, from]].map(([north, east], index) => ({
+    [
+      [from, from],
+      [from, to],
+      [to, to],
+      [to, from],
+    ].map(([north, east], index) => ({
       id: firstId + index,
       lat: shore.lat + north / 10_000,
       lng: shore.lng + east / 10_000,

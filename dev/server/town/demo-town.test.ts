@@ -4,7 +4,9 @@ import { demoTown } from './demo-town';
 test('the town has thousands of addresses, each once and the same on every run', async () => {
   const { addresses } = demoTown();
   expect(addresses.length).toBeGreaterThan(3000);
-  expect(new Set(addresses.map(({ street, number }) => `${number} ${street}`)).size).toBe(addresses.length);
+  expect(new Set(addresses.map(({ street, number }) => `${number} ${street}`)).size).toBe(
+    addresses.length,
+  );
 
   vi.resetModules();
   const again = await import('./demo-town');
@@ -12,7 +14,9 @@ test('the town has thousands of addresses, each once and the same on every run',
 });
 
 test('a car can drive from every street to every other, one-way streets and bridges included', () => {
-  const roads = demoTown().extract.ways.filter(({ tags }) => tags.highway && tags.highway !== 'footway');
+  const roads = demoTown().extract.ways.filter(
+    ({ tags }) => tags.highway && tags.highway !== 'footway',
+  );
   expect(roads.filter(({ tags }) => tags.oneway).length).toBeGreaterThan(3);
   expect(roads.filter(({ tags }) => tags.bridge)).toHaveLength(3);
 
