@@ -1,8 +1,9 @@
 import type { Body, Language } from '@tallyrun/contract';
 import { claimDrafts } from '@/stores/drafts.store';
+import { useOutboxStore } from '@/stores/outbox.store';
 import { useSessionStore } from '@/stores/session.store';
 import { send, transportFor } from './api';
-import { refreshTopics } from './query-client';
+import { queryClient, refreshTopics } from './query-client';
 import { read } from './reads';
 
 export const accountApi = {
@@ -24,8 +25,18 @@ export const accountApi = {
   /** The phone forgets the token even when the server cannot be told. Unsent work stays for its author. */
   signOut(): void {
     send('signOut', {}).catch(() => undefined);
-    useSessionStore.setState({ session: null });
-    claimDrafts(null);
+    forgetSession();
+  },
+
+  /** Wipes the phone's copy of a company that the account is no longer in. */
+  async forgetCompany(): Promise<void> {
+    queryClient.removeQueries({ predicate: ({ queryKey: [name] }) => name !== 'getMe' });
+    await useOutboxStore.getState().outbox?.forgetSentBefore(Infinity);
+  },
+
+  async forgetAccount(): Promise<void> {
+    await accountApi.forgetCompany();
+    forgetSession();
   },
 
   // Read again after a failure too: a try whose answer was lost may have worked.
@@ -35,3 +46,8 @@ export const accountApi = {
 };
 
 const readMeAgain = () => void refreshTopics(['company']);
+
+function forgetSession(): void {
+  useSessionStore.setState({ session: null });
+  claimDrafts(null);
+}

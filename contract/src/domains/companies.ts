@@ -69,6 +69,14 @@ export const companyCalls = {
     }),
     answer: gives<Joined>(),
   },
+  getCompany: {
+    summary: 'The company, and whether its currency can still change',
+    method: 'GET',
+    path: '/company',
+    access: 'owner',
+    topics: ['company', 'money'],
+    answer: gives<Company & { currencyFixed: boolean }>(),
+  },
   updateCompany: {
     summary: "Changes the company's settings",
     method: 'PATCH',

@@ -9,6 +9,8 @@ import { themedStyles } from '@/hooks/theme.hooks';
 interface AttachTileProps {
   icon: IconName;
   addLabel: string;
+  /** In place of "Optional". */
+  hint?: string;
   removeLabel: string;
   onAdd: Action;
   onRemove: Action;
@@ -20,6 +22,7 @@ interface AttachTileProps {
 export function AttachTile({
   icon,
   addLabel,
+  hint,
   removeLabel,
   onAdd,
   onRemove,
@@ -44,7 +47,7 @@ export function AttachTile({
         {addLabel}
       </Text>
       <Text variant="tag" color="muted">
-        {t('common.optional')}
+        {hint ?? t('common.optional')}
       </Text>
     </Touchable>
   );

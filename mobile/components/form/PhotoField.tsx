@@ -13,6 +13,7 @@ export function PhotoField<Values extends FieldValues>({
   control,
   name,
   label,
+  hint,
 }: FieldProps<Values>) {
   const { t } = useTranslation();
   const photos = usePhotoActions();
@@ -35,6 +36,7 @@ export function PhotoField<Values extends FieldValues>({
       <AttachTile
         icon="camera"
         addLabel={label}
+        hint={hint}
         removeLabel={t('photo.remove')}
         onAdd={() => setCameraOpen(true)}
         onRemove={remove}

@@ -3,6 +3,7 @@ import type {
   CashHandoff,
   Company,
   Debtor,
+  DocumentRef,
   LedgerEntry,
   Member,
   MoneyRow,
@@ -18,6 +19,7 @@ export interface Records {
   alert: Alert;
   company: Company;
   customer: Debtor;
+  document: DocumentRef;
   entry: LedgerEntry;
   handoff: CashHandoff;
   member: Member;

@@ -26,6 +26,11 @@ export class CompaniesController {
     return this.onboarding.join(account, body);
   }
 
+  @Serves('getCompany')
+  get(@Input() { caller }: Asked<'getCompany'>) {
+    return this.companies.get(caller);
+  }
+
   @Serves('updateCompany')
   update(@Input() { caller, body }: Asked<'updateCompany'>) {
     return this.companies.update(caller, body);

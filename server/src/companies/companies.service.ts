@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { Body, Company } from '@tallyrun/contract';
+import type { Answer, Body, Company } from '@tallyrun/contract';
 import { hasAnyRow } from '../books/journal.repository';
 import { Refusal } from '../http/refusal';
 import type { Caller } from '../platform/actor';
@@ -9,6 +9,13 @@ import { checkLocale } from './locales';
 
 @Injectable()
 export class CompaniesService {
+  async get({ db, company, member }: Caller): Promise<Answer<'getCompany'>> {
+    return {
+      ...(await getCompany(db, company.id, member.role)),
+      currencyFixed: await hasAnyRow(db),
+    };
+  }
+
   async update(caller: Caller, changes: Body<'updateCompany'>): Promise<Company> {
     checkLocale(changes);
     const { currency = caller.company.currency } = changes;

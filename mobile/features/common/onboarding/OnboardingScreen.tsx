@@ -1,8 +1,9 @@
 import { Redirect } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ChoiceCards, Screen, ScrollBody, TabHeader } from '@/components/ui';
 import { useAccountActions, useMe } from '@/hooks/account.hooks';
+import { useDepart } from '../settings/DepartureScreens';
 import { CreateCompanyForm } from './CreateCompanyForm';
 import { JoinCompanyForm } from './JoinCompanyForm';
 
@@ -13,6 +14,11 @@ export function OnboardingScreen() {
   const me = useMe().data;
   const account = useAccountActions();
   const [path, setPath] = useState<keyof typeof FORMS>();
+  const deleteAccount = useDepart('delete');
+  const companyless = me?.member === null;
+  useEffect(() => {
+    if (companyless) void account.forgetCompany();
+  }, [companyless, account]);
   if (me?.member) return <Redirect href="/" />;
 
   const Body = path ? FORMS[path] : ScrollBody;
@@ -49,6 +55,15 @@ export function OnboardingScreen() {
           value={path}
           onChange={setPath}
         />
+        {!path && (
+          <Button
+            compact
+            kind="link"
+            label={t('me.delete.title')}
+            onPress={deleteAccount}
+            style={{ marginTop: 'auto' }}
+          />
+        )}
       </Body>
     </Screen>
   );

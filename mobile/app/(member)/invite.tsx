@@ -1,0 +1,4 @@
+import { onlyFor } from '@/components/navigation/only-for';
+import { InviteScreen } from '@/features/owner/team/InviteScreen';
+
+export default onlyFor('owner', InviteScreen);

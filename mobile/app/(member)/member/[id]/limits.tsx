@@ -1,0 +1,4 @@
+import { onlyFor } from '@/components/navigation/only-for';
+import { LimitsScreen } from '@/features/owner/team/LimitsScreen';
+
+export default onlyFor('owner', LimitsScreen);

@@ -1,0 +1,4 @@
+import { onlyFor } from '@/components/navigation/only-for';
+import { DeleteAccountScreen } from '@/features/common/settings/DepartureScreens';
+
+export default onlyFor('worker', DeleteAccountScreen);

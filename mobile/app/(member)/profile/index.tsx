@@ -1,0 +1,4 @@
+import { onlyFor } from '@/components/navigation/only-for';
+import { MeScreen } from '@/features/common/settings/MeScreen';
+
+export default onlyFor('owner', MeScreen);

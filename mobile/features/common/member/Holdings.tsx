@@ -1,0 +1,89 @@
+import type { Member } from '@tallyrun/contract';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Row, RowGroup, Tiles } from '@/components/ui';
+import { useFormat, useWorkplace } from '@/hooks/account.hooks';
+
+export function HoldingTiles({
+  worker: { id, cashInHand, cashLimit, earningsOwed },
+}: {
+  worker: Member;
+}) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Tiles
+      tiles={[
+        {
+          label: t(cashInHand < 0 ? 'card.toRepay' : 'card.cashInHand'),
+          figure: format.money(Math.abs(cashInHand)),
+          tone: cashInHand > (cashLimit ?? Infinity) ? 'danger' : 'warning',
+          onPress: () => router.push(`/cash/${id}`),
+        },
+        {
+          label: t('card.earningsOwed'),
+          figure: format.money(earningsOwed),
+          tone: 'brand',
+          onPress: () => router.push(`/earnings/${id}`),
+        },
+      ]}
+    />
+  );
+}
+
+export function HoldingRows({
+  worker: { id, activeOrders, goodsInHand, differences, shift },
+}: {
+  worker: Member;
+}) {
+  const { t } = useTranslation();
+  const { format, isOwner } = useWorkplace();
+  const openOrders = (view: string) =>
+    router.push(isOwner ? `/orders?view=${view}&assigneeId=${id}` : `/my-orders?view=${view}`);
+  const total = t(differences < 0 ? 'card.totalShortage' : 'card.totalOverage');
+  return (
+    <RowGroup>
+      <Row
+        icon="package"
+        title={t('card.activeOrders')}
+        value={format.number(activeOrders)}
+        onPress={() => openOrders('active')}
+      />
+      <Row
+        icon="rotate-ccw"
+        tone="warning"
+        title={t('card.goodsInHand')}
+        value={format.number(goodsInHand)}
+        onPress={() => openOrders('goods')}
+      />
+      <Row
+        icon="briefcase"
+        tone={differences < 0 ? 'danger' : 'info'}
+        title={t('card.handoffs')}
+        detail={differences === 0 ? t('card.noDifference') : total}
+        value={differences === 0 ? undefined : format.signedMoney(differences)}
+        valueColor={differences < 0 ? 'danger' : 'strong'}
+        onPress={() => router.push(`/handoffs?memberId=${id}`)}
+      />
+      <Row
+        icon="book-open"
+        tone="neutral"
+        title={t('money.views.ledger')}
+        onPress={() => router.push(`/ledger/${id}`)}
+      />
+      <Row
+        icon="clock"
+        tone="neutral"
+        title={t('more.shifts')}
+        detail={
+          shift &&
+          t('card.since', {
+            transport: t(`transports.${shift.transport}`),
+            time: format.moment(shift.startedAt),
+          })
+        }
+        onPress={() => router.push(`/shifts?memberId=${id}`)}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,134 @@
+import type { Member } from '@tallyrun/contract';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import {
+  Avatar,
+  DetailHeader,
+  IconButton,
+  Inline,
+  Loaded,
+  PendingPill,
+  Pill,
+  ProfileCard,
+  Row,
+  RowGroup,
+  Screen,
+  ScrollBody,
+  SectionTitle,
+} from '@/components/ui';
+import { RemoveWorkerButton, RightsPanel } from '@/features/owner/team/RightsPanel';
+import { useWorkplace } from '@/hooks/account.hooks';
+import { useNow } from '@/hooks/clock.hooks';
+import { useMember } from '@/hooks/members.hooks';
+import { callPhone, messagePhone } from '@/utils/reach';
+import { DocumentList } from './DocumentList';
+import { HoldingRows, HoldingTiles } from './Holdings';
+import { limitRows } from './limit-rows';
+import { ReliabilityCard } from './ReliabilityCard';
+import { describeStanding, standingOf } from './standing';
+
+const STANDING_TONES = {
+  onShift: 'success',
+  offShift: 'neutral',
+  suspended: 'danger',
+  former: 'neutral',
+} as const;
+
+/** The courier card: the owner's view of any worker, and a worker's of themselves. */
+export function MemberScreen() {
+  const { t } = useTranslation();
+  const read = useMember(useLocalSearchParams<{ id: string }>().id);
+  if (read.data?.role === 'owner') return <Redirect href="/profile" />;
+
+  const standing = read.data && standingOf(read.data);
+  const pill = standing && (
+    <Pill tone={STANDING_TONES[standing]} label={t(`team.sections.${standing}`)} />
+  );
+  return (
+    <Screen
+      header={
+        <DetailHeader title={t('card.title')} end={read.data?.pending ? <PendingPill /> : pill} />
+      }
+    >
+      <Loaded read={read}>
+        {(worker) => (
+          <ScrollBody onRefresh={read.refetch}>
+            <CourierCard worker={worker} />
+          </ScrollBody>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function CourierCard({ worker }: { worker: Member }) {
+  const { t } = useTranslation();
+  const { format, isOwner } = useWorkplace();
+  const { online, detail } = describeStanding(worker, { now: useNow(), format, t });
+  const inTeam = worker.status !== 'former';
+  return (
+    <>
+      <ProfileCard
+        picture={<Avatar large name={worker.name} online={online} />}
+        name={worker.name}
+        detail={detail}
+      >
+        <HoldingTiles worker={worker} />
+      </ProfileCard>
+      {inTeam && isOwner && <Contacts worker={worker} />}
+      <HoldingRows worker={worker} />
+      {inTeam && (
+        <>
+          <SectionTitle>{t('card.rights')}</SectionTitle>
+          {isOwner ? <RightsPanel worker={worker} /> : <OwnRights worker={worker} />}
+          <ReliabilityCard worker={worker} />
+          <DocumentList memberId={worker.id} />
+          {isOwner && <RemoveWorkerButton worker={worker} />}
+        </>
+      )}
+    </>
+  );
+}
+
+function Contacts({ worker: { name, phone, email } }: { worker: Member }) {
+  const { t } = useTranslation();
+  const buttons = phone !== null && (
+    <Inline gap={0}>
+      <IconButton
+        icon="message-circle"
+        label={t('card.message', { name })}
+        onPress={() => messagePhone(phone)}
+      />
+      <IconButton icon="phone" label={t('card.call', { name })} onPress={() => callPhone(phone)} />
+    </Inline>
+  );
+  return (
+    <RowGroup>
+      <Row icon="user" title={phone ?? t('card.noPhone')} detail={email} control={buttons} />
+    </RowGroup>
+  );
+}
+
+function OwnRights({ worker }: { worker: Member }) {
+  const { t } = useTranslation();
+  const { format } = useWorkplace();
+  const pillFor = (given: boolean) => (
+    <Pill
+      tone={given ? 'success' : 'warning'}
+      label={t(given ? 'card.allowed' : 'card.notAllowed')}
+    />
+  );
+  return (
+    <RowGroup>
+      <Row icon="inbox" title={t('card.canClaim')} pill={pillFor(worker.canClaim)} />
+      <Row
+        icon="dollar-sign"
+        title={t('card.canHandleCash')}
+        pill={pillFor(worker.canHandleCash)}
+      />
+      {limitRows(worker, format, t).map((row) => (
+        <Row key={row.title} {...row} />
+      ))}
+    </RowGroup>
+  );
+}

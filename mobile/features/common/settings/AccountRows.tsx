@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Row, RowGroup } from '@/components/ui';
+import { useAccountActions, useWorkplace } from '@/hooks/account.hooks';
+import { useOpenShift } from '@/hooks/author.hooks';
+import { useOutboxCounts } from '@/hooks/outbox.hooks';
+import { confirm } from '@/stores/feedback.store';
+
+export function AccountRows() {
+  const { t } = useTranslation();
+  const { user, isOwner } = useWorkplace();
+  const account = useAccountActions();
+  const shift = useOpenShift();
+  const { unsent: count } = useOutboxCounts();
+
+  async function signOut() {
+    const warnings = [
+      count > 0 && t('me.signOutUnsent', { count }),
+      shift && t('me.signOutOnShift'),
+    ].filter(Boolean);
+    const message = [...warnings, t('me.signOutMessage')].join(' ');
+    const tone = warnings.length > 0 ? 'warning' : 'brand';
+    if (
+      await confirm({
+        tone,
+        icon: 'log-out',
+        title: t('me.signOutTitle'),
+        message,
+        action: t('common.signOut'),
+      })
+    )
+      account.signOut();
+  }
+
+  return (
+    <RowGroup>
+      <Row
+        icon="log-out"
+        tone="neutral"
+        title={t('common.signOut')}
+        detail={user.email ?? user.phone}
+        onPress={signOut}
+      />
+      {isOwner && (
+        <Row
+          icon="trash-2"
+          tone="danger"
+          title={t('company.close')}
+          detail={t('company.closeDetail')}
+          onPress={() => router.push('/company/close')}
+        />
+      )}
+      {!isOwner && (
+        <Row
+          icon="user-minus"
+          tone="warning"
+          title={t('me.leave.title')}
+          onPress={() => router.push('/profile/leave')}
+        />
+      )}
+      {!isOwner && (
+        <Row
+          icon="trash-2"
+          tone="danger"
+          title={t('me.delete.title')}
+          onPress={() => router.push('/profile/delete')}
+        />
+      )}
+    </RowGroup>
+  );
+}
