@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, rm } from 'node:fs/promises';
+import { mkdir, readdir, rm } from 'node:fs/promises';
 import { basename, join } from 'node:path';
+import { UUID } from '@tallyrun/contract';
 import type { Database } from '../database/database';
 import { blame, StartupError } from '../platform/startup';
 import { AddressCollector } from './addresses/address-collector';
 import { buildStreets } from './addresses/build-streets';
 import { mapsFolder } from './current-map';
 import type { MapPart } from './map-part';
-import { findMapId, replaceMap } from './maps.repository';
+import { findMapId, oneImportAtATime, replaceMap } from './maps.repository';
 import type { Street } from './maps.tables';
 import { readExtract } from './osm/read-extract';
 import { RoadGraphBuilder } from './roads/road-graph-builder';
@@ -19,8 +20,6 @@ interface MapImport {
   files: string[];
   report: (line: string) => void;
 }
-
-const remove = (folder: string) => rm(folder, { recursive: true, force: true });
 
 async function build(folder: string, { files, report }: MapImport): Promise<Street[]> {
   const addresses = new AddressCollector();
@@ -47,23 +46,28 @@ async function build(folder: string, { files, report }: MapImport): Promise<Stre
   return streets;
 }
 
+/** Clears away former maps, and what failed or interrupted imports left. */
+async function removeUnused({ database, dataDir }: MapImport): Promise<void> {
+  const inUse = await database.read(({ db }) => findMapId(db));
+  for (const name of await readdir(mapsFolder(dataDir))) {
+    if (UUID.test(name) && name !== inUse) await rm(join(mapsFolder(dataDir), name), { recursive: true });
+  }
+}
+
+async function replace(wanted: MapImport): Promise<void> {
+  const id = randomUUID();
+  const folder = join(mapsFolder(wanted.dataDir), id);
+  await mkdir(folder, { recursive: true }).catch(blame('DATA_DIR'));
+  try {
+    const streets = await build(folder, wanted);
+    await wanted.database.write(({ db }) => replaceMap(db, id, streets));
+  } finally {
+    await removeUnused(wanted);
+  }
+}
+
 /** Builds a map in a new folder. One commit then puts it to use, so a failure changes nothing. */
 export async function importMap(wanted: MapImport): Promise<void> {
-  const { database, dataDir, report } = wanted;
-  const id = randomUUID();
-  const folder = join(mapsFolder(dataDir), id);
-  await mkdir(folder, { recursive: true }).catch(blame('DATA_DIR'));
-  const streets = await build(folder, wanted).catch(async (error: unknown) => {
-    await remove(folder);
-    throw error;
-  });
-
-  const formerId = await database.write(async (tx) => {
-    tx.lock('map');
-    const current = await findMapId(tx.db);
-    await replaceMap(tx.db, id, streets);
-    return current;
-  });
-  if (formerId) await remove(join(mapsFolder(dataDir), formerId));
-  report('The new map is in use.');
+  await oneImportAtATime(wanted.database, () => replace(wanted));
+  wanted.report('The new map is in use.');
 }

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { prepared, type Db } from '../database/connection';
+import type { Database } from '../database/database';
 import { insertAll } from '../database/statements';
 import { maps, streets, type Street } from './maps.tables';
 
@@ -9,6 +10,17 @@ const theMap = prepared((db) => db.select().from(maps));
 
 export async function findMapId(db: Db): Promise<string | undefined> {
   return (await theMap(db).execute())[0]?.id;
+}
+
+/** The lock is a session's, as a transaction should not stay open for the minutes that it may take. */
+export async function oneImportAtATime(database: Database, work: () => Promise<void>): Promise<void> {
+  const session = await database.openPool(1).connect();
+  try {
+    await session.query(`select pg_advisory_lock(hashtextextended('map import', 0))`);
+    await work();
+  } finally {
+    session.release(true);
+  }
 }
 
 export async function replaceMap(db: Db, id: string, rows: Street[]): Promise<void> {

@@ -33,6 +33,10 @@ const columnsOf = ({ pin, flag = null, suggestion = null }: Partial<Located>) =>
   suggestion,
 });
 
+// A flag means that only its address holds an order back, so mending that sends it out. An order
+// that is out already, or a draft by choice, just goes without a pin.
+const UNFLAGGED = { flag: null, suggestion: null };
+
 /** How orders come in, and how the owner changes what they say. */
 @Injectable()
 export class IntakeService {
@@ -51,7 +55,7 @@ export class IntakeService {
     const id = await this.books.newEventId(caller, order.id);
     const pin = pinOf(order);
     const place = columnsOf(pin ? { pin } : await this.geocoder.locate(caller.tx, order.address));
-    await this.create(caller, [{ ...order, ...place, id }], assigneeId);
+    await this.create(caller, [{ ...order, ...place, ...(order.draft && UNFLAGGED), id }], assigneeId);
     return this.orders.get(caller, id);
   }
 
@@ -108,6 +112,7 @@ export class IntakeService {
     const changes = {
       ...body,
       ...place,
+      ...(!order.flag && UNFLAGGED),
       customerId,
       note: blankToNull(body.note),
       reference: blankToNull(body.reference),
@@ -153,8 +158,6 @@ export class IntakeService {
       const kept = columnsOf({ pin: lat === null ? null : pinOf(order) });
       return { address, ...kept, flag: order.flag, suggestion: order.suggestion };
     }
-    const located = await this.geocoder.locate(caller.tx, address);
-    // An order that is out already stays out, with no pin if it must.
-    return { address, ...columnsOf(order.status === 'draft' ? located : { pin: located.pin }) };
+    return { address, ...columnsOf(await this.geocoder.locate(caller.tx, address)) };
   }
 }

@@ -1,7 +1,8 @@
 import type { LngLat, Point } from '@tallyrun/contract';
 import type { OsmFeature } from '../osm/osm-feature';
 
-const SETTLEMENTS = new Set(['city', 'town', 'village']);
+/** How far each kind of settlement reaches, against a village. */
+const REACHES = new Map([['city', 6], ['town', 2.5], ['village', 1]]);
 const STREET_KINDS = new Set(
   'primary secondary tertiary unclassified residential living_street pedestrian'.split(' '),
 );
@@ -34,7 +35,7 @@ function middleOf(feature: OsmFeature): Point | undefined {
 /** Gathers the houses, named roads and settlements of the extracts. */
 export class AddressCollector {
   readonly marks: Mark[] = [];
-  readonly settlements: (Point & { town: string })[] = [];
+  readonly settlements: (Point & { town: string; reach: number })[] = [];
   /** Houses that wait for a relation to name their street, as is usual in France. */
   private readonly streetless = new Map<string, Omit<Mark, 'street'>>();
 
@@ -49,9 +50,10 @@ export class AddressCollector {
         if (house) this.marks.push({ ...house, street: name });
       }
     }
-    const middle = (SETTLEMENTS.has(place) || STREET_KINDS.has(highway)) && middleOf(feature);
-    if (middle && highway) this.marks.push({ ...middle, street: name });
-    else if (middle) this.settlements.push({ ...middle, town: name });
+    const reach = REACHES.get(place);
+    const middle = (reach ?? STREET_KINDS.has(highway)) && middleOf(feature);
+    if (middle && reach) this.settlements.push({ ...middle, town: name, reach });
+    else if (middle) this.marks.push({ ...middle, street: name });
   }
 
   private addHouse(feature: OsmFeature, number: string): void {

@@ -1,5 +1,3 @@
-import { wordsOf } from './street-words';
-
 /** Lower case and without accents, but with the punctuation that tells an address's parts apart. */
 export const plainText = (text: string): string =>
   text
@@ -42,24 +40,20 @@ export const splitUnits = (plain: string) => ({
 
 // A letter before a hyphen and a postcode is a country, as in "D-52062".
 const LETTER = String.raw`(?:bis|ter|quater|[a-z])\b(?!-\d{4})`;
-// In "12 N Main Street", the letter is the street's.
-const ONE_NUMBER = String.raw`\d{1,5}(?:(?! [nsew]\.? \w+ \w) ?${LETTER})?`;
+const ONE_NUMBER = String.raw`\d{1,5}(?: ?${LETTER})?`;
 
 /** "12", "12 A", "12 bis", "12-14", "12a-c" or "12 1/2", perhaps after "No.". */
 export const HOUSE_NUMBER = String.raw`(?:(?:\b(?:no|nr|num|numero|n)|#)[.° ]*|(?<![a-z\d]))(${ONE_NUMBER}(?: 1/2| ?[-/] ?(?:\d{1,4}[a-z]?|${LETTER}))?)(?![a-z\d])`;
 
-const LANGUAGES = ['en', 'es', 'de', 'fr', 'nl', 'it', 'pt'];
-const LETTERS = Array.from({ length: 26 }, (_, index) => String.fromCharCode(65 + index));
+// In "12 N Main Street", the letter is the street's.
+const NUMBER_BEFORE_A_COMPASS_POINT = /(?<=^|,) ?(\d+)(?= [nsew]\b)/;
+const ANY_NUMBER = new RegExp(HOUSE_NUMBER);
 
-const COUNTRIES = new Set([
-  ...'usa,united states of america,great britain,england,scotland,wales,holland'.split(','),
-  ...LANGUAGES.flatMap((language) => {
-    const names = new Intl.DisplayNames(language, { type: 'region', fallback: 'none' });
-    return LETTERS.flatMap((first) => LETTERS.flatMap((second) => names.of(first + second) ?? []));
-  }).map((name) => wordsOf(name).join(' ')),
-]);
-
-export function withoutCountry(words: string[]): string[] {
-  const start = words.findIndex((_, index) => COUNTRIES.has(words.slice(index).join(' ')));
-  return start < 0 ? words : words.slice(0, start);
+/** For texts whose street is not known: the first number is taken to be the house's. */
+export function splitAtNumber(text: string): { before: string; number?: string; after: string } {
+  const found = NUMBER_BEFORE_A_COMPASS_POINT.exec(text) ?? ANY_NUMBER.exec(text);
+  if (!found) return { before: text, after: '' };
+  const [whole, number] = found;
+  return { before: text.slice(0, found.index), number, after: text.slice(found.index + whole.length) };
 }
+

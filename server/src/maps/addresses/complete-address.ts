@@ -1,13 +1,12 @@
 import type { AddressMatch } from '@tallyrun/contract';
 import type { Street } from '../maps.tables';
-import { HOUSE_NUMBER, plainText, splitUnits } from './address-text';
+import { plainText, splitAtNumber, splitUnits } from './address-text';
 import { byNearnessTo, housesNumbered, keyOfNumber } from './house-numbers';
 import { houseMatch, streetMatch } from './labels';
 import type { StreetDirectory } from './street-directory';
 import { wordsOf } from './street-words';
 
 const MOST_STREETS = 20;
-const ANY_NUMBER = new RegExp(HOUSE_NUMBER);
 
 /** An address that is still being typed. */
 interface Beginning {
@@ -24,8 +23,7 @@ export function readBeginning(typed: string, directory: StreetDirectory): Beginn
       .find(({ length }) => length > 0);
     return directory.keysBegunBy(name ?? []).slice(0, MOST_STREETS);
   };
-  const text = splitUnits(plainText(typed)).rest;
-  const [before = '', number, after = ''] = text.split(ANY_NUMBER);
+  const { before, number, after } = splitAtNumber(splitUnits(plainText(typed)).rest);
   const numberFirst = wordsOf(before).length === 0;
   return { streetKeys: keysIn(numberFirst ? after : before), number, numberFirst };
 }

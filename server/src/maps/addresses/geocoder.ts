@@ -56,7 +56,7 @@ export class Geocoder {
     const streets = await streetsByKey(db, keys);
     return mapInTurns(readings, (ofOne) => {
       const located = locatedBy(judgeAddress(ofOne, streets, directory));
-      return { ...located, flag: located.flag && (unfound ?? located.flag) };
+      return unfound && located.flag === 'not_found' ? { ...located, flag: unfound } : located;
     });
   }
 

@@ -63,20 +63,20 @@ function sitesOn(street: Street, reading: Reading): House[] {
 
 /** Why the only house that fits the street and number may still not be the one that was meant. */
 function doubtAbout(street: Street, house: House, reading: Reading, directory: StreetDirectory) {
-  if (reading.misspelt || reading.nameGoesOn) return 'check_spelling';
-
   const inTown = isInTypedTown(street, reading);
   const inPostcode = house.postcode
     ? hasPostcode(house.postcode, reading)
     : isInPostcodesTown(street, reading, directory);
-  if (reading.towns.length > 0 && !inTown) return 'ambiguous';
-  if (reading.postcode && !inPostcode && (house.postcode || !inTown)) return 'ambiguous';
-
   // Shorter words are states and doors. Longer ones may name a town that is not on the map.
   const names = reading.unknown.filter((word) => /^\D{3}/.test(word));
-  if (inTown || inPostcode || names.length === 0) return null;
-  const misspeltTown = townsOf(street).some((town) => isOneTypoFrom(town, keyOfWords(names)));
-  return misspeltTown ? 'check_spelling' : 'ambiguous';
+  const namesAPlace = reading.postcode !== undefined || reading.towns.length + names.length > 0;
+
+  if (namesAPlace && !inTown && !inPostcode) {
+    const misspeltTown = townsOf(street).some((town) => isOneTypoFrom(town, keyOfWords(names)));
+    return misspeltTown ? 'check_spelling' : 'not_found';
+  }
+  if (reading.misspelt || reading.nameGoesOn) return 'check_spelling';
+  return reading.postcode && house.postcode && !inPostcode ? 'ambiguous' : null;
 }
 
 function nextBest(street: Street, { number, numberFirst }: Reading): AddressMatch {

@@ -4,7 +4,7 @@ import KDBush from 'kdbush';
 const METERS_PER_DEGREE = 111_195;
 
 /** Finds, among fixed points, those near another. */
-export class Nearby<Item extends Point> {
+export class Nearby<Item extends Point & { reach?: number }> {
   private readonly index: KDBush;
 
   constructor(private readonly items: Item[]) {
@@ -22,9 +22,10 @@ export class Nearby<Item extends Point> {
       .flatMap((position) => this.items[position] ?? []);
   }
 
+  /** One with twice the reach counts as half as far. */
   nearest(point: Point, meters: number): Item | undefined {
     return this.around(point, meters)
-      .map((item) => ({ item, distance: metersBetween(point, item) }))
+      .map((item) => ({ item, distance: metersBetween(point, item) / (item.reach ?? 1) }))
       .sort((a, b) => a.distance - b.distance)[0]?.item;
   }
 }

@@ -1,7 +1,7 @@
 import { HOUSE_NUMBER, plainText, splitUnits } from './address-text';
 import { readLocality, type Locality } from './read-locality';
 import type { StreetDirectory } from './street-directory';
-import { isParticle, wordsOf } from './street-words';
+import { isParticle } from './street-words';
 
 const MOST_WORDS = 40;
 const MOST_WORDS_IN_A_NAME = 9;
@@ -31,7 +31,7 @@ function readAround(before: string, after: string, directory: StreetDirectory) {
 
   const left = numberFirst ? before.replace(NUMBER_BEFORE, ',') : before;
   const right = numberLast ? after.replace(NUMBER_AFTER, ',') : after;
-  const locality = readLocality(wordsOf(`${left} ${right.replace(/# ?\w+/, '')}`), directory);
+  const locality = readLocality(`${left},${right}`.replace(/# ?\w+/, ''), directory);
   const beside = [/([\p{L}\d]+)[ .-]*$/u.exec(left)?.[1], /^[ .-]*(\p{L}+)\b/u.exec(right)?.[1]];
   return {
     ...locality,

@@ -16,7 +16,9 @@ const SAME_WORDS = `
   all allee | fg faubourg fbg | qu quai | crs cours | pass passage | ste sainte | mal marechal |
   prof professor | bgm burgermeister |
   1 first premier | 2 second | 3 third | 4 fourth | 5 fifth | 6 sixth | 7 seventh | 8 eighth |
-  9 ninth | 10 tenth | 11 eleventh | 12 twelfth`;
+  9 ninth | 10 tenth | 11 eleventh | 12 twelfth | 13 thirteenth | 14 fourteenth | 15 fifteenth |
+  16 sixteenth | 17 seventeenth | 18 eighteenth | 19 nineteenth | 20 twentieth | 30 thirtieth |
+  40 fortieth | 50 fiftieth | 60 sixtieth | 70 seventieth | 80 eightieth | 90 ninetieth`;
 
 const SHORT_FORMS = new Map(
   SAME_WORDS.split('|').flatMap((group) => {
@@ -24,6 +26,9 @@ const SHORT_FORMS = new Map(
     return words.map((word) => [word, words[0]] as const);
   }),
 );
+
+const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
+const TENS_BEFORE_A_DIGIT = new RegExp(`(${TENS.join('|')}) (?=\\d)`);
 
 const PARTICLES = new Set('the of de del du des la le les el las los'.split(' '));
 
@@ -49,6 +54,7 @@ export const keyOfWords = (words: string[]): string =>
     .map(shortForm)
     .filter(Boolean)
     .join(' ')
+    .replace(TENS_BEFORE_A_DIGIT, (_, tens: string) => String(TENS.indexOf(tens) + 2))
     // Only numbers stay apart, or "12 5th Avenue" would be 125th Avenue.
     .replace(/(?<!\d) | (?!\d)/g, '');
 

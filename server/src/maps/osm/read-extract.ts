@@ -1,7 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
-import type { TransformCallback } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
+import { pipeline, type TransformCallback } from 'node:stream';
 import type { LngLat } from '@tallyrun/contract';
 import { OSMTransform } from 'osm-pbf-parser-node';
 import { StartupError } from '../../platform/startup';
@@ -89,18 +88,18 @@ export async function readExtract(
   try {
     const { size } = await stat(file);
     const bytes = createReadStream(file);
+    // A failure of either stream comes out of the loop.
+    const blocks: AsyncIterable<Element[]> = pipeline(bytes, new Parser(), () => undefined);
     let told = 0;
-    await pipeline(bytes, new Parser(), async (blocks: AsyncIterable<Element[]>) => {
-      for await (const block of blocks) {
-        for (const element of block) {
-          const feature = geometry.featureOf(element);
-          if (feature) take(feature);
-        }
-        const percent = Math.floor((bytes.bytesRead / size) * 10) * 10;
-        if (percent > told) onProgress(percent);
-        told = percent;
+    for await (const block of blocks) {
+      for (const element of block) {
+        const feature = geometry.featureOf(element);
+        if (feature) take(feature);
       }
-    });
+      const percent = Math.floor((bytes.bytesRead / size) * 10) * 10;
+      if (percent > told) onProgress(percent);
+      told = percent;
+    }
   } catch (cause) {
     const { code, message } = cause as NodeJS.ErrnoException;
     const reason = code === 'ENOENT' ? 'there is no such file' : message;

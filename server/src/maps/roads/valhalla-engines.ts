@@ -20,7 +20,15 @@ export async function localEngine(mapFolder: string): Promise<Engine | null> {
   const valhalla = existsSync(roadsFolder(mapFolder)) && (await loadValhalla());
   if (!valhalla) return null;
   const actor = new valhalla.Actor(valhallaConfig(mapFolder));
-  return { matrixSide: 500, ask: (action, request) => actor[action](request).catch(() => null) };
+  let lastMatrix: Promise<unknown> = Promise.resolve();
+  return {
+    matrixSide: 500,
+    ask(action, request) {
+      const ask = () => actor[action](request).catch(() => null);
+      // A matrix holds one of Node's four worker threads for seconds, so matrices take turns.
+      return action === 'matrix' ? (lastMatrix = lastMatrix.then(ask)) : ask();
+    },
+  };
 }
 
 export const remoteEngine = (serviceUrl: string): Engine => ({
