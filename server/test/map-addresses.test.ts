@@ -22,9 +22,13 @@ const TOWNS = {
     'Main Street': ['12'],
     '74th Street': ['37-12', '37-41'],
   },
-  'Madrid|28014': { 'Calle de Alcalá': ['23'], 'Avenida de América': ['4'], 'Paseo del Prado': ['8'] },
+  'Madrid|28014': {
+    'Calle de Alcalá': ['23'],
+    'Avenida de América': ['4'],
+    'Paseo del Prado': ['8'],
+  },
   'Saint-Étienne|42000': { "Rue de l'Église": ['5', '5 bis'], 'Boulevard du 8 Mai 1945': ['2'] },
-  'Köln|50667': { 'Müllerstraße': ['3'], 'Karl-Marx-Platz': ['1'], 'Straße des 17. Juni': ['100'] },
+  'Köln|50667': { Müllerstraße: ['3'], 'Karl-Marx-Platz': ['1'], 'Straße des 17. Juni': ['100'] },
 };
 
 const server = useServer();
@@ -167,7 +171,9 @@ describe('suggestions as you type', () => {
 
   test('an empty or overlong text is refused, and a long one finds nothing', async () => {
     expect(await owner.try.get('/geocode?q=')).toMatchObject(refused(400, 'invalid_input'));
-    expect(await owner.try.get(`/geocode?q=${'a'.repeat(2001)}`)).toMatchObject(refused(400, 'invalid_input'));
+    expect(await owner.try.get(`/geocode?q=${'a'.repeat(2001)}`)).toMatchObject(
+      refused(400, 'invalid_input'),
+    );
     expect(await suggestions('1 a '.repeat(500))).toEqual([]);
   });
 });

@@ -1,5 +1,6 @@
 import { execFile } from 'node:child_process';
-import { readdir, writeFile } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { mkdir, readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { beforeAll, describe, expect, test } from 'vitest';
@@ -25,19 +26,26 @@ beforeAll(async () => void (owner = await createCompany(server)));
 
 async function tripTo(address, start = spot(0)) {
   const order = await addOrder(owner, { address });
-  const { meters, approximate } = await owner.get(`/orders/${order.id}/route?${new URLSearchParams(start)}`);
+  const { meters, approximate } = await owner.get(
+    `/orders/${order.id}/route?${new URLSearchParams(start)}`,
+  );
   return order.flag ?? { meters: Math.round(meters / 100) * 100, approximate };
 }
 
 const mapFolders = () => readdir(join(server.settings.DATA_DIR, 'maps'));
 const runCommand = (...files) =>
-  promisify(execFile)(process.execPath, [builtFile('map-import'), ...files], { env: { ...process.env, ...server.settings } });
+  promisify(execFile)(process.execPath, [builtFile('map-import'), ...files], {
+    env: { ...process.env, ...server.settings },
+  });
 
 test('with no map, orders are published without pins and routes are straight', async () => {
   expect(await addOrder(owner)).toMatchObject({ status: 'open', flag: null, lat: null });
   expect((await owner.get('/geocode?q=Mill')).items).toEqual([]);
   const { id } = await addOrder(owner, spot(1000));
-  expect(await owner.get(`/orders/${id}/route?${new URLSearchParams(spot(0))}`)).toMatchObject({ meters: 1000, approximate: true });
+  expect(await owner.get(`/orders/${id}/route?${new URLSearchParams(spot(0))}`)).toMatchObject({
+    meters: 1000,
+    approximate: true,
+  });
 });
 
 test('the command imports an extract with progress, and the running server picks it up', async () => {
@@ -47,13 +55,20 @@ test('the command imports an extract with progress, and the running server picks
   expect(stdout).toMatch(/100%.*Address index.*Road graph.*The new map is in use/s);
   expect(await tripTo('1 Mill Lane')).toEqual({ meters: 1400, approximate: false });
 
-  await expect(runCommand(`${file}x`)).rejects.toMatchObject({ code: 1, stderr: `Cannot read ${file}x: there is no such file.\n` });
+  await expect(runCommand(`${file}x`)).rejects.toMatchObject({
+    code: 1,
+    stderr: `Cannot read ${file}x: there is no such file.\n`,
+  });
 });
 
 describe('once two more extracts are imported', () => {
   const west = village('Quarry Road', { bend: 500 });
   const east = village('Harbour Way', { bend: 300, east: 5000, firstId: 100 });
-  beforeAll(() => importExtracts(server, east, west).then(() => undefined));
+  beforeAll(async () => {
+    const leftByAnInterruptedImport = join(server.settings.DATA_DIR, 'maps', randomUUID());
+    await mkdir(leftByAnInterruptedImport, { recursive: true });
+    await importExtracts(server, east, west);
+  });
 
   test('they replace the former addresses and roads', async () => {
     expect(await tripTo('1 Mill Lane')).toBe('not_found');

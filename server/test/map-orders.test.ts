@@ -28,8 +28,14 @@ describe("an order's address", () => {
   const flaggedDraft = () => addOrder(owner, { address: NOWHERE, assigneeId: worker.id });
 
   test('is pinned when found, and given coordinates are trusted', async () => {
-    expect(await addOrder(owner, { address: home.text })).toMatchObject({ status: 'open', ...near(home) });
-    expect(await addOrder(owner, { address: home.text, ...OFF_THE_MAP })).toMatchObject({ status: 'open', ...OFF_THE_MAP });
+    expect(await addOrder(owner, { address: home.text })).toMatchObject({
+      status: 'open',
+      ...near(home),
+    });
+    expect(await addOrder(owner, { address: home.text, ...OFF_THE_MAP })).toMatchObject({
+      status: 'open',
+      ...OFF_THE_MAP,
+    });
   });
 
   test.each([
@@ -40,28 +46,48 @@ describe("an order's address", () => {
   ])('%s sends a flagged draft to its courier', async (_, method, action, body, place) => {
     const { id } = await flaggedDraft();
     await owner[method](`/orders/${id}${action}`, body);
-    expect(await worker.get(`/orders/${id}`)).toMatchObject({ status: 'assigned', flag: null, suggestion: null, ...place });
+    expect(await worker.get(`/orders/${id}`)).toMatchObject({
+      status: 'assigned',
+      flag: null,
+      suggestion: null,
+      ...place,
+    });
   });
 
   test('stays flagged through other edits, and when retyped wrongly', async () => {
     const { id } = await flaggedDraft();
     const flagged = { status: 'draft', flag: 'not_found' };
-    expect(await owner.patch(`/orders/${id}`, { address: NOWHERE, lat: null, lng: null, items: 'Keys' })).toMatchObject(flagged);
+    expect(
+      await owner.patch(`/orders/${id}`, { address: NOWHERE, lat: null, lng: null, items: 'Keys' }),
+    ).toMatchObject(flagged);
     const address = `9999 ${shop.street}`;
-    expect(await owner.post(`/orders/${id}/publish`, { address })).toMatchObject({ ...flagged, address });
+    expect(await owner.post(`/orders/${id}/publish`, { address })).toMatchObject({
+      ...flagged,
+      address,
+    });
   });
 
   test('moves the pin when it changes, and an order that is out stays out', async () => {
     const { id } = await addOrder(owner, { address: home.text, assigneeId: worker.id });
     expect(await owner.patch(`/orders/${id}`, { items: 'Keys' })).toMatchObject(near(home));
     expect(await owner.patch(`/orders/${id}`, { address: shop.text })).toMatchObject(near(shop));
-    expect(await owner.patch(`/orders/${id}`, { address: NOWHERE })).toMatchObject({ status: 'assigned', flag: null, lat: null });
+    expect(await owner.patch(`/orders/${id}`, { address: NOWHERE })).toMatchObject({
+      status: 'assigned',
+      flag: null,
+      lat: null,
+    });
   });
 
   test('does not publish a draft that the owner chose to keep', async () => {
     const { id } = await addOrder(owner, { address: NOWHERE, draft: true });
-    expect(await owner.patch(`/orders/${id}`, { address: `1${NOWHERE}` })).toMatchObject({ status: 'draft', lat: null });
-    expect(await owner.patch(`/orders/${id}`, { address: shop.text })).toMatchObject({ status: 'draft', ...near(shop) });
+    expect(await owner.patch(`/orders/${id}`, { address: `1${NOWHERE}` })).toMatchObject({
+      status: 'draft',
+      lat: null,
+    });
+    expect(await owner.patch(`/orders/${id}`, { address: shop.text })).toMatchObject({
+      status: 'draft',
+      ...near(shop),
+    });
   });
 
   test('matches a customer in another spelling, but not in another flat', async () => {
@@ -74,7 +100,8 @@ describe("an order's address", () => {
 
 describe('the route to an order', () => {
   beforeEach(startCompany);
-  const routeTo = (client, { id }, start = {}) => client.get(`/orders/${id}/route?${new URLSearchParams(start)}`);
+  const routeTo = (client, { id }, start = {}) =>
+    client.get(`/orders/${id}/route?${new URLSearchParams(start)}`);
   const metersFrom = ([lng, lat], place) => metersBetween({ lat, lng }, place);
 
   test("follows the roads, by the shift's transport", async () => {
@@ -118,7 +145,9 @@ describe('the route to an order', () => {
   test('is hidden from other couriers and other companies', async () => {
     const { id } = await addOrder(owner, { address: shop.text, assigneeId: worker.id });
     for (const stranger of [await addWorker(owner), await createCompany(server)]) {
-      expect(await stranger.try.get(`/orders/${id}/route`)).toMatchObject(refused(403, 'access_denied'));
+      expect(await stranger.try.get(`/orders/${id}/route`)).toMatchObject(
+        refused(403, 'access_denied'),
+      );
     }
   });
 });
@@ -128,24 +157,35 @@ describe('many stops', () => {
 
   test('every address of the town is found in one look-up', async () => {
     const texts = addresses.map(({ text }) => text);
-    const located = await server.app.get(Database).read(({ db }) => server.app.get(Geocoder).locateAll(db, texts));
-    const missed = texts.filter((_, index) => !located[index].pin || metersBetween(located[index].pin, addresses[index]) > 5);
+    const located = await server.app
+      .get(Database)
+      .read(({ db }) => server.app.get(Geocoder).locateAll(db, texts));
+    const missed = texts.filter(
+      (_, index) => !located[index].pin || metersBetween(located[index].pin, addresses[index]) > 5,
+    );
     expect(missed).toEqual([]);
   });
 
-  test.each(['foot', 'scooter', 'car', 'van', 'taxi'])('a route by %s passes them all', async (transport) => {
-    const route = await server.app.get(Roads).route(stops, transport);
-    const passed = (stop) => route.line.some(([lng, lat]) => metersBetween({ lat, lng }, stop) < 50);
-    expect(route.approximate).toBe(false);
-    expect(stops.every(passed)).toBe(true);
-  });
+  test.each(['foot', 'scooter', 'car', 'van', 'taxi'])(
+    'a route by %s passes them all',
+    async (transport) => {
+      const route = await server.app.get(Roads).route(stops, transport);
+      const passed = (stop) =>
+        route.line.some(([lng, lat]) => metersBetween({ lat, lng }, stop) < 50);
+      expect(route.approximate).toBe(false);
+      expect(stops.every(passed)).toBe(true);
+    },
+  );
 
   test('one stop off the map leaves the others on the road', async () => {
     const roads = server.app.get(Roads);
     const all = [...stops, OFF_THE_MAP];
     const lastLeg = Math.round(metersBetween(stops.at(-1), OFF_THE_MAP));
 
-    const [inTown, matrix] = await Promise.all([roads.matrix(stops, 'foot'), roads.matrix(all, 'foot')]);
+    const [inTown, matrix] = await Promise.all([
+      roads.matrix(stops, 'foot'),
+      roads.matrix(all, 'foot'),
+    ]);
     expect([inTown.approximate, matrix.approximate]).toEqual([false, true]);
     expect(matrix.meters.at(-2)).toEqual([...inTown.meters.at(-1), lastLeg]);
 

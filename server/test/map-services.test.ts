@@ -31,9 +31,15 @@ describe('NOMINATIM_URL', () => {
   test('takes only what the index does not find', async () => {
     service.answer = () => [result({ house_number: '7' })];
     await addOrder(owner, { address: demoTown().addresses[0].text });
-    expect(await addOrder(owner, { address: ADDRESS })).toMatchObject({ status: 'open', lat: 53.5, lng: -7.5 });
+    expect(await addOrder(owner, { address: ADDRESS })).toMatchObject({
+      status: 'open',
+      lat: 53.5,
+      lng: -7.5,
+    });
     expect(service.asked).toMatchObject([{ path: '/nominatim/search', query: { q: ADDRESS } }]);
-    expect((await owner.get(`/geocode?q=${ADDRESS}`)).items).toMatchObject([{ lat: 53.5, exact: true }]);
+    expect((await owner.get(`/geocode?q=${ADDRESS}`)).items).toMatchObject([
+      { lat: 53.5, exact: true },
+    ]);
   });
 
   test.each([
@@ -41,19 +47,34 @@ describe('NOMINATIM_URL', () => {
     ['only the street', [result({})], 'not_found'],
     ['another house', [result({ house_number: '70' })], 'not_found'],
     ['another street', [result({ house_number: '7', road: 'Quay Road' })], 'check_spelling'],
-    ['two places', [result({ house_number: '7' }), result({ house_number: '7' }, '54')], 'ambiguous'],
+    [
+      'two places',
+      [result({ house_number: '7' }), result({ house_number: '7' }, '54')],
+      'ambiguous',
+    ],
     ['nonsense', { lat: 'north' }, 'not_found'],
     ['an error', 503, 'not_found'],
   ])('an answer of %s leaves a flagged draft', async (_, answer, flag) => {
     service.answer = () => answer;
-    expect(await addOrder(owner, { address: ADDRESS })).toMatchObject({ status: 'draft', flag, address: ADDRESS, lat: null });
+    expect(await addOrder(owner, { address: ADDRESS })).toMatchObject({
+      status: 'draft',
+      flag,
+      address: ADDRESS,
+      lat: null,
+    });
   });
 });
 
 describe('VALHALLA_URL', () => {
   test('gives the route', async () => {
-    const points = [[53.2, -7.7], [53.25, -7.712345], [53.3, -7.7]];
-    service.answer = () => ({ trip: { legs: [{ shape: encode(points, 6), summary: { length: 12.345, time: 900.4 } }] } });
+    const points = [
+      [53.2, -7.7],
+      [53.25, -7.712345],
+      [53.3, -7.7],
+    ];
+    service.answer = () => ({
+      trip: { legs: [{ shape: encode(points, 6), summary: { length: 12.345, time: 900.4 } }] },
+    });
     expect(await routeTo(await addPinnedOrder())).toMatchObject({
       line: points.map((point) => point.toReversed()),
       meters: 12_345,
@@ -61,25 +82,41 @@ describe('VALHALLA_URL', () => {
       approximate: false,
     });
     expect(service.asked).toMatchObject([
-      { path: '/valhalla/route', body: { costing: 'auto', locations: [{ lat: 53.2, lon: -7.7 }, { lat: 53.3 }] } },
+      {
+        path: '/valhalla/route',
+        body: { costing: 'auto', locations: [{ lat: 53.2, lon: -7.7 }, { lat: 53.3 }] },
+      },
     ]);
   });
 
-  test.each([400, 503, { trip: 'none' }])('an answer of %j leaves a straight line', async (answer) => {
-    service.answer = () => answer;
-    expect(await routeTo(await addPinnedOrder())).toMatchObject({ meters: 11_119, approximate: true });
-  });
+  test.each([400, 503, { trip: 'none' }])(
+    'an answer of %j leaves a straight line',
+    async (answer) => {
+      service.answer = () => answer;
+      expect(await routeTo(await addPinnedOrder())).toMatchObject({
+        meters: 11_119,
+        approximate: true,
+      });
+    },
+  );
 
   test("a matrix is asked for in blocks that fit the service's default limit", async () => {
     service.answer = ({ path, body: { locations, sources, targets } }) => {
       if (path === '/valhalla/locate') return locations.map(() => ({ edges: [{}] }));
       if (sources.length * targets.length > 2500) return 400;
-      const rows = sources.map((from) => targets.map((to) => ({ distance: from.lon, time: to.lon })));
+      const rows = sources.map((from) =>
+        targets.map((to) => ({ distance: from.lon, time: to.lon })),
+      );
       return { sources_to_targets: rows };
     };
     const points = Array.from({ length: 70 }, (_, lng) => ({ lat: 0, lng }));
     const { meters, seconds, approximate } = await server.app.get(Roads).matrix(points, 'car');
-    expect([meters[60][3], seconds[60][3], seconds[3][69], approximate]).toEqual([60_000, 3, 69, false]);
+    expect([meters[60][3], seconds[60][3], seconds[3][69], approximate]).toEqual([
+      60_000,
+      3,
+      69,
+      false,
+    ]);
   });
 });
 
@@ -88,7 +125,10 @@ test('requests that wait for a slow service hold no database connection', async 
   let release;
   const released = new Promise((resolve) => (release = resolve));
   service.answer = () => released;
-  const waiting = Array.from({ length: 15 }, () => [addOrder(owner, { address: ADDRESS }), routeTo(order)]);
+  const waiting = Array.from({ length: 15 }, () => [
+    addOrder(owner, { address: ADDRESS }),
+    routeTo(order),
+  ]);
 
   await expect.poll(() => service.asked.length, { timeout: 30_000 }).toBe(30);
   expect(await addPinnedOrder()).toMatchObject({ number: order.number + 1 });

@@ -50,7 +50,8 @@ async function build(folder: string, { files, report }: MapImport): Promise<Stre
 async function removeUnused({ database, dataDir }: MapImport): Promise<void> {
   const inUse = await database.read(({ db }) => findMapId(db));
   for (const name of await readdir(mapsFolder(dataDir))) {
-    if (UUID.test(name) && name !== inUse) await rm(join(mapsFolder(dataDir), name), { recursive: true });
+    if (UUID.test(name) && name !== inUse)
+      await rm(join(mapsFolder(dataDir), name), { recursive: true });
   }
 }
 

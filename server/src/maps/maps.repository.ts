@@ -13,7 +13,10 @@ export async function findMapId(db: Db): Promise<string | undefined> {
 }
 
 /** The lock is a session's, as a transaction should not stay open for the minutes that it may take. */
-export async function oneImportAtATime(database: Database, work: () => Promise<void>): Promise<void> {
+export async function oneImportAtATime(
+  database: Database,
+  work: () => Promise<void>,
+): Promise<void> {
   const session = await database.openPool(1).connect();
   try {
     await session.query(`select pg_advisory_lock(hashtextextended('map import', 0))`);

@@ -55,7 +55,11 @@ export class IntakeService {
     const id = await this.books.newEventId(caller, order.id);
     const pin = pinOf(order);
     const place = columnsOf(pin ? { pin } : await this.geocoder.locate(caller.tx, order.address));
-    await this.create(caller, [{ ...order, ...place, ...(order.draft && UNFLAGGED), id }], assigneeId);
+    await this.create(
+      caller,
+      [{ ...order, ...place, ...(order.draft && UNFLAGGED), id }],
+      assigneeId,
+    );
     return this.orders.get(caller, id);
   }
 

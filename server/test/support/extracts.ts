@@ -18,9 +18,11 @@ export function newExtract(firstId = 1) {
   const nodes = [];
   const ways = [];
   const relations = [];
-  const addTo = (list, element) => list.push({ id: firstId + list.length, ...element }) + firstId - 1;
+  const addTo = (list, element) =>
+    list.push({ id: firstId + list.length, ...element }) + firstId - 1;
   const node = (point, tags) => addTo(nodes, { ...point, tags });
-  const nodeAt = (point) => nodes.find(({ lat, lng }) => lat === point.lat && lng === point.lng)?.id ?? node(point);
+  const nodeAt = (point) =>
+    nodes.find(({ lat, lng }) => lat === point.lat && lng === point.lng)?.id ?? node(point);
   return {
     nodes,
     ways,
@@ -33,4 +35,10 @@ export function newExtract(firstId = 1) {
 
 /** The walls of a building around `spot(east, north)`. */
 export const walls = (east, north) =>
-  [[-5, -5], [5, -5], [5, 5], [-5, 5], [-5, -5]].map(([x, y]) => spot(east + x, north + y));
+  [
+    [-5, -5],
+    [5, -5],
+    [5, 5],
+    [-5, 5],
+    [-5, -5],
+  ].map(([x, y]) => spot(east + x, north + y));

@@ -2,7 +2,11 @@ import type { LngLat, Point } from '@tallyrun/contract';
 import type { OsmFeature } from '../osm/osm-feature';
 
 /** How far each kind of settlement reaches, against a village. */
-const REACHES = new Map([['city', 6], ['town', 2.5], ['village', 1]]);
+const REACHES = new Map([
+  ['city', 6],
+  ['town', 2.5],
+  ['village', 1],
+]);
 const STREET_KINDS = new Set(
   'primary secondary tertiary unclassified residential living_street pedestrian'.split(' '),
 );

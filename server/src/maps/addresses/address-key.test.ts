@@ -14,7 +14,18 @@ test.each([
 test('neighbours never share a key', () => {
   const doors = [
     ...['1', '12', '12a', '12b', '1-2', '1/2', '121'].map((number) => `${number} Mill Lane`),
-    ...['Flat 1', 'Flat 2', 'Flat A', '#1', '1st floor', '1º A', '1º B', '1º izda', '1º dcha', 'Ashby'].map((more) => `12 Mill Lane, ${more}`),
+    ...[
+      'Flat 1',
+      'Flat 2',
+      'Flat A',
+      '#1',
+      '1st floor',
+      '1º A',
+      '1º B',
+      '1º izda',
+      '1º dcha',
+      'Ashby',
+    ].map((more) => `12 Mill Lane, ${more}`),
     'Flat 12, 1 Mill Lane',
     '12 5th Avenue',
     '1 25th Avenue',

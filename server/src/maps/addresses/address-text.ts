@@ -54,6 +54,9 @@ export function splitAtNumber(text: string): { before: string; number?: string; 
   const found = NUMBER_BEFORE_A_COMPASS_POINT.exec(text) ?? ANY_NUMBER.exec(text);
   if (!found) return { before: text, after: '' };
   const [whole, number] = found;
-  return { before: text.slice(0, found.index), number, after: text.slice(found.index + whole.length) };
+  return {
+    before: text.slice(0, found.index),
+    number,
+    after: text.slice(found.index + whole.length),
+  };
 }
-

@@ -52,13 +52,16 @@ function likeliestStreets(named: Street[], reading: Reading, directory: StreetDi
 /** One house for each site that carries the number. */
 function sitesOn(street: Street, reading: Reading): House[] {
   const numbered = reading.number ? housesNumbered(street.houses, reading.number) : [];
-  return preferring(
-    numbered,
-    ({ postcode }) => !postcode || !reading.postcode || hasPostcode(postcode, reading),
-  ).filter(
-    (house, index, all) =>
-      all.findIndex((other) => metersBetween(other, house) < WIDEST_SITE_METERS) === index,
+  const inTown = preferring(numbered, ({ town = street.town }) =>
+    reading.towns.includes(keyOfName(town ?? '')),
   );
+  const houses = preferring(
+    inTown,
+    ({ postcode }) => !postcode || !reading.postcode || hasPostcode(postcode, reading),
+  );
+  const firstOnSite = (house: House) =>
+    houses.find((other) => metersBetween(other, house) < WIDEST_SITE_METERS);
+  return houses.filter((house) => firstOnSite(house) === house);
 }
 
 /** Why the only house that fits the street and number may still not be the one that was meant. */

@@ -3,11 +3,14 @@ import { readLocality, type Locality } from './read-locality';
 import type { StreetDirectory } from './street-directory';
 import { isParticle } from './street-words';
 
+const LONGEST_ADDRESS = 300;
 const MOST_WORDS = 40;
 const MOST_WORDS_IN_A_NAME = 9;
 const WORD = /[\p{L}\p{M}\p{N}]+/gu;
 const NUMBER_BEFORE = new RegExp(`${HOUSE_NUMBER}[ ,.]*$`);
 const NUMBER_AFTER = new RegExp(`^[ ,.:]*${HOUSE_NUMBER}`);
+const WORD_BEFORE = /([\p{L}\d]+)[ .-]*$/u;
+const WORD_AFTER = /^[ .-]*(\p{L}+)/u;
 const NUMBER_RUN_INTO_A_NAME = /(?<=\p{L}{3})(?=\d)/gu;
 
 /** One way to take a typed text apart. */
@@ -21,26 +24,35 @@ export interface Reading extends Locality {
   nameLength: number;
 }
 
-function readAround(before: string, after: string, directory: StreetDirectory) {
+/** Takes the house number out of the text on either side of a name. It may sit beside a postcode. */
+function takeNumber(before: string, after: string, directory: StreetDirectory) {
+  const isHouse = (number?: string) => number !== undefined && !directory.townsWithPostcode(number);
   const leading = NUMBER_BEFORE.exec(before)?.[1];
   const trailing = NUMBER_AFTER.exec(after)?.[1];
-  const isPostcode = (number: string) => directory.townsWithPostcode(number) !== undefined;
-  const numberFirst =
-    leading !== undefined && !(trailing && isPostcode(leading) && !isPostcode(trailing));
-  const numberLast = !numberFirst && trailing !== undefined && !isPostcode(trailing);
-
-  const left = numberFirst ? before.replace(NUMBER_BEFORE, ',') : before;
-  const right = numberLast ? after.replace(NUMBER_AFTER, ',') : after;
-  const locality = readLocality(`${left},${right}`.replace(/# ?\w+/, ''), directory);
-  const beside = [/([\p{L}\d]+)[ .-]*$/u.exec(left)?.[1], /^[ .-]*(\p{L}+)\b/u.exec(right)?.[1]];
-  return {
-    ...locality,
-    number: numberFirst ? leading : numberLast ? trailing : undefined,
-    numberFirst,
-    nameGoesOn: locality.unknown.some((word) => beside.includes(word) && !isParticle(word)),
-  };
+  return isHouse(trailing) && !isHouse(leading)
+    ? {
+        number: trailing,
+        numberFirst: false,
+        left: before,
+        right: after.replace(NUMBER_AFTER, ','),
+      }
+    : {
+        number: leading,
+        numberFirst: true,
+        left: before.replace(NUMBER_BEFORE, ','),
+        right: after,
+      };
 }
 
+function readAround(before: string, after: string, directory: StreetDirectory) {
+  const { left, right, ...house } = takeNumber(before, after, directory);
+  const locality = readLocality(`${left},${right}`.replace(/# ?\w+/, ''), directory);
+  const beside = [WORD_BEFORE.exec(left)?.[1], WORD_AFTER.exec(right)?.[1]];
+  const nameGoesOn = locality.unknown.some((word) => beside.includes(word) && !isParticle(word));
+  return { ...locality, ...house, nameGoesOn };
+}
+
+/** A missing number counts most against a reading, then each unknown word, then a typo. */
 const doubtOf = ({ number, unknown, misspelt }: Reading) =>
   (number === undefined ? 3 : 0) + 2 * unknown.length + Number(misspelt);
 
@@ -48,7 +60,7 @@ const doubtOf = ({ number, unknown, misspelt }: Reading) =>
 export function readAddress(typed: string, directory: StreetDirectory): Reading[] {
   const text = plainText(typed).replace(NUMBER_RUN_INTO_A_NAME, ' ');
   const words = [...text.matchAll(WORD)];
-  if (words.length > MOST_WORDS) return [];
+  if (text.length > LONGEST_ADDRESS || words.length > MOST_WORDS) return [];
 
   const runs = words.flatMap((first, index) =>
     words.slice(index, index + MOST_WORDS_IN_A_NAME).map((last, more) => ({

@@ -1,11 +1,13 @@
 import { withoutCountry } from './countries';
 import type { StreetDirectory } from './street-directory';
-import { keyOfWords } from './street-words';
+import { keyOfWords, wordsOf } from './street-words';
 
 const MOST_WORDS_IN_A_TOWN = 5;
 
 // After one of these, a town's name is another town's: "Little Ashby" is not Ashby.
-const QUALIFIERS = new Set('north south east west new old great little upper lower bad neu alt'.split(' '));
+const QUALIFIERS = new Set(
+  'north south east west new old great little upper lower bad neu alt'.split(' '),
+);
 
 // British and Canadian; Dutch; then those of digits alone, with the American four more.
 const POSTCODE =
@@ -23,7 +25,9 @@ function splitTowns(words: string[], directory: StreetDirectory) {
   const others: string[] = [];
   const rest = [...words];
   while (rest.length > 0) {
-    let length = QUALIFIERS.has(others.at(-1) ?? '') ? 0 : Math.min(rest.length, MOST_WORDS_IN_A_TOWN);
+    let length = QUALIFIERS.has(others.at(-1) ?? '')
+      ? 0
+      : Math.min(rest.length, MOST_WORDS_IN_A_TOWN);
     while (length > 0 && !directory.hasTown(keyOfWords(rest.slice(0, length)))) length--;
     if (length > 0) towns.push(keyOfWords(rest.splice(0, length)));
     else others.push(...rest.splice(0, 1));
