@@ -65,7 +65,7 @@ function useLibreMap({ camera, embedded, streets, onPan, onTap, onNoWebGl }: Bro
     opened.on('click', (event) => tapped(event));
     opened.on('idle', () => setDrawn(true));
     // Tiles fail whenever the signal does, which the connection banner already says.
-    opened.on('error', ({ error }) => console.warn(error.message));
+    opened.on('error', ({ error }) => console.warn(error));
     setMap(opened);
     return () => opened.remove();
   }, []);
