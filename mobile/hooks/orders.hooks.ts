@@ -7,14 +7,20 @@ import { ordersApi } from '@/services/orders.api';
 import { useWorkplace } from './account.hooks';
 import { useWrite } from './author.hooks';
 import { useSettled } from './clock.hooks';
-import { usePages, useRead } from './read.hooks';
+import { useOnline, usePages, useRead } from './read.hooks';
 
 export function useOrders(query: Query<'listOrders'>) {
-  const { data, writes, ...list } = usePages(ordersApi.list(query));
+  const { data, writes, ...list } = usePages({
+    ...ordersApi.list(query),
+    // Offline, no answer would come to replace the last search's results.
+    placeholderData: useOnline() ? keepPreviousData : undefined,
+  });
   return { ...list, data: data && { items: previewedOrders(writes, data.items, query) } };
 }
 
 export const useOrderCounts = () => useRead(ordersApi.counts()).data;
+
+export const useHeldDeliveries = () => useRead(ordersApi.held()).data?.items ?? [];
 
 /** As the server ranks them, loose goods on board come first. A held order is nobody's next stop. */
 function urgencyOf({ held, status, runId }: Order): number {
@@ -57,6 +63,7 @@ export function useCustomersLike(typed: string) {
   return enabled ? (data?.items ?? []) : [];
 }
 
+export const useClaim = () => ordersApi.claim;
 export const useRelease = () => useWrite(courierWorkApi.release);
 export const usePickUp = () => useWrite(courierWorkApi.pickUp);
 export const useDeliver = () => useWrite(courierWorkApi.deliver);

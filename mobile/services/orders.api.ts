@@ -20,13 +20,18 @@ function asListed(id: string) {
 }
 
 export const ordersApi = {
-  list: (query: Query<'listOrders'>) => readPages('listOrders', { query }),
+  /** The position stays out of the key, or each GPS fix would start a new list. */
+  list: ({ lat, lng, ...query }: Query<'listOrders'>) => ({
+    ...readPages('listOrders', { query: { ...query, lat, lng } }),
+    queryKey: readPages('listOrders', { query }).queryKey,
+  }),
   counts: () => read('countOrders', {}),
   inHand: () => readWhole('listOrdersInHand', {}),
   one: (id: string) => ({
     ...read('getOrder', { params: { id } }),
     placeholderData: () => asListed(id),
   }),
+  held: () => read('listHeldDeliveries', {}),
   customersLike: (q: string) => read('listCustomers', { query: { q, limit: 4 } }),
 
   /** Never queued: only the server can say who was first. */

@@ -1,4 +1,4 @@
-import type { Order } from '@tallyrun/contract';
+import { allows, type Order, type OrderAction } from '@tallyrun/contract';
 import type { TFunction } from 'i18next';
 import { dotted, type Format } from '@/utils/format';
 
@@ -15,4 +15,10 @@ export function amountOf(t: TFunction, format: Format, order: Order): string {
   return collectedAmount === null
     ? t('orders.collect', { amount: format.money(amountToCollect) })
     : t('orders.collected', { amount: format.money(collectedAmount) });
+}
+
+/** Why a form's button is locked, once its order has moved on. */
+export function lockOf(t: TFunction, order: Order, action: OrderAction): string | null {
+  if (allows(order, action)) return null;
+  return order.held ? t('orders.locks.delivery_held') : t(`orders.statuses.${order.status}`);
 }

@@ -1,0 +1,56 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, FILL, IconButton, Inline, Screen, SearchBox } from '@/components/ui';
+import { useSettled } from '@/hooks/clock.hooks';
+import { OrderFilters, VIEWS } from './OrderFilters';
+import { OrderList } from './OrderList';
+import { OrdersHeader } from './OrdersHeader';
+
+export function AllOrders() {
+  const { t } = useTranslation();
+  const { assigneeId, ...params } = useLocalSearchParams<{ view?: string; assigneeId?: string }>();
+  const view = VIEWS.find((known) => known === params.view) ?? 'all';
+  const [typed, setTyped] = useState('');
+  const [selecting, setSelecting] = useState(false);
+  const q = useSettled(typed.trim()) || undefined;
+  const stopSelecting = () => setSelecting(false);
+
+  return (
+    <Screen
+      header={
+        <OrdersHeader
+          side="orders"
+          end={
+            selecting ? (
+              <Button compact kind="secondary" label={t('common.done')} onPress={stopSelecting} />
+            ) : undefined
+          }
+        >
+          <Inline gap={4}>
+            <View style={FILL}>
+              <SearchBox label={t('orderList.search')} value={typed} onChange={setTyped} />
+            </View>
+            {!selecting && (
+              <IconButton
+                icon="check-square"
+                label={t('orderList.select')}
+                onPress={() => setSelecting(true)}
+              />
+            )}
+          </Inline>
+          <OrderFilters view={view} assigneeId={assigneeId} />
+        </OrdersHeader>
+      }
+    >
+      <OrderList
+        // A selection ends with its list, and one filter's results never stand in for another's.
+        key={[view, assigneeId, selecting].join()}
+        query={{ status: view === 'all' ? undefined : view, assigneeId, q }}
+        selecting={selecting}
+        onActed={stopSelecting}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import { readNumber } from '@tallyrun/contract';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AssigneeField } from '@/components/orders/AssigneeField';
+import { ActionBar, DetailHeader, Screen, Segments } from '@/components/ui';
+import { useDraftForm } from '@/hooks/form.hooks';
+import { useMapSource } from '@/hooks/maps.hooks';
+import { useDispatch } from '@/hooks/orders.hooks';
+import { toast } from '@/stores/feedback.store';
+import { goBack } from '@/utils/go-back';
+import { RunImport } from '../runs/RunImport';
+import { BLANK_ORDER, bodyOf, ORDER_FORM } from './order-form';
+import { OrderFields } from './OrderFields';
+
+const SIDES = ['one', 'many'] as const;
+
+export function NewOrderScreen() {
+  const { t } = useTranslation();
+  const side = useLocalSearchParams<{ side?: string }>().side === 'many' ? 'many' : 'one';
+  const header = (
+    <DetailHeader title={t(side === 'one' ? 'orders.newOrder' : 'orderEditor.newRun')}>
+      <Segments
+        label={t('orderEditor.howMany')}
+        options={SIDES.map((value) => ({ value, label: t(`orderEditor.sides.${value}`) }))}
+        value={side}
+        onChange={(chosen) => router.setParams({ side: chosen })}
+      />
+    </DetailHeader>
+  );
+  if (side === 'many') return <RunImport header={header} />;
+  return (
+    <Screen header={header}>
+      <NewOrderForm />
+    </Screen>
+  );
+}
+
+function NewOrderForm() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const hasMap = Boolean(useMapSource()?.tiles);
+  const { control, submit } = useDraftForm({
+    name: 'order:new',
+    schema: ORDER_FORM,
+    defaults: BLANK_ORDER,
+  });
+  const { value: due = 0 } = readNumber(useWatch({ control, name: 'amountToCollect' }));
+
+  const save = (draft: boolean) =>
+    submit(async (checked, origin) => {
+      const { assignee, pin } = origin.values;
+      await dispatch.create({ ...bodyOf(checked, origin.values), draft }, assignee, origin);
+      // The server may yet flag this address, and the owner has to see that.
+      if (hasMap && !pin) return router.replace(`/order/${origin.id}`);
+      const sent = assignee ? 'orders.done.assign' : 'orders.done.pool';
+      toast(draft ? t('orderEditor.draftSaved') : t(sent, { count: 1, name: assignee?.name }));
+      goBack();
+    });
+
+  return (
+    <>
+      <OrderFields control={control}>
+        <AssigneeField
+          control={control}
+          name="assignee"
+          load={{ count: 1, collectsCash: due > 0 }}
+        />
+      </OrderFields>
+      <ActionBar
+        main={{ label: t('orderEditor.create'), icon: 'check-circle', onPress: save(false) }}
+        other={{ label: t('orderEditor.saveDraft'), onPress: save(true) }}
+      />
+    </>
+  );
+}

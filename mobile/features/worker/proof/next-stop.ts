@@ -1,0 +1,17 @@
+import type { Order } from '@tallyrun/contract';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useOrdersInHand } from '@/hooks/orders.hooks';
+import { toast } from '@/stores/feedback.store';
+
+/** Closes the screens of a delivered order, and opens the next stop if there is one. */
+export function useMoveOn(delivered: Order) {
+  const { t } = useTranslation();
+  const next = useOrdersInHand().data?.active.find(({ id, held }) => id !== delivered.id && !held);
+  return () => {
+    toast(t(next ? 'proof.deliveredNext' : 'proof.deliveredLast'));
+    if (router.canDismiss()) router.dismissAll();
+    else router.replace('/my-orders');
+    if (next) router.push(`/order/${next.id}`);
+  };
+}
