@@ -14,6 +14,8 @@ beforeAll(async () => {
 
 // As JSON text, since JSON.stringify cannot write some of them.
 const BAD_JSON = {
+  // Stray characters in a run's pasted `text` are dropped, not refused.
+  pasted: ['1', 'true', '[]'],
   string: ['1', 'true', '[]', '"a\\u0000b"', '"\\ud800"'],
   number: ['"1"', '"Infinity"', 'true', '[]', '1e999', '-1e999', '1e15'],
   boolean: ['"true"', '1', '[]'],
@@ -38,9 +40,11 @@ async function expectNamed(fields, answer, sent) {
 /** Bodies in which every field is bad, and which between them give each field each bad value. */
 function badBodiesOf(call) {
   const choices = fieldsOf(call.body).map(([field, { type, nullable }]) =>
-    [...BAD_JSON[type], '{"toString":1}', ...(nullable ? [] : ['null'])].map(
-      (json) => `"${field}":${json}`,
-    ),
+    [
+      ...BAD_JSON[field === 'text' ? 'pasted' : type],
+      '{"toString":1}',
+      ...(nullable ? [] : ['null']),
+    ].map((json) => `"${field}":${json}`),
   );
   const length = Math.max(0, ...choices.map((pairs) => pairs.length));
   return Array.from(
@@ -160,6 +164,14 @@ test('JSON over 2 MB gets 413, and an endless list gets one short problem', asyn
   );
   const { body } = await owner.try.post('/orders/cancel', { ids: Array(500_000).fill(1) });
   expect(body.fields).toEqual({ ids: 'too_many' });
+});
+
+test('a pasted list with a NUL byte and half an emoji reads as a clean one', async () => {
+  const { orders } = await owner.post('/runs', {
+    name: 'Monday',
+    text: '21 Mill Lane\u0000\ud800',
+  });
+  expect(orders).toMatchObject([{ address: '21 Mill Lane' }]);
 });
 
 test('a broken or unknown path gets an error of the usual shape', async () => {
