@@ -1,4 +1,3 @@
-import editsBetween from 'damerau-levenshtein';
 import type { Street } from '../maps.tables';
 import { addTo, distinct } from './grouping';
 import { isParticle, keyOfName, keyOfPostcode, keyOfWords, wordsOf } from './street-words';
@@ -10,8 +9,14 @@ interface Spelling {
   key: string;
 }
 
-export const isOneTypoFrom = (a: string, b: string) =>
-  Math.abs(a.length - b.length) <= 1 && editsBetween(a, b).steps <= 1;
+/** One letter wrong, missing or extra, or two swapped. A full edit distance costs far more. */
+export function isOneTypoFrom(a: string, b: string): boolean {
+  let at = 0;
+  while (at < a.length && a[at] === b[at]) at++;
+  const sameAfter = (inA: number, inB: number) => a.slice(at + inA) === b.slice(at + inB);
+  const swapped = a[at] === b[at + 1] && a[at + 1] === b[at];
+  return sameAfter(1, 1) || sameAfter(0, 1) || sameAfter(1, 0) || (swapped && sameAfter(2, 2));
+}
 
 const spellingsOf = (words: string[]) => distinct([keyOfWords(words), words.join('')]);
 
