@@ -1,4 +1,4 @@
-import { decode } from '@googlemaps/polyline-codec';
+import polyline from '@googlemaps/polyline-codec';
 import type { Point, Route, Transport } from '@tallyrun/contract';
 import { FARTHEST_FROM_A_ROAD_METERS } from './valhalla-config';
 import type { Engine } from './valhalla-engines';
@@ -43,7 +43,7 @@ export class ValhallaRequests {
     });
     return answer?.trip.legs.map(({ shape, summary }) => ({
       ...costOf(summary.length, summary.time),
-      line: decode(shape, SHAPE_DECIMALS).map(([lat, lng]) => [lng, lat]),
+      line: polyline.decode(shape, SHAPE_DECIMALS).map(([lat, lng]) => [lng, lat]),
       approximate: false,
     }));
   }
