@@ -47,9 +47,8 @@ test('with no map, orders are published without pins and routes are straight', a
 test('the command imports an extract with progress, and the built server picks it up', async () => {
   const built = await startBuiltServer();
   onTestFinished(() => built.stop());
-  const env = { ...process.env, ...built.settings };
   const runCommand = (file) =>
-    promisify(execFile)(process.execPath, [builtFile('map-import'), file], { env });
+    promisify(execFile)(process.execPath, [builtFile('map-import'), file], { env: built.settings });
 
   const file = join(built.settings.DATA_DIR, 'my village.osm.pbf');
   await expect(runCommand(file)).rejects.toMatchObject({

@@ -1,5 +1,7 @@
 import { execFile } from 'node:child_process';
+import { existsSync } from 'node:fs';
 import { mkdir, readdir, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { StartupError } from '../../platform/startup';
@@ -7,6 +9,13 @@ import type { MapPart } from '../map-part';
 import type { OsmFeature } from '../osm/osm-feature';
 import { roadsFolder, valhallaConfig } from './valhalla-config';
 import { loadValhalla } from './valhalla-engines';
+
+/** The package's command as npm installed it, found without relying on the caller's PATH. */
+const valhallaCommand = () =>
+  createRequire(import.meta.url)
+    .resolve.paths('@valhallajs/valhallajs')
+    ?.map((modules) => join(modules, '.bin', 'valhalla'))
+    .find(existsSync) ?? 'valhalla';
 
 /** Has Valhalla build its graph, which it does from the files themselves. */
 export class RoadGraphBuilder implements MapPart {
@@ -27,9 +36,9 @@ export class RoadGraphBuilder implements MapPart {
     await mkdir(roadsFolder(folder));
     await writeFile(config, JSON.stringify(valhallaConfig(folder)));
 
-    const command = ['--no', '--', 'valhalla', 'build_tiles', '-c', config, ...this.files];
+    const command = [valhallaCommand(), 'build_tiles', '-c', config, ...this.files];
     try {
-      await promisify(execFile)('npx', command, { cwd: import.meta.dirname, maxBuffer: Infinity });
+      await promisify(execFile)(process.execPath, command, { maxBuffer: Infinity });
       // The command reports success when its builder was killed, but the work files are then left.
       const left = await readdir(roadsFolder(folder));
       if (left.some((name) => name.endsWith('.bin'))) throw new Error('it stopped halfway');
