@@ -18,7 +18,7 @@ test('a doubtful address waits until the owner accepts, retypes or waives its pi
   await type(page, 'Courier fee', '2');
   await tap(page, 'Create order');
   await expect(text(page, 'Did you mean')).toContainText('12 High Street');
-  await tap(page, 'Yes, publish there');
+  await tap(page, 'Yes, publish');
   await tap(page, 'Back');
 
   await tap(page, /windmill.*Check address/);

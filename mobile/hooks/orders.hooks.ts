@@ -2,7 +2,12 @@ import type { Order, Query } from '@tallyrun/contract';
 import { keepPreviousData } from '@tanstack/react-query';
 import { courierWorkApi } from '@/services/courier-work.api';
 import { dispatchApi } from '@/services/dispatch.api';
-import { isInView, previewedDetails, previewedOrders } from '@/services/order-previews';
+import {
+  isInView,
+  previewedCounts,
+  previewedDetails,
+  previewedOrders,
+} from '@/services/order-previews';
 import { ordersApi } from '@/services/orders.api';
 import { useWorkplace } from './account.hooks';
 import { useWrite } from './author.hooks';
@@ -18,7 +23,10 @@ export function useOrders(query: Query<'listOrders'>) {
   return { ...list, data: data && { items: previewedOrders(writes, data.items, query) } };
 }
 
-export const useOrderCounts = () => useRead(ordersApi.counts()).data;
+export function useOrderCounts() {
+  const { data, writes } = useRead(ordersApi.counts());
+  return data && previewedCounts(writes, data);
+}
 
 export const useHeldDeliveries = () => useRead(ordersApi.held()).data?.items ?? [];
 

@@ -49,22 +49,23 @@ const aboutOne = (decision: Decision, order: Order, patch?: Partial<OrderDetail>
   preview: { records: [orderChange(order, patch)] },
 });
 
-const aboutMany = (
+/** A selection as writes of a size that the phone's storage takes. */
+function aboutMany(
   decision: 'assignMany' | 'cancelMany',
-  orders: Order[],
+  selection: Order[],
   patchOf: (order: Order) => Partial<Order>,
-) => ({
-  label: t(`orders.writes.${decision}`, { count: orders.length }),
-  subject: newId(),
-  needs: orders.map((order) => order.id),
-  preview: {
-    // One page of whole records fills a list; thousands would not fit in the phone's storage.
-    records: orders.map((order, index) => ({
-      ...orderChange(order, patchOf(order)),
-      ...(index >= LIMITS.pageSize && { record: undefined }),
-    })),
-  },
-});
+) {
+  const size = LIMITS.largestPage;
+  return Array.from({ length: Math.ceil(selection.length / size) }, (_, batch) => {
+    const orders = selection.slice(batch * size, (batch + 1) * size);
+    return {
+      label: t(`orders.writes.${decision}`, { count: orders.length }),
+      subject: newId(),
+      needs: orders.map((order) => order.id),
+      preview: { records: orders.map((order) => orderChange(order, patchOf(order))) },
+    };
+  });
+}
 
 function decided(order: OrderDetail, { id }: HeldDelivery, status: HeldDelivery['status']) {
   const heldDeliveries = order.heldDeliveries.map((delivery) =>
@@ -129,18 +130,15 @@ export const dispatchApi = {
       aboutOne('cancel', order, cancellation(order)),
     ),
 
-  assignMany(orders: Order[], to: Assignee) {
-    const write = aboutMany('assignMany', orders, assignment(to));
-    return enqueue(
-      'assignOrders',
-      { body: { ids: write.needs, assigneeId: to?.id ?? null } },
-      write,
-    );
+  async assignMany(orders: Order[], to: Assignee) {
+    const assigneeId = to?.id ?? null;
+    for (const write of aboutMany('assignMany', orders, assignment(to)))
+      await enqueue('assignOrders', { body: { ids: write.needs, assigneeId } }, write);
   },
 
-  cancelMany(orders: Order[]) {
-    const write = aboutMany('cancelMany', orders, cancellation);
-    return enqueue('cancelOrders', { body: { ids: write.needs } }, write);
+  async cancelMany(orders: Order[]) {
+    for (const write of aboutMany('cancelMany', orders, cancellation))
+      await enqueue('cancelOrders', { body: { ids: write.needs } }, write);
   },
 
   acceptHeld(order: OrderDetail, delivery: HeldDelivery) {

@@ -4,6 +4,7 @@ import {
   effectOf,
   foldText,
   type Order,
+  type OrderCounts,
   type OrderDetail,
   type OrderView,
   type Query,
@@ -83,6 +84,23 @@ export function previewedOrders(
       (!runId || order.runId === runId) &&
       matchesSearch(order),
   );
+}
+
+/** The counts after queued writes, each of which takes its orders out of some views and into others. */
+export function previewedCounts(writes: readonly OutboxItem[], read: OrderCounts): OrderCounts {
+  const counts = { ...read };
+  for (const { op, subject, preview } of writes) {
+    for (const change of preview?.records ?? []) {
+      if (change.kind !== 'order' || !change.record) continue;
+      const isNew = change.id === subject && (op === 'createOrder' || op === 'redeliverOrder');
+      const after = { ...change.record, ...change.patch };
+      for (const view of Object.keys(counts) as (keyof OrderCounts)[]) {
+        counts[view] +=
+          Number(isInView(after, view)) - Number(!isNew && isInView(change.record, view));
+      }
+    }
+  }
+  return counts;
 }
 
 /** Orders in full after queued writes, with the money that those will book. */

@@ -1,11 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, Inline, Text, type IconName } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 
 /** Short facts with their icons, in a line that wraps. Those without words are left out. */
 export function Facts({ facts }: { facts: [IconName, string | false | null | undefined][] }) {
   return (
-    <Inline style={styles.facts}>
+    <View style={styles.facts}>
       {facts.map(([icon, words]) =>
         words ? (
           <Inline key={icon} gap={6} style={styles.shrinks}>
@@ -16,11 +16,11 @@ export function Facts({ facts }: { facts: [IconName, string | false | null | und
           </Inline>
         ) : null,
       )}
-    </Inline>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  facts: { flexWrap: 'wrap', columnGap: SPACE.card, rowGap: 4 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.card, rowGap: 4 },
   shrinks: { flexShrink: 1 },
 });

@@ -60,7 +60,7 @@ export function OrderCard({ order, selection, children }: OrderCardProps) {
         </Inline>
         <Facts
           facts={[
-            ['credit-card', hasMoney && amountOf(t, format, order)],
+            ['credit-card', hasMoney && !order.held && amountOf(t, format, order)],
             ['alert-circle', reasonOf(t, order)],
             ['user', isOwner && order.assigneeName],
             ['map', dotted(runName, stop !== null && t('orders.stop', { stop }))],

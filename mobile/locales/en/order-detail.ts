@@ -74,7 +74,7 @@ export const draft = {
   },
   didYouMean: 'Did you mean {{address}}?',
   stays: 'No courier sees the order until it is published.',
-  useSuggestion: 'Yes, publish there',
+  useSuggestion: 'Yes, publish',
   fix: 'Fix address',
   publishPinned: 'Publish with this pin',
   publishUnpinned: 'Publish without a pin',

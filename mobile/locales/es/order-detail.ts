@@ -73,7 +73,7 @@ export const draft = {
   },
   didYouMean: '¿Querías decir {{address}}?',
   stays: 'Ningún repartidor ve el pedido hasta que se publique.',
-  useSuggestion: 'Sí, publicar ahí',
+  useSuggestion: 'Sí, publicar',
   fix: 'Corregir dirección',
   publishPinned: 'Publicar con este punto',
   publishUnpinned: 'Publicar sin ubicar',

@@ -54,7 +54,7 @@ export const orderList = {
   selectListed: 'Elegir estos {{listed}}',
   selectFirst: 'Toca los pedidos que quieras',
   allFinished: 'Ya no se asignan',
-  cancel: 'Cancelar pedidos',
+  cancel: 'Cancelarlos',
   skipped_one: '{{count}} queda como estaba',
   skipped_other: '{{count}} quedan como estaban',
 };

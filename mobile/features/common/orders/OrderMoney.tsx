@@ -5,6 +5,7 @@ import { describeRow } from '@/components/money/describe-row';
 import { MoneyRowItem } from '@/components/money/MoneyRowItem';
 import { Notice, Row, RowGroup, SectionTitle, Tiles, type Tile } from '@/components/ui';
 import { useWorkplace } from '@/hooks/account.hooks';
+import { dotted } from '@/utils/format';
 
 /** What the order is worth, as last corrected. */
 export function OrderAmounts({ order }: { order: OrderDetail }) {
@@ -67,6 +68,11 @@ export function OrderMoneyRows({ order }: { order: OrderDetail }) {
             row={row}
             change={row.amount}
             title={describeRow(t, row).title}
+            detail={dotted(
+              format.moment(row.occurredAt),
+              row.method && t(`money.methods.${row.method}`).toLowerCase(),
+              row.memberId !== order.assigneeId && row.memberName,
+            )}
             value={format.money(row.amount)}
             valueColor="strong"
           />

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, FILL, IconButton, Inline, Screen, SearchBox } from '@/components/ui';
+import { FILL, IconButton, Inline, Screen, SearchBox } from '@/components/ui';
 import { useSettled } from '@/hooks/clock.hooks';
 import { OrderFilters, VIEWS } from './OrderFilters';
 import { OrderList } from './OrderList';
@@ -20,14 +20,7 @@ export function AllOrders() {
   return (
     <Screen
       header={
-        <OrdersHeader
-          side="orders"
-          end={
-            selecting ? (
-              <Button compact kind="secondary" label={t('common.done')} onPress={stopSelecting} />
-            ) : undefined
-          }
-        >
+        <OrdersHeader side="orders" onDone={selecting ? stopSelecting : undefined}>
           <Inline gap={4}>
             <View style={FILL}>
               <SearchBox label={t('orderList.search')} value={typed} onChange={setTyped} />

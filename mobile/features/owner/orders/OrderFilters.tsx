@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip, Chips, Inline } from '@/components/ui';
 import { useMember } from '@/hooks/members.hooks';
 import { useOrderCounts } from '@/hooks/orders.hooks';
+import { useIsWide } from '@/hooks/theme.hooks';
 
 export const VIEWS = [
   'all',
@@ -21,11 +22,14 @@ type OwnerView = (typeof VIEWS)[number];
 
 export function OrderFilters({ view, assigneeId }: { view: OwnerView; assigneeId?: string }) {
   const { t } = useTranslation();
+  // A mouse cannot swipe to the chips that are out of view.
+  const wrap = useIsWide();
   const ofCompany = useOrderCounts();
   const counts: Partial<Record<OwnerView, number>> | undefined = assigneeId ? undefined : ofCompany;
   return (
     <>
       <Chips
+        wrap={wrap}
         label={t('orderList.status')}
         options={VIEWS.map((value) => ({
           value,

@@ -47,7 +47,7 @@ export function OrderList({ query, selecting, onActed }: OrderListProps) {
     <>
       <PagedList
         list={list}
-        above={held.length > 0 ? () => <HeldNotices deliveries={held} /> : undefined}
+        above={held.length > 0 && !selecting ? () => <HeldNotices deliveries={held} /> : undefined}
         as="cards"
         renderItem={(order) => (
           <OrderCard

@@ -7,25 +7,33 @@ const SIDES = ['orders', 'runs'] as const;
 
 interface OrdersHeaderProps {
   side: (typeof SIDES)[number];
-  /** In place of the add button. */
-  end?: ReactNode;
+  /** Given while orders are being selected. The header then leaves its room to the list. */
+  onDone?: () => void;
   children?: ReactNode;
 }
 
-export function OrdersHeader({ side, end, children }: OrdersHeaderProps) {
+export function OrdersHeader({ side, onDone, children }: OrdersHeaderProps) {
   const { t } = useTranslation();
   const add = () => router.push(side === 'runs' ? '/order/new?side=many' : '/order/new');
   return (
     <TabHeader
       title={t('tabs.orders')}
-      end={end ?? <Button compact icon="plus" label={t('common.add')} onPress={add} />}
+      end={
+        onDone ? (
+          <Button compact kind="secondary" label={t('common.done')} onPress={onDone} />
+        ) : (
+          <Button compact icon="plus" label={t('common.add')} onPress={add} />
+        )
+      }
     >
-      <Segments
-        label={t('tabs.orders')}
-        options={SIDES.map((value) => ({ value, label: t(`orderList.sides.${value}`) }))}
-        value={side}
-        onChange={(chosen) => router.setParams({ side: chosen })}
-      />
+      {!onDone && (
+        <Segments
+          label={t('tabs.orders')}
+          options={SIDES.map((value) => ({ value, label: t(`orderList.sides.${value}`) }))}
+          value={side}
+          onChange={(chosen) => router.setParams({ side: chosen })}
+        />
+      )}
       {children}
     </TabHeader>
   );
