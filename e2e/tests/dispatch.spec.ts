@@ -58,6 +58,7 @@ test('a draft made offline opens and is published there, and arrives once', asyn
   await type(page, 'To collect', '0');
   await type(page, 'Courier fee', '3');
   await tap(page, 'Save draft');
+  await expect(page.getByRole('radio', { name: 'Drafts · 1' })).toBeVisible();
   await tap(page, /3 Oak Road.*Draft.*Pending/);
   await tap(page, 'Publish');
   await expect(text(page, /^In the pool$/)).toBeVisible();

@@ -13,6 +13,13 @@ const CELLS_PER_DEGREE = 400;
 export type PoolOrder = Order & { taken?: boolean };
 type Claims = Partial<Record<string, 'asking' | 'won' | 'lost'>>;
 
+/** The cards on screen, and the read that they were made from. */
+interface Seen {
+  sort: OrderSort;
+  contents: string | undefined;
+  orders: PoolOrder[];
+}
+
 function useOpenOrders(sort: OrderSort) {
   const from = usePositionStore(({ position }) => (sort === 'nearest' ? position : null));
   const query = { status: 'open', sort, ...from } as const;
@@ -43,7 +50,7 @@ function withDeparted(open: Order[], before: PoolOrder[], hasMore: boolean): Poo
 export function usePool(sort: OrderSort) {
   const { open, ...list } = useOpenOrders(sort);
   const contents = open?.map(({ id, version }) => `${id}:${version}`).join();
-  const [seen, setSeen] = useState({ sort, contents, orders: (open ?? []) as PoolOrder[] });
+  const [seen, setSeen] = useState<Seen>({ sort, contents, orders: open ?? [] });
   const [claims, setClaims] = useState<Claims>({});
 
   if (seen.sort !== sort || seen.contents !== contents) {

@@ -52,7 +52,10 @@ function NewOrderForm() {
       const { assignee, pin } = origin.values;
       await dispatch.create({ ...bodyOf(checked, origin.values), draft }, assignee, origin);
       // The server may yet flag this address, and the owner has to see that.
-      if (hasMap && !pin) return router.replace(`/order/${origin.id}`);
+      if (hasMap && !pin) {
+        router.replace(`/order/${origin.id}`);
+        return;
+      }
       const sent = assignee ? 'orders.done.assign' : 'orders.done.pool';
       toast(draft ? t('orderEditor.draftSaved') : t(sent, { count: 1, name: assignee?.name }));
       goBack();
