@@ -13,7 +13,9 @@ export const test = base.extend({
     async ({}, use) => {
       const server = await startBuiltServer();
       const command = [builtFile('map-import'), await writeDemoTown(server.settings.DATA_DIR)];
-      await promisify(execFile)(process.execPath, command, { env: { PATH: process.env.PATH, ...server.settings } });
+      await promisify(execFile)(process.execPath, command, {
+        env: { PATH: process.env.PATH, ...server.settings },
+      });
       await use(server);
       await server.stop();
     },
