@@ -1,11 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { Vehicle } from '@tallyrun/contract';
+import { VEHICLE_NOTICE_DAYS, type Vehicle } from '@tallyrun/contract';
 import dayjs from 'dayjs';
 import { t } from 'i18next';
 import { dotted, type Format } from '@/utils/format';
 import { device, type Message, type Notifier } from './device';
 
-const REMINDER_DAYS = 14;
 const REMINDER_HOUR = 9;
 // iOS keeps 64 scheduled notifications for an app.
 const MOST_REMINDERS = 60;
@@ -38,13 +37,13 @@ export const notifyOnce = (memberId: string, alerts: readonly (Message & { id: s
   });
 
 function remindersFor({ plate, insuranceUntil, nextServiceAt }: Vehicle, format: Format) {
-  const span = t('units.days', { count: REMINDER_DAYS });
+  const span = t('units.days', { count: VEHICLE_NOTICE_DAYS });
   return [
     { date: insuranceUntil, title: t('deadlines.insurance_due.ahead', { span }) },
     { date: nextServiceAt, title: t('deadlines.service_due.ahead', { span }) },
   ].flatMap(({ date, title }) => {
     if (date === null) return [];
-    const at = dayjs(date).subtract(REMINDER_DAYS, 'day').hour(REMINDER_HOUR).valueOf();
+    const at = dayjs(date).subtract(VEHICLE_NOTICE_DAYS, 'day').hour(REMINDER_HOUR).valueOf();
     return at > Date.now() ? { at, title, body: dotted(plate, format.date(date)) } : [];
   });
 }

@@ -2,13 +2,13 @@ import 'reflect-metadata';
 import multipart from '@fastify/multipart';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
-import { WsAdapter } from '@nestjs/platform-ws';
 import { LIMITS } from '@tallyrun/contract';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { AppModule } from './app.module';
 import { Database } from './database/database';
 import { invalid } from './http/refusal';
 import { webApp } from './http/web-app';
+import { QuietWsAdapter } from './live/quiet-ws.adapter';
 import { nestLogger } from './platform/logging';
 import type { Surroundings } from './platform/surroundings';
 
@@ -51,7 +51,7 @@ export async function createApp(surroundings: Surroundings): Promise<NestFastify
     abortOnError: false,
   });
   app.setGlobalPrefix('api');
-  app.useWebSocketAdapter(new WsAdapter(app));
+  app.useWebSocketAdapter(new QuietWsAdapter(app));
   void fastify.register(multipart, {
     limits: { fileSize: LIMITS.uploadBytes, files: 1, parts: 10 },
   });

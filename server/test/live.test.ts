@@ -107,6 +107,7 @@ test('a socket needs the token of a member, in a small first message', async () 
   for (const hello of ['', 'null', '{"token":1}', '{"token":"wrong"}', JSON.stringify({ token })])
     expect(await connect(server, hello).closed).toBe(LIVE.refusedCode);
   expect(await connect(server, 'x'.repeat(1000)).closed).toBe(1009);
+  expect(server.logged).toEqual([]);
 });
 
 test('signing out closes that socket, and not the one on another phone', async () => {
@@ -118,6 +119,22 @@ test('signing out closes that socket, and not the one on another phone', async (
   expect(await phoneLine.closed).toBe(LIVE.refusedCode);
   await addOrder(tablet);
   await tabletLine.hears('pool');
+});
+
+test('a socket closes when its membership ends', async () => {
+  const owner = await createCompany(server);
+  const workers = await Promise.all([1, 2, 3, 4].map(() => addWorker(owner, { onShift: false })));
+  const lines = await Promise.all(workers.map((worker) => listen(worker)));
+  const endings = [
+    (worker) => worker.delete('/me/membership'),
+    (worker) => worker.delete('/me'),
+    (worker) => owner.delete(`/members/${worker.id}`),
+    () => owner.post('/company/close', { name: owner.company.name }),
+  ];
+  for (const [index, end] of endings.entries()) {
+    await end(workers[index]);
+    expect(await lines[index].closed).toBe(LIVE.refusedCode);
+  }
 });
 
 test('a socket closes when its sign-in runs out', async () => {
