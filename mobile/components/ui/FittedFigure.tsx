@@ -7,6 +7,9 @@ import { Text, type TextProps } from './Text';
 const widthOf = (figure: string) =>
   figure.length * 0.66 - (figure.match(/[.,\s]/g)?.length ?? 0) * 0.33;
 
+/** The least room that keeps a figure on one line. */
+export const roomFor = (figure: string) => Math.ceil(widthOf(figure) * TYPE.small.fontSize);
+
 /** A figure that shrinks to its box, because a cut-off amount is a wrong amount. */
 export function FittedFigure({
   variant = 'figure',

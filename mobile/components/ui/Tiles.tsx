@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, tintOf, type Tone } from '@/constants/theme';
 import type { Action } from '@/hooks/action.hooks';
 import { useColors } from '@/hooks/theme.hooks';
-import { FittedFigure } from './FittedFigure';
+import { FittedFigure, roomFor } from './FittedFigure';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -27,7 +27,13 @@ export function Tiles({ tiles }: { tiles: Tile[] }) {
             role={onPress ? 'button' : 'group'}
             aria-label={`${label}: ${figure}`}
             onPress={onPress}
-            style={[styles.tile, { backgroundColor: colors[tintOf(tone)] }]}
+            style={[
+              styles.tile,
+              {
+                minWidth: roomFor(figure) + 2 * SPACE.tight,
+                backgroundColor: colors[tintOf(tone)],
+              },
+            ]}
           >
             <FittedFigure color={tone} center>
               {figure}
@@ -43,7 +49,7 @@ export function Tiles({ tiles }: { tiles: Tile[] }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 10 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   tile: {
     flex: 1,
     paddingVertical: 10,
