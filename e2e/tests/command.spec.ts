@@ -52,18 +52,20 @@ for (const blocked of [false, true]) {
   });
 }
 
-test('a crash shows a calm screen, and the app carries on from it', async ({ server, open }) => {
+test('a crash shows a calm screen, and the app carries on from its home', async ({
+  server,
+  open,
+}) => {
   const page = await open(await createCompany(server), 'about:blank');
   await page.addInitScript(() => {
     window.reported = [];
     console.error = (error) => window.reported.push(error.name);
   });
-  await page.route('**/api/command', (route) => route.fulfill({ json: {} }));
-  await page.goto('/');
+  await page.route('**/api/desk', (route) => route.fulfill({ json: {} }));
+  await page.goto('/desk');
   await expect(heading(page, 'Something went wrong')).toBeVisible();
   expect(await page.evaluate(() => window.reported)).toContain('TypeError');
 
-  await page.unroute('**/api/command');
   await tap(page, 'Carry on');
   await expect(heading(page, 'Invite code')).toBeVisible();
 });

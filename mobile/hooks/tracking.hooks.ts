@@ -8,7 +8,7 @@ import { useOnline } from './read.hooks';
 export function useShiftTracking(): void {
   const memberId = useWorkplace().member.id;
   const shift = useOpenShift();
-  const shiftId = shift && shift.id;
+  const shiftId = shift ? shift.id : shift;
   // Pings are lost until the server is in reach and has the shift, so one follows when both hold.
   const isHeard = useOnline() && !shift?.pending;
 

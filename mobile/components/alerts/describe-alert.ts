@@ -1,5 +1,6 @@
 import type { Alert, AlertKind, AlertValues } from '@tallyrun/contract';
 import type { TFunction } from 'i18next';
+import { documentName } from '@/utils/document-name';
 import { dotted, type Format } from '@/utils/format';
 
 interface Wording {
@@ -59,6 +60,11 @@ export function describeAlert(alert: Alert, format: Format, t: TFunction): Wordi
 
 type Deadline = 'insurance_due' | 'service_due' | 'document_expiring';
 
+function tenseOf(left: number) {
+  if (left === 0) return 'now';
+  return left > 0 ? 'ahead' : 'past';
+}
+
 function describeDeadline(alert: Alert & { kind: Deadline }, format: Format, t: TFunction) {
   const { date } = alert.values;
   const kmLeft = alert.kind === 'service_due' ? alert.values.kmLeft : null;
@@ -71,10 +77,11 @@ function describeDeadline(alert: Alert & { kind: Deadline }, format: Format, t: 
 
   const [title = '', other] = limits
     .sort((a, b) => Math.sign(a.left) - Math.sign(b.left))
-    .map(({ left, span }) =>
-      t(`deadlines.${alert.kind}.${left > 0 ? 'ahead' : left < 0 ? 'past' : 'now'}`, { span }),
-    );
-  const whose = alert.kind === 'document_expiring' ? alert.memberName : alert.vehiclePlate;
+    .map(({ left, span }) => t(`deadlines.${alert.kind}.${tenseOf(left)}`, { span }));
+  const whose =
+    alert.kind === 'document_expiring'
+      ? dotted(alert.memberName, documentName(t, alert.values.documentKind))
+      : alert.vehiclePlate;
   return { title, detail: dotted(whose, other ?? (date && format.date(date))) };
 }
 

@@ -73,7 +73,10 @@ async function resumeWithoutScreens(): Promise<void> {
 async function pingIfDue(): Promise<void> {
   const pinged = trail;
   if (!pinged) return;
-  if (!useSessionStore.getState().session) return stopTracking();
+  if (!useSessionStore.getState().session) {
+    stopTracking();
+    return;
+  }
   const { position } = pinged;
   if (position !== usePositionStore.getState().position) usePositionStore.setState({ position });
 

@@ -76,7 +76,10 @@ export class Audience {
   private async checkThenTell(listener: Listener, topics: readonly Topic[]): Promise<void> {
     const member = (await this.identify(listener.socket, listener.token))?.member;
     if (!member) return;
-    if (member.id !== listener.member.id) return listener.socket.close(LIVE.refusedCode);
+    if (member.id !== listener.member.id) {
+      listener.socket.close(LIVE.refusedCode);
+      return;
+    }
     const seesOtherThings = member.status !== listener.member.status;
     listener.member = member;
     tell(listener, seesOtherThings ? TOPICS : topics);

@@ -13,7 +13,9 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const scheme = useChosenScheme();
-  useEffect(() => device().crashes.report(error), [error]);
+  useEffect(() => {
+    device().crashes.report(error);
+  }, [error]);
 
   function carryOn() {
     // A saved read may be the cause. Offline they stay, as they are all that there is to work with.

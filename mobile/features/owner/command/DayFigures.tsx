@@ -5,11 +5,11 @@ import { Row, RowGroup, SectionTitle, Tiles } from '@/components/ui';
 import { useFormat } from '@/hooks/account.hooks';
 import type { ShownCentre } from '@/hooks/command.hooks';
 
-function openLedger(date: string, type?: EntryType): void {
+function openLedger(date: string, type: EntryType): void {
   router.navigate({ pathname: '/money', params: { view: 'ledger', from: date, to: date, type } });
 }
 
-export function DayTiles({ centre: { day, totals, openPool } }: { centre: ShownCentre }) {
+export function DayTiles({ centre: { totals, openPool } }: { centre: ShownCentre }) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -19,7 +19,7 @@ export function DayTiles({ centre: { day, totals, openPool } }: { centre: ShownC
           label: t('command.profitToday'),
           figure: format.money(totals.profit),
           tone: totals.profit < 0 ? 'danger' : 'success',
-          onPress: () => openLedger(day.date),
+          onPress: () => router.push('/reports?span=today'),
         },
         {
           label: t('command.delivered'),

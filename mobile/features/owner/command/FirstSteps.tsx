@@ -13,7 +13,7 @@ export function FirstSteps({ centre: { workers, hasOrders } }: { centre: ShownCe
   if (hasWorkers && hasOrders) return null;
 
   const steps = [
-    { name: 'invite', icon: 'user-plus', link: '/team', done: hasWorkers },
+    { name: 'invite', icon: 'user-plus', link: '/invite', done: hasWorkers },
     { name: 'order', icon: 'package', link: '/order/new', done: hasOrders },
     { name: 'base', icon: 'home', link: '/company', done: company.base !== null },
   ] as const;
