@@ -27,7 +27,7 @@ export const map = {
   removePin: 'Quitar marcador',
   hints: {
     pinned: '¿No es ahí? Arrastra el marcador o toca el mapa.',
-    placing: 'Toca el mapa donde está la puerta',
+    placing: 'Toca donde está la puerta',
     choose: 'Elige una dirección para marcarla.',
     notFound: 'Esta dirección no está en el mapa. Revisa cómo está escrita.',
     offline: 'Sin conexión no se pueden buscar direcciones.',
