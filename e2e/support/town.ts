@@ -12,12 +12,15 @@ export const test = base.extend({
     // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern to find dependencies
     async ({}, use) => {
       const server = await startBuiltServer();
-      const command = [builtFile('map-import'), await writeDemoTown(server.settings.DATA_DIR)];
-      await promisify(execFile)(process.execPath, command, {
-        env: { PATH: process.env.PATH, ...server.settings },
-      });
-      await use(server);
-      await server.stop();
+      try {
+        const command = [builtFile('map-import'), await writeDemoTown(server.settings.DATA_DIR)];
+        await promisify(execFile)(process.execPath, command, {
+          env: { PATH: process.env.PATH, ...server.settings },
+        });
+        await use(server);
+      } finally {
+        await server.stop();
+      }
     },
     { scope: 'worker' },
   ],
