@@ -16,13 +16,13 @@ test('a vehicle is added and serviced offline, which books the cost and ends the
   await type(page, 'Cost per km', '0,125');
   await type(page, 'Next service at', '15000');
   await tap(page, 'Save vehicle');
-  await tap(page, /AC TR 7.*Service: 200 km left/);
+  await tap(page, /AC TR 7.*Service · 200 km left/);
 
   await tap(page, 'Record service');
   await type(page, 'Cost', '180');
   await type(page, 'Next service at', '30000');
   await tap(page, 'Save service');
-  await expect(button(page, /Next service: 30,000 km/)).not.toContainText('left');
+  await expect(button(page, /Next: 30,000 km/)).not.toContainText('left');
 
   await page.context().setOffline(false);
   await expect(text(page, 'Pending')).toBeHidden();

@@ -60,7 +60,7 @@ export function BarPlot({ label, series, bars, formatTick, chosen, onChoose }: B
       >
         <Svg width="100%" height={HEIGHT}>
           {bars.length > 1 && (
-            <Rect x={chosen * slot} width={Math.max(slot, 2)} height={HEIGHT} fill={colors.well} />
+            <Rect x={chosen * slot} width={Math.max(slot, 2)} height={HEIGHT} fill={colors.bright} fillOpacity={0.18} />
           )}
           <Path d={ticks.map(ruleAt).join('')} stroke={colors.border} />
           {series.map(({ color }, part) => (

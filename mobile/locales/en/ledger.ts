@@ -8,6 +8,7 @@ export const ledger = {
   order: 'Order {{number}}',
   youEarned: 'you earned {{amount}}',
   theyEarned: 'earned {{amount}}',
+  wear: 'wear, moves no cash',
   emptyTitle: 'No entries yet',
   empty: 'Deliveries show up by themselves. Add fuel, parking or a fare as it happens.',
   needsShiftTitle: 'You are not on shift',

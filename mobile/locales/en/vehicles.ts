@@ -22,8 +22,8 @@ export const vehicles = {
   freeOnes: 'Free',
   dueOnes: 'Something due',
   with: 'With {{name}}',
-  dueToday: 'due today',
-  dueIn: 'due in {{span}}',
+  dueToday: 'Due today',
+  dueIn: 'Due in {{span}}',
   kmLeft: '{{span}} left',
   overdue: '{{span}} overdue',
 
@@ -71,7 +71,7 @@ export const vehicles = {
   nowAt: 'Now {{km}}',
   service: {
     title: 'Record service',
-    limit: 'Next service: {{limit}}',
+    limit: 'Next: {{limit}}',
     noLimit: 'No service planned',
     save: 'Save service',
     done: 'Service recorded',

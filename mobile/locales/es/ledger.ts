@@ -8,6 +8,7 @@ export const ledger = {
   order: 'Pedido {{number}}',
   youEarned: 'ganaste {{amount}}',
   theyEarned: 'ganó {{amount}}',
+  wear: 'desgaste, no mueve efectivo',
   emptyTitle: 'Aún no hay apuntes',
   empty: 'Las entregas aparecen solas. Añade combustible, aparcamiento o una carrera al momento.',
   needsShiftTitle: 'No estás en turno',

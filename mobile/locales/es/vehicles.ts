@@ -22,10 +22,10 @@ export const vehicles = {
   freeOnes: 'Libres',
   dueOnes: 'Con avisos',
   with: 'Lo lleva {{name}}',
-  dueToday: 'vence hoy',
-  dueIn: 'vence en {{span}}',
-  kmLeft: 'quedan {{span}}',
-  overdue: 'venció hace {{span}}',
+  dueToday: 'Vence hoy',
+  dueIn: 'Vence en {{span}}',
+  kmLeft: 'Quedan {{span}}',
+  overdue: 'Venció hace {{span}}',
 
   new: 'Nuevo vehículo',
   edit: { title: 'Editar vehículo' },
@@ -71,7 +71,7 @@ export const vehicles = {
   nowAt: 'Ahora: {{km}}',
   service: {
     title: 'Registrar revisión',
-    limit: 'Próxima revisión: {{limit}}',
+    limit: 'Próxima: {{limit}}',
     noLimit: 'Sin revisión prevista',
     save: 'Guardar revisión',
     done: 'Revisión registrada',

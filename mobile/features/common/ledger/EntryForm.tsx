@@ -16,6 +16,9 @@ import { blankEntry, ENTRY_SCHEMA, typesOnOffer, USUAL_CATEGORY, valuesOf } from
 import { ReceiptField, VehicleField } from './EntryFields';
 import { receiptOf } from './receipt';
 
+const isCashIncome = ({ type, method }: Pick<LedgerEntry, 'type' | 'method'>) =>
+  type === 'income' && method === 'cash';
+
 /** Adds an entry, or changes the one that it is given. */
 export function EntryForm({ entry }: { entry?: Shown<LedgerEntry> }) {
   const { t } = useTranslation();
@@ -43,7 +46,7 @@ export function EntryForm({ entry }: { entry?: Shown<LedgerEntry> }) {
 
   function whyLocked() {
     if (entry?.lock) return t('failures.entry_locked');
-    const takesCash = type === 'income' && method === 'cash';
+    const takesCash = isCashIncome({ type, method }) && !(entry && isCashIncome(entry));
     return takesCash && !isOwner && !member.canHandleCash && t('ledger.noCashRight');
   }
 

@@ -23,6 +23,7 @@ export function LedgerRow({ line }: { line: LedgerLine }) {
       detail={dotted(
         format.time(line.occurredAt),
         line.method && t(`money.methods.${line.method}`).toLowerCase(),
+        line.eventKind === 'mileage' && t('ledger.wear'),
         !mine && line.memberName,
         earned !== undefined &&
           t(mine ? 'ledger.youEarned' : 'ledger.theyEarned', { amount: format.money(earned) }),

@@ -60,17 +60,19 @@ function ShiftRow({ shift }: { shift: ShownShift }) {
   const { format, isOwner } = useWorkplace();
   const { summary } = shift;
   const hours = hoursOf(t, format, shift);
+  const setting = dotted(isOwner && hours, shift.vehiclePlate ?? t('transports.foot'));
+  const work =
+    summary &&
+    dotted(
+      summary.deliveries > 0 && t('shifts.deliveries', { count: summary.deliveries }),
+      summary.km > 0 && format.km(summary.km),
+    );
   const settled = shift.status === 'closed' && !shift.pending && !shift.correction;
   return (
     <Row
       picture={<TransportBadge transport={shift.transport} />}
       title={isOwner ? shift.memberName : hours}
-      detail={dotted(
-        isOwner && hours,
-        shift.vehiclePlate ?? t('transports.foot'),
-        summary && summary.km > 0 && format.km(summary.km),
-        summary && t('shifts.deliveries', { count: summary.deliveries }),
-      )}
+      detail={[setting, work].filter(Boolean).join('\n')}
       value={summary ? format.money(summary.profit) : undefined}
       pill={
         settled ? (

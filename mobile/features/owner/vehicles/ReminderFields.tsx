@@ -19,6 +19,7 @@ interface ServiceFieldsProps<Values extends FieldValues> {
   km: Path<Values>;
   /** Beside the reading's label. */
   aside?: string;
+  needsKm?: boolean;
 }
 
 export function ServiceFields<Values extends FieldValues>({
@@ -26,6 +27,7 @@ export function ServiceFields<Values extends FieldValues>({
   date,
   km,
   aside,
+  needsKm,
 }: ServiceFieldsProps<Values>) {
   const { t } = useTranslation();
   return (
@@ -43,7 +45,7 @@ export function ServiceFields<Values extends FieldValues>({
         label={t('vehicles.nextServiceKm')}
         aside={aside}
         hint={t('vehicles.kmNotice', { km: SERVICE_NOTICE_KM })}
-        placeholder={t('common.optional')}
+        placeholder={needsKm ? undefined : t('common.optional')}
         unit={t('shifts.kmUnit')}
       />
     </>

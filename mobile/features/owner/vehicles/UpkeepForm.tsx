@@ -21,13 +21,16 @@ export function UpkeepForm({ vehicle, kind }: { vehicle: Vehicle; kind: UpkeepKi
   const recordUpkeep = useRecordUpkeep();
   const today = format.today();
   const coveredUntil = vehicle.insuranceUntil ?? today;
+  // Left blank, a reminder that went by the kilometre would quietly end.
+  const needsKm = kind === 'service' && vehicle.nextServiceKm !== null;
+  const reading = kilometres().moreThan(vehicle.odometer, 'too_small');
   const { control, setError, submit } = useDraftForm({
     name: `${kind}:${vehicle.id}`,
     schema: shape({
       ...upkeepFields,
       insuranceUntil: date().required('required'),
       nextServiceAt: date().nullable(),
-      nextServiceKm: kilometres().moreThan(vehicle.odometer, 'too_small'),
+      nextServiceKm: needsKm ? reading.required('required') : reading,
     }),
     defaults: {
       amount: '',
@@ -82,6 +85,7 @@ export function UpkeepForm({ vehicle, kind }: { vehicle: Vehicle; kind: UpkeepKi
             control={control}
             date="nextServiceAt"
             km="nextServiceKm"
+            needsKm={needsKm}
             aside={t('vehicles.nowAt', { km: format.km(vehicle.odometer) })}
           />
         ) : (

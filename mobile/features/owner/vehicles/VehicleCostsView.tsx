@@ -17,7 +17,7 @@ import { useFormat } from '@/hooks/account.hooks';
 import { dotted } from '@/utils/format';
 
 const MEASURES = ['costs', 'km'] as const;
-const PART_COLORS = { mileage: 'action', receipts: 'accent', upkeep: 'outline' } as const;
+const PART_COLORS = { mileage: 'action', receipts: 'accent', upkeep: 'muted' } as const;
 
 export function VehicleCostsView({ id, costs }: { id: string; costs: VehicleCosts }) {
   const { t } = useTranslation();

@@ -67,12 +67,11 @@ function UpkeepRow({ vehicle, kind, limit }: UpkeepRowProps) {
     <Row
       icon={categoryIcon(kind)}
       tone={due?.tone}
-      title={limit ? t(`vehicles.${kind}.limit`, { limit }) : t(`vehicles.${kind}.noLimit`)}
+      title={t(`vehicles.${kind}.title`)}
+      detail={limit ? t(`vehicles.${kind}.limit`, { limit }) : t(`vehicles.${kind}.noLimit`)}
       onPress={() => router.push(`/vehicle/${vehicle.id}/${kind}`)}
     >
-      <Text variant="tag" color={due?.tone ?? 'brand'}>
-        {dotted(t(`vehicles.${kind}.title`), due?.when)}
-      </Text>
+      {due && <Text variant="tag" color={due.tone}>{due.when}</Text>}
     </Row>
   );
 }

@@ -110,7 +110,7 @@ function VehicleCard({ vehicle }: { vehicle: Vehicle }) {
           key={kind}
           icon={categoryIcon(kind)}
           color={tone}
-          text={`${t(`money.categories.${kind}`)}: ${when}`}
+          text={dotted(t(`money.categories.${kind}`), when)}
         />
       ))}
     </Card>

@@ -5,7 +5,7 @@ import { dotted, type Format } from '@/utils/format';
 
 export interface DescribedDue {
   kind: UpkeepKind;
-  /** Such as "due in 9 days" or "120 km overdue". */
+  /** Such as "Due in 9 days" or "120 km overdue". */
   when: string;
   tone: 'warning' | 'danger';
 }
