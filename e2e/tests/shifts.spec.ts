@@ -74,7 +74,10 @@ test('a whole shift with no signal has the summary that the server then gives it
   open,
 }) => {
   const { owner, worker } = await fleet(server);
-  const page = await open(worker, '/my-money');
+  await addOrder(owner, { assigneeId: worker.id });
+  const page = await open(worker, '/today');
+  await text(page, '21 Mill Lane').waitFor();
+  await openTab(page, 'Money');
   await tap(page, 'Start shift');
   await choose(page, /^Car/);
   await page.context().setOffline(true);
@@ -88,17 +91,20 @@ test('a whole shift with no signal has the summary that the server then gives it
   await choose(page, 'Income');
   await tap(page, 'Save entry');
   await openTab(page, 'Today');
+  await tap(page, 'Deliver');
+  await type(page, 'Received by', 'M. Weber');
+  await tap(page, 'Confirm delivery');
   await tap(page, 'End shift');
   await type(page, 'Odometer at end', '1049');
   await tap(page, 'End shift');
-  await expect(figure(page, 'Shift profit')).toContainText('€34.60');
-  await expect(button(page, 'Hand off €42.00')).toBeVisible();
+  await expect(figure(page, 'Shift profit')).toContainText(/€79\.60.*1 delivery/);
+  await expect(button(page, 'Hand off €92.00')).toBeVisible();
 
   await page.context().setOffline(false);
   await button(page, 'See every entry').waitFor();
-  await expect(figure(page, 'Shift profit')).toContainText('€34.60');
+  await expect(figure(page, 'Shift profit')).toContainText(/€79\.60.*1 delivery/);
   expect((await owner.get('/shifts')).items).toMatchObject([
-    { odometerGap: 12, summary: { km: 37, income: 42, expenses: 7.4, profit: 34.6 } },
+    { odometerGap: 12, summary: { km: 37, income: 92, expenses: 7.4, profit: 79.6 } },
   ]);
 });
 

@@ -8,8 +8,10 @@ import { usePages, useRead } from './read.hooks';
 
 export function useShifts(filter: ShiftFilter = {}) {
   const { data, writes, ...list } = usePages(shiftsApi.list(filter));
-  const shifts = previewedShifts(writes, data?.items ?? [], useNow());
-  return { ...list, data: data && { items: shifts.filter((shift) => matches(shift, filter)) } };
+  const items = previewedShifts(writes, data?.items ?? [], useNow())
+    .filter((shift) => matches(shift, filter))
+    .sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt));
+  return { ...list, data: data && { items } };
 }
 
 /** Without an id it reads nothing, as between shifts. */

@@ -41,5 +41,8 @@ export function previewedShifts(
     return shiftSummary(shift, work, now);
   }
 
-  return previewedList(writes, 'shift', read).map((shift) => ({ ...shift, summary: summaryOf(shift) }));
+  return previewedList(writes, 'shift', read).map((shift) => ({
+    ...shift,
+    summary: summaryOf(shift),
+  }));
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { SPACE, TYPE, type ColorName } from '@/constants/theme';
 import { useColors } from '@/hooks/theme.hooks';
 import { plotOf, stack, ticksFor } from './bar-geometry';
@@ -39,6 +39,8 @@ export function BarPlot({ label, series, bars, formatTick, chosen, onChoose }: B
   const ruleAt = (value: number) => `M0 ${y(value) + 0.5}H${width}`;
   const labelWidth = (Math.max(...bars.map((bar) => bar.label.length)) + 1) * CHARACTER_WIDTH;
   const labelEvery = Math.ceil(labelWidth / slot);
+  // Over thin bars, the label of the very last one would stick out of the plot.
+  const lastLabelled = bars.length - 1 - Math.floor(labelWidth / 3 / slot);
   const choose = ({ nativeEvent }: GestureResponderEvent) => onChoose(barAt(nativeEvent.locationX));
 
   return (
@@ -60,7 +62,12 @@ export function BarPlot({ label, series, bars, formatTick, chosen, onChoose }: B
       >
         <Svg width="100%" height={HEIGHT}>
           {bars.length > 1 && (
-            <Rect x={chosen * slot} width={Math.max(slot, 2)} height={HEIGHT} fill={colors.bright} fillOpacity={0.18} />
+            <Path
+              d={`M${(chosen + 0.5) * slot} 0V${HEIGHT}`}
+              stroke={colors.bright}
+              strokeWidth={Math.max(slot, 2)}
+              strokeOpacity={slot < 4 ? 0.8 : 0.18}
+            />
           )}
           <Path d={ticks.map(ruleAt).join('')} stroke={colors.border} />
           {series.map(({ color }, part) => (
@@ -74,7 +81,7 @@ export function BarPlot({ label, series, bars, formatTick, chosen, onChoose }: B
         </Svg>
         {bars.map(
           (bar, index) =>
-            (bars.length - 1 - index) % labelEvery === 0 && (
+            (lastLabelled - index) % labelEvery === 0 && (
               <Text
                 key={index}
                 variant="small"

@@ -26,9 +26,10 @@ export function PeriodChip() {
     day && date().isValidSync(day) ? day : null,
   );
   const recent = recentPeriods(t, today).find(({ value }) => value === from && to === today);
+  const dayName = (day: string) =>
+    day.startsWith(today.slice(0, 4)) ? format.shortDate(day) : format.date(day);
   const label =
-    recent?.label ??
-    [...new Set([from, to])].map((day) => (day ? format.shortDate(day) : '…')).join(' – ');
+    recent?.label ?? [...new Set([from, to])].map((day) => (day ? dayName(day) : '…')).join(' – ');
   return (
     <>
       <Chip

@@ -71,7 +71,11 @@ function UpkeepRow({ vehicle, kind, limit }: UpkeepRowProps) {
       detail={limit ? t(`vehicles.${kind}.limit`, { limit }) : t(`vehicles.${kind}.noLimit`)}
       onPress={() => router.push(`/vehicle/${vehicle.id}/${kind}`)}
     >
-      {due && <Text variant="tag" color={due.tone}>{due.when}</Text>}
+      {due && (
+        <Text variant="tag" color={due.tone}>
+          {due.when}
+        </Text>
+      )}
     </Row>
   );
 }
