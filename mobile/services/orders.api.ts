@@ -1,22 +1,14 @@
-import type { Order, Page, Query } from '@tallyrun/contract';
-import type { InfiniteData } from '@tanstack/react-query';
+import type { Order, Query } from '@tallyrun/contract';
 import { usePositionStore } from '@/stores/position.store';
 import { send } from './api';
+import { listed } from './listed';
 import { withBlankDetails } from './order-previews';
-import { queryClient, refreshTopics } from './query-client';
-import { read, readPages, readWhole, type Snapshot } from './reads';
+import { refreshTopics } from './query-client';
+import { read, readPages, readWhole } from './reads';
 
-/** The order as a list last showed it, so that its screen opens at once, and offline. */
 function asListed(id: string) {
-  return queryClient
-    .getQueriesData<Partial<InfiniteData<Snapshot<Page<Order>>>>>({ queryKey: ['listOrders'] })
-    .flatMap(([, list]) => list?.pages ?? [])
-    .flatMap(({ value, readAt }) =>
-      value.items
-        .filter((order) => order.id === id)
-        .map((order) => ({ value: withBlankDetails(order), readAt })),
-    )
-    .sort((a, b) => b.readAt - a.readAt)[0];
+  const order = listed('listOrders', id);
+  return order && { ...order, value: withBlankDetails(order.value) };
 }
 
 export const ordersApi = {
