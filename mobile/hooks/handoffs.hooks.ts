@@ -43,12 +43,7 @@ export function useHandoff(id: string): Loadable<OpenedHandoff> {
     const cashInHand = add(detail.cashInHand, queued.cash);
     return {
       ...read,
-      data: {
-        ...previewed(writes, 'handoff', detail),
-        cashInHand,
-        lateCash: detail.explainedOverage,
-        evidence: detail,
-      },
+      data: { ...previewed(writes, 'handoff', detail), cashInHand, evidence: detail },
     };
   }
   const known = previewedList(listed.writes, 'handoff', listed.data?.items ?? []).find(

@@ -15,7 +15,6 @@ export interface WorkerDay extends Totals {
   date: string;
   dailyGoal: number;
   cashInHand: number;
-  earningsOwed: number;
 }
 
 /** The worker's money on the company's day, queued work included. It turns over at midnight, online or not. */
@@ -32,13 +31,11 @@ export function useToday(): Loadable<WorkerDay> {
   const date = outdated ? clockDate : saved.day.date;
   const queued = previewedRows(writes);
   const queuedToday = queued.filter((row) => format.dateOf(row.occurredAt) === date);
-  const { cash, owed } = effectOf(queued);
   const data = {
     ...totalsAfter<Totals>(outdated ? FRESH_DAY : saved, queuedToday),
     date,
     dailyGoal: saved.dailyGoal,
-    cashInHand: add(saved.cashInHand, cash),
-    earningsOwed: add(saved.earningsOwed, owed),
+    cashInHand: add(saved.cashInHand, effectOf(queued).cash),
   };
   return { data, error, refetch };
 }

@@ -66,7 +66,10 @@ export const correctionsApi = {
     };
   },
 
-  shift(shift: Shift, currency: string): Correctable<{ odoStart: number; odoEnd: number }> | null {
+  shift(
+    { pending: _, ...shift }: Shown<Shift>,
+    currency: string,
+  ): Correctable<{ odoStart: number; odoEnd: number }> | null {
     const { id, memberId, memberName, vehicleId, costPerKm } = shift;
     const { odoStart, odoEnd } = shift.correction ?? shift;
     if (shift.status === 'open' || odoStart === null) return null;
@@ -77,7 +80,7 @@ export const correctionsApi = {
       linesFor: (readings) =>
         mileageLines(mileageCost(kmDriven(readings), costPerKm ?? 0, currency)),
       event: { eventId: id, eventKind: 'mileage', memberId, memberName, shiftId: id, vehicleId },
-      recordsFor: (correction) => [{ kind: 'shift', id, patch: { correction } }],
+      recordsFor: (correction) => [{ kind: 'shift', id, record: shift, patch: { correction } }],
       enqueue: (body, write) => enqueue('correctShift', { params: { id }, body }, write),
     };
   },
@@ -87,7 +90,7 @@ export const correctionsApi = {
     latest: Shown<MoneyRow>,
     takenBack: boolean,
   ): Correctable<{ amount: number; method?: Method }> {
-    const { id: _id, pending: _pending, ...event } = latest;
+    const { id: _id, pending: _pending, localFile: _localFile, ...event } = latest;
     const { kind, category, customerId, atDesk } = latest;
     const signed = (amount: number) => (latest.amount < 0 ? negate(amount) : amount);
     const hasMethod = kind === 'income' || kind === 'expense' || kind === 'payout';

@@ -41,17 +41,26 @@ export function unlistedCustomers(
   return [...known.values()].map(settledDebtor);
 }
 
+/** A write brings a customer along as the screen showed them, with the work queued before it counted. */
+function balanceBefore(writes: readonly OutboxItem[], { id, balance }: Debtor): number {
+  const broughtBy = writes.findIndex(({ preview }) =>
+    preview?.records?.some((change) => change.id === id && change.record),
+  );
+  const earlier = previewedRows(writes.slice(0, broughtBy)).filter((row) => row.customerId === id);
+  return subtract(balance, effectOf(earlier).debt);
+}
+
 /** Customers with queued deliveries, payments and adjustments in their balances. */
 export function previewedDebtors(
   writes: readonly OutboxItem[],
   read: readonly Debtor[],
 ): PreviewedDebtor[] {
-  const debtors = new Map<string | null, PreviewedDebtor>(
-    previewedList(writes, 'customer', read).map((debtor) => [
-      debtor.id,
-      { ...debtor, readBalance: debtor.balance },
-    ]),
-  );
+  const wasRead = new Set(read.map(({ id }) => id));
+  const debtors = new Map<string | null, PreviewedDebtor>();
+  for (const debtor of previewedList(writes, 'customer', read)) {
+    const balance = wasRead.has(debtor.id) ? debtor.balance : balanceBefore(writes, debtor);
+    debtors.set(debtor.id, { ...debtor, balance, readBalance: balance });
+  }
   for (const row of previewedRows(writes).reverse()) {
     const debtor = debtors.get(row.customerId);
     if (!debtor) continue;

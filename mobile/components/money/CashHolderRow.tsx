@@ -2,7 +2,6 @@ import type { Member } from '@tallyrun/contract';
 import { useTranslation } from 'react-i18next';
 import { Avatar, ProgressBar, Row } from '@/components/ui';
 import { useFormat } from '@/hooks/account.hooks';
-import { dotted } from '@/utils/format';
 import { describeCash } from './describe-cash';
 
 /** A worker with the cash that they hold, against their limit. */
@@ -11,14 +10,12 @@ export function CashHolderRow({ worker, onPress }: { worker: Member; onPress: ()
   const format = useFormat();
   const { name, cashInHand, cashLimit, earningsOwed } = worker;
   const { tone, detail } = describeCash(t, format, cashInHand, cashLimit);
+  const toPay = earningsOwed > 0 && t('earnings.toPay', { amount: format.money(earningsOwed) });
   return (
     <Row
       picture={<Avatar name={name} />}
       title={name}
-      detail={dotted(
-        detail,
-        earningsOwed > 0 && t('earnings.toPay', { amount: format.money(earningsOwed) }),
-      )}
+      detail={[detail, toPay].filter(Boolean).join('\n')}
       value={format.money(cashInHand)}
       valueColor={tone === 'brand' ? 'strong' : tone}
       onPress={onPress}

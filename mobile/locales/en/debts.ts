@@ -14,6 +14,7 @@ export const debts = {
 
   customer: 'Customer',
   age: 'Age of the debt',
+  fromToday: 'New',
   call: 'Call {{name}}',
   message: 'Text {{name}}',
   noHistoryTitle: 'No history yet',

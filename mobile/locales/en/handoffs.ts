@@ -94,5 +94,5 @@ export const tally = {
   howMany: 'How many of {{amount}}',
   more: 'One more of {{amount}}',
   fewer: 'One fewer of {{amount}}',
-  total: 'Total, of {{amount}}',
+  total: 'Total ({{amount}} expected)',
 };

@@ -13,6 +13,7 @@ export const today = {
   moreOrders: '{{more}} more after it',
   navigate: 'Navigate',
   deliver: 'Deliver',
+  handoffPending: 'Hand-off pending',
   goods: 'Goods in hand',
   goodsToReturn: 'To bring back',
   noGoods: 'Nothing to bring back',

@@ -14,6 +14,7 @@ export const debts = {
 
   customer: 'Cliente',
   age: 'Antigüedad',
+  fromToday: 'Nueva',
   call: 'Llamar a {{name}}',
   message: 'Escribir a {{name}}',
   noHistoryTitle: 'Aún no hay historial',

@@ -94,5 +94,5 @@ export const tally = {
   howMany: 'Cuántos de {{amount}}',
   more: 'Uno más de {{amount}}',
   fewer: 'Uno menos de {{amount}}',
-  total: 'Total, de {{amount}}',
+  total: 'Total (se esperan {{amount}})',
 };

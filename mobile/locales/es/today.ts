@@ -13,6 +13,7 @@ export const today = {
   moreOrders: '{{more}} más después',
   navigate: 'Navegar',
   deliver: 'Entregar',
+  handoffPending: 'Entrega de caja pendiente',
   goods: 'Mercancía en mano',
   goodsToReturn: 'Por devolver',
   noGoods: 'Nada que devolver',

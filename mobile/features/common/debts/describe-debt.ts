@@ -11,7 +11,7 @@ export function ageOf(t: TFunction, format: Format, { balance, owingSince }: Deb
   if (balance <= 0 || owingSince === null) return null;
   const days = -format.daysUntil(owingSince);
   return {
-    label: days > 0 ? t('units.days', { count: days }) : t('units.today'),
+    label: days > 0 ? t('units.days', { count: days }) : t('debts.fromToday'),
     tone: toneAfter(days),
   };
 }

@@ -30,7 +30,10 @@ export function CashDeskScreen() {
         as="rows"
         above={({ desk, toCount, held, items }) => (
           <>
-            <Touchable onPress={() => router.push('/desk')}>
+            <Touchable
+              aria-label={dotted(t('cash.inDesk'), format.money(desk))}
+              onPress={() => router.push('/desk')}
+            >
               <DeskHero balance={desk} link={t('cash.seeMovements')} />
             </Touchable>
             <TransferShortcuts />

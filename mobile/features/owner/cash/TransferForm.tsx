@@ -24,6 +24,12 @@ import { goBack } from '@/utils/go-back';
 const AT_THE_DESK = calls.transferCash.body.pick(['amount', 'method', 'note']);
 const TO_A_WORKER = AT_THE_DESK.shape({ memberId: requiredText() });
 
+const BLANK: { amount: string; method: Method; note: string } = {
+  amount: '',
+  method: 'cash',
+  note: '',
+};
+
 interface TransferFormProps {
   kind: TransferKind;
   desk: number;
@@ -39,7 +45,7 @@ export function TransferForm({ kind, desk, workers, memberId = '' }: TransferFor
   const { control, setValue, setError, submit } = useDraftForm({
     name: `${kind}:${memberId}`,
     schema: workers ? TO_A_WORKER : AT_THE_DESK,
-    defaults: { memberId, amount: '', method: 'cash' as Method, note: '' },
+    defaults: { ...BLANK, memberId },
   });
   const [chosenId, typed, method] = useWatch({ control, name: ['memberId', 'amount', 'method'] });
   const worker = workers?.find(({ id }) => id === chosenId);

@@ -1,4 +1,12 @@
-import { amountOrZero, calls, negate, type Debtor } from '@tallyrun/contract';
+import {
+  amountOrZero,
+  negate,
+  phone,
+  requiredText,
+  shape,
+  text,
+  type Debtor,
+} from '@tallyrun/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { AmountField, ChoiceField, TextField } from '@/components/form';
@@ -8,7 +16,12 @@ import { useDraftForm } from '@/hooks/form.hooks';
 import { toast } from '@/stores/feedback.store';
 import { goBack } from '@/utils/go-back';
 
-const schema = calls.addCustomer.body.shape({ opening: amountOrZero() });
+const schema = shape({
+  name: requiredText(),
+  phone: phone().defined(),
+  address: text().defined(),
+  opening: amountOrZero(),
+});
 
 export function NewCustomerScreen() {
   const { t } = useTranslation();
@@ -45,8 +58,7 @@ function CustomerForm({ customer }: { customer?: Debtor }) {
     },
   });
 
-  const save = submit(async ({ name, phone = null, address = '', opening = 0 }, origin) => {
-    const contact = { name, phone, address };
+  const save = submit(async ({ opening = 0, ...contact }, origin) => {
     if (customer) {
       await updateCustomer(customer.id, contact, origin);
       goBack();

@@ -5,6 +5,7 @@ import { HeroGauge } from '@/components/money/HeroGauge';
 import { HeroCard, Tiles, Touchable } from '@/components/ui';
 import { useFormat, useWorkplace } from '@/hooks/account.hooks';
 import type { WorkerDay } from '@/hooks/today.hooks';
+import { dotted } from '@/utils/format';
 
 /** Profit and its three parts. Each opens the entries behind it. */
 export function DayFigures({ day }: { day: WorkerDay }) {
@@ -17,7 +18,10 @@ export function DayFigures({ day }: { day: WorkerDay }) {
     });
   return (
     <>
-      <Touchable onPress={() => openLedger()}>
+      <Touchable
+        aria-label={dotted(t('today.profit'), format.money(day.profit))}
+        onPress={() => openLedger()}
+      >
         <HeroCard label={t('today.profit')} figure={format.money(day.profit)}>
           {day.dailyGoal > 0 && <Goal profit={day.profit} goal={day.dailyGoal} />}
         </HeroCard>

@@ -1,6 +1,7 @@
+import { HeldNotices } from '@/components/orders/HeldNotices';
 import { Loaded, Screen, ScrollBody } from '@/components/ui';
-import { useOrdersInHand } from '@/hooks/orders.hooks';
-import { useMoneyKeptOffline, useToday } from '@/hooks/today.hooks';
+import { useHeldDeliveries, useOrdersInHand } from '@/hooks/orders.hooks';
+import { useToday } from '@/hooks/today.hooks';
 import { ActiveOrder } from './ActiveOrder';
 import { DayFigures } from './DayFigures';
 import { InHand } from './InHand';
@@ -11,14 +12,15 @@ import { TodayHeader } from './TodayHeader';
 export function TodayScreen() {
   const today = useToday();
   const orders = useOrdersInHand();
+  const held = useHeldDeliveries();
   const [next, ...later] = orders.data?.active ?? [];
-  useMoneyKeptOffline();
   return (
     <Screen header={<TodayHeader />}>
       <Loaded read={today}>
         {(day) => (
           <ScrollBody onRefresh={() => Promise.all([today.refetch(), orders.refetch()])}>
             <StandingNotice />
+            <HeldNotices deliveries={held} />
             <DayFigures day={day} />
             <NextStep idle={orders.data !== undefined && !next} />
             {next && <ActiveOrder order={next} more={later.length} />}
