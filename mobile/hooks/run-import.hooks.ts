@@ -1,6 +1,6 @@
 import type { Body, RunPreview } from '@tallyrun/contract';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { Assignee } from '@/services/dispatch.api';
 import { runImportsApi } from '@/services/run-imports.api';
 import { dropDraft, findDraft, saveDraft } from '@/stores/drafts.store';
@@ -54,13 +54,16 @@ export function useRunImport() {
   const language = usePreferenceStore((preferences) => preferences.language);
   const { id, text, choices, assignee } = draft;
 
-  function change(changes: Partial<ImportDraft>): void {
-    const next = { ...draft, ...changes };
-    setDraft(next);
-    const values =
-      next.text.length > LONGEST_KEPT_TEXT ? { ...next, text: '', fileName: null } : next;
-    saveDraft(DRAFT, { id: next.id, values });
-  }
+  const change = (changes: Partial<ImportDraft>) =>
+    setDraft((current) => ({ ...current, ...changes }));
+
+  useEffect(() => {
+    const tooLong = draft.text.length > LONGEST_KEPT_TEXT;
+    saveDraft(DRAFT, {
+      id: draft.id,
+      values: tooLong ? { ...draft, text: '', fileName: null } : draft,
+    });
+  }, [draft]);
 
   async function openPreview(): Promise<void> {
     const fingerprint = fingerprintOf(text);

@@ -31,6 +31,14 @@ describe('a table reads the same however it was saved', () => {
       'Week 12,,\n\nAddress,Name,Total\n,,\n"21 Mill Lane,\nflat 3",Café Sol,24.50\n8 Quay Road,Bo,1204\nTotal,,1228.50\n',
     ],
     ['no header', '1\tCafé Sol\t21 Mill Lane, flat 3\t24,50\n2\tBo\t8 Quay Road\t1204'],
+    [
+      'a title and no header',
+      'Thursday\n21 Mill Lane, flat 3\tCafé Sol\t24.5\n8 Quay Road\tBo\t1204.0',
+    ],
+    [
+      'a fenced block',
+      '```csv\nStreet;Name;COD\n21 Mill Lane, flat 3;Café Sol;24.5\n8 Quay Road;Bo;1204\n```',
+    ],
     ['no header, commas', '"21 Mill Lane, flat 3",Café Sol,24.50\n8 Quay Road,Bo,1204'],
   ])('%s', (_, text) => {
     expect(orders(text)).toMatchObject([

@@ -44,7 +44,7 @@ export const runs = {
 
   split: 'Split',
   splitTitle: 'Split between couriers',
-  splitHint: 'Each gets an equal share in one area, as a run of their own in its best order.',
+  splitHint: 'Each gets an equal share in one area, as an ordered run of their own.',
   splitNeedsTeam: 'This needs two couriers or more. Invite them from the Team tab.',
   splitAction: 'Make {{parts}} runs of up to {{each}}',
   chooseTwo: 'Choose two or more',
@@ -89,6 +89,8 @@ export const importing = {
   locating_one: '{{count}} address will be looked up once the run is saved.',
   locating_other: '{{count}} addresses will be looked up once the run is saved.',
   stale: 'Your last change is not shown yet.',
+  amountsUnread:
+    'A column with figures like {{sample}} is not used. If it is to be collected, say so under Columns.',
   checking: 'Checking…',
   nothing: 'No orders to import',
   create_one: 'Import {{count}} order',

@@ -44,7 +44,7 @@ export const runs = {
 
   split: 'Dividir',
   splitTitle: 'Dividir entre repartidores',
-  splitHint: 'Cada uno recibe una parte igual en una zona, como ruta propia y en el mejor orden.',
+  splitHint: 'Cada uno recibe una parte igual en una zona, como ruta propia ya ordenada.',
   splitNeedsTeam: 'Hacen falta dos repartidores o más. Invítalos desde la pestaña Equipo.',
   splitAction: 'Crear {{parts}} rutas de hasta {{each}}',
   chooseTwo: 'Elige dos o más',
@@ -89,6 +89,8 @@ export const importing = {
   locating_one: '{{count}} dirección se buscará al guardar la ruta.',
   locating_other: '{{count}} direcciones se buscarán al guardar la ruta.',
   stale: 'Tu último cambio aún no se muestra.',
+  amountsUnread:
+    'Hay una columna sin usar con cifras como {{sample}}. Si hay que cobrarlas, indícalo en Columnas.',
   checking: 'Revisando…',
   nothing: 'No hay pedidos que importar',
   create_one: 'Importar {{count}} pedido',

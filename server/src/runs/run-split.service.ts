@@ -6,7 +6,7 @@ import { lockActiveWorker } from '../members/lock-worker';
 import type { Caller } from '../platform/actor';
 import { departureOf, pathFrom, stopIdsOf, type Departure } from './departure';
 import { compactParts } from './ordering/compact-parts';
-import { StopPlanner } from './ordering/stop-planner';
+import { MOST_ORDERED_BY_ROAD, orderedByStraightLines, StopPlanner } from './ordering/stop-planner';
 import { insertRun, lockRun, lockUnfinishedStops, placeStops, stopsOfRun } from './runs.repository';
 import { RunsService } from './runs.service';
 
@@ -78,7 +78,9 @@ export class RunSplitService {
     const planned: string[][] = [];
     for (const [index, { start, transport }] of departures.entries()) {
       const part = parts[index] ?? [];
-      const { path } = await this.planner.improve(pathFrom(start, part), transport);
+      const sketch = await orderedByStraightLines(pathFrom(start, part));
+      const byRoad = stops.length <= MOST_ORDERED_BY_ROAD;
+      const path = byRoad ? (await this.planner.improve(sketch, transport)).path : sketch;
       planned.push([...stopIdsOf(path), ...part.flatMap((stop) => (pinOf(stop) ? [] : stop.id))]);
     }
     return planned;

@@ -14,6 +14,8 @@ import { RunProgress } from './RunProgress';
 
 /** Beyond this, numbered pins hide each other and the road. */
 const MOST_SINGLE_PINS = 60;
+/** The line through hundreds of unordered stops would only paint the town over. */
+const LONGEST_DRAWN_METERS = 400_000;
 
 export function RunOverview({ run }: { run: RunDetail }) {
   const { t } = useTranslation();
@@ -47,7 +49,7 @@ export function RunOverview({ run }: { run: RunDetail }) {
             kind="secondary"
             icon="map-pin"
             label={t('runs.fixStop', { stop: firstDraft.stop })}
-            onPress={() => router.push(`/order/${firstDraft.id}`)}
+            onPress={() => router.push(`/order/${firstDraft.id}/address`)}
           />
         </Notice>
       )}
@@ -75,12 +77,13 @@ function RunMap({ run }: { run: RunDetail }) {
     } as const;
   });
   if (markers.length === 0) return null;
+  const crowded = markers.length > MOST_SINGLE_PINS;
   return (
     <StreetMap
       label={t('runs.map')}
       markers={markers}
-      clustered={markers.length > MOST_SINGLE_PINS}
-      route={route}
+      clustered={crowded}
+      route={route && route.meters > LONGEST_DRAWN_METERS && crowded ? undefined : route}
       caption={route && dotted(format.distance(route.meters), format.duration(route.seconds))}
       height={wide ? 380 : 260}
     />

@@ -9,7 +9,9 @@ import type { Cost } from './tour';
 // The time for a table of road times grows with the square of its stops.
 const MOST_IN_ONE_TABLE = 250;
 const STRETCH = 60;
-const MOST_BY_ROAD = 1000;
+const MOST_ROUTED = { places: 1000, straightMeters: 400_000 };
+/** With more stops than this, asking the roads would keep the owner waiting for minutes. */
+export const MOST_ORDERED_BY_ROAD = 500;
 
 type Effort = Pick<Route, 'meters' | 'seconds'>;
 
@@ -39,6 +41,18 @@ function asTheCrowFlies(places: Point[]): Cost {
     Math.sqrt(((xs[from] ?? 0) - (xs[to] ?? 0)) ** 2 + ((ys[from] ?? 0) - (ys[to] ?? 0)) ** 2);
 }
 
+export const orderedByStraightLines = async <Place extends Point>(path: Place[]) =>
+  inOrder(path, await bestPath(path.length, asTheCrowFlies(path)));
+
+const straightWay = (path: Point[], transport: Transport) =>
+  joinLegs(straightLegs(path, transport));
+
+/** Hundreds of unordered stops cross the town for thousands of kilometres that nobody will drive. */
+const worthRouting = (path: Point[]) =>
+  path.length <= STRETCH ||
+  (path.length <= MOST_ROUTED.places &&
+    straightWay(path, 'car').meters <= MOST_ROUTED.straightMeters);
+
 /** Works out the way through a run's stops. It needs no database. */
 @Injectable()
 export class StopPlanner {
@@ -56,9 +70,7 @@ export class StopPlanner {
   }
 
   async routeThrough(path: Point[], transport: Transport): Promise<Route> {
-    return path.length <= MOST_BY_ROAD
-      ? this.roads.route(path, transport)
-      : joinLegs(straightLegs(path, transport));
+    return worthRouting(path) ? this.roads.route(path, transport) : straightWay(path, transport);
   }
 
   private async planAtOnce<Place extends Point>(path: Place[], transport: Transport) {
@@ -78,15 +90,22 @@ export class StopPlanner {
 
   /** Lays the whole out by straight lines, then orders each stretch of it by road between its ends. */
   private async planInStretches<Place extends Point>(given: Place[], transport: Transport) {
-    const path = inOrder(given, await bestPath(given.length, asTheCrowFlies(given)));
-    for (let first = 0; path.length <= MOST_BY_ROAD && first + 2 < path.length; first += STRETCH) {
+    const path = await orderedByStraightLines(given);
+    for (
+      let first = 0;
+      path.length <= MOST_ORDERED_BY_ROAD && first + 2 < path.length;
+      first += STRETCH
+    ) {
       const stretch = path.slice(first, first + STRETCH + 1);
       const end = stretch.length - 1;
       const cost = lookUp((await this.roads.matrix(stretch, transport)).seconds);
       const order = await bestTour(end, (from, to) => cost(from, to === 0 ? end : to));
       path.splice(first, end, ...inOrder(stretch, order));
     }
-    const before = await this.routeThrough(given, transport);
+    // Straight lines flatter a way, so the new one is measured by them only if the old one is.
+    const before = worthRouting(path)
+      ? await this.routeThrough(given, transport)
+      : straightWay(given, transport);
     return { path, before, after: await this.routeThrough(path, transport) };
   }
 }

@@ -31,7 +31,8 @@ export function readPaymentStatus(cell: string): 'paid' | 'pending' | 'unclear' 
 /** Null where there is none, which exports also write as 0, 0. */
 export function readPosition(cells: Cells): Point | null | 'unreadable' {
   if (!cells.lat && !cells.lng) return null;
-  const degrees = (cell: string) => (cell ? Number(cell.replace(',', '.').replace('−', '-')) : NaN);
+  const degrees = (cell: string) =>
+    cell ? Number(cell.normalize('NFKC').replace(',', '.').replace('−', '-')) : NaN;
   const [lat, lng] = [degrees(cells.lat), degrees(cells.lng)];
   if (lat === 0 && lng === 0) return null;
   return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : 'unreadable';

@@ -26,7 +26,8 @@ const NUMERIC = new Set(['amount', 'fee', 'lat', 'lng', 'phone']);
 function byMeaning(texts: string[], columns: ListColumn[]): Cells {
   const cells = { ...NO_CELLS };
   for (const [column, { meaning }] of columns.entries()) {
-    const text = texts[column];
+    // Some exports write a postcode or a count as 52062.0.
+    const text = texts[column]?.replace(/^(\d+)\.0$/, '$1');
     if (!text || meaning === 'ignored') continue;
     const joint = NUMERIC.has(meaning) ? ' & ' : ' ';
     cells[meaning] = cells[meaning] ? cells[meaning] + joint + text : text;

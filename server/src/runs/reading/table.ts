@@ -15,10 +15,11 @@ export interface Table {
 
 const SEPARATORS = ['\t', ';', ',', '|'];
 const SAMPLE = { records: 30, characters: 100_000 };
-const MOST_TITLES_ABOVE_A_LIST = 3;
+const MOST_TITLES = 3;
 // A shop's export has a row for each item of an order.
 const MOST_RECORDS = 5 * LIMITS.runRows;
-const RULED_LINE = /^[-=_:]*$/;
+// Rules, and the fences and comments that come along from a chat or an export.
+const DECORATION = /^([-=_:]*|```\w*|# \D.*)$/;
 const SUM_LABEL = /^((grand |sub)?totals?|totales|sum|suma|summe)$/;
 
 const knownHeaders = ({ cells }: TextRecord) =>
@@ -29,7 +30,7 @@ function isHeader(record: TextRecord, index: number): boolean {
   const holdsNumbers = record.cells.some((cell) => /\d/.test(cell) && !meaningOfHeader(cell));
   if (holdsNumbers) return known.size >= 2 && known.has('address');
   if (known.size !== 1) return known.size > 1;
-  return index <= (known.has('address') ? MOST_TITLES_ABOVE_A_LIST : 0);
+  return index <= (known.has('address') ? MOST_TITLES : 0);
 }
 
 /** The row near the top that names the most columns. */
@@ -77,8 +78,16 @@ function isSum({ cells }: TextRecord): boolean {
   return words.length === 1 && SUM_LABEL.test(foldText(words.join()));
 }
 
+/** Above a table with no header, a title is a lone cell with no number in it. */
+function titlesAmong(records: TextRecord[]): TextRecord[] {
+  const firstRow = records.findIndex(({ cells }) => cells.filter(Boolean).length > 1);
+  const isTable = records.slice(firstRow).every(({ cells }) => cells.length > 1);
+  if (firstRow < 0 || firstRow > MOST_TITLES || !isTable) return [];
+  return records.slice(0, firstRow).filter(({ cells }) => !/\d/.test(cells.join()));
+}
+
 function isHeading(record: TextRecord, header: TextRecord | undefined): boolean {
-  if (isSum(record) || record.cells.every((cell) => RULED_LINE.test(cell))) return true;
+  if (isSum(record) || record.cells.every((cell) => DECORATION.test(cell))) return true;
   if (!header) return false;
   if (record.line >= header.line)
     return header.cells.every((cell, at) => cell === record.cells[at]);
@@ -92,7 +101,10 @@ export function readTable(typed: string): Table {
   const separator = separatorOf(text);
   const records = readRecords(text, separator, MOST_RECORDS);
   const header = headerAmong(records) ?? foreignHeader(records);
-  const headings = new Set(records.filter((record) => isHeading(record, header)));
+  const headings = new Set([
+    ...(header ? [] : titlesAmong(records)),
+    ...records.filter((record) => isHeading(record, header)),
+  ]);
   return {
     header: header?.cells.slice(0, LIMITS.runColumns) ?? null,
     width: header && separator !== '\t' ? header.cells.length : LIMITS.runColumns,

@@ -68,6 +68,29 @@ export function LineSheet({ row, importing, onClose }: LineSheetProps) {
     onClose();
   }
 
+  // What is wrong comes first, because the address's map can fill a small screen.
+  const moneyAtFault = row.amountToCollect === null || row.courierFee === null;
+  const money = (
+    <Inline gap={SPACE.gap} style={styles.amounts}>
+      <View style={FILL}>
+        <AmountField
+          control={control}
+          name="amountToCollect"
+          label={t('runs.toCollect')}
+          placeholder=""
+        />
+      </View>
+      <View style={FILL}>
+        <AmountField
+          control={control}
+          name="courierFee"
+          label={t('importing.meanings.fee')}
+          placeholder=""
+        />
+      </View>
+    </Inline>
+  );
+
   return (
     <Sheet title={t('importing.line', { line })} onClose={onClose}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
@@ -86,6 +109,7 @@ export function LineSheet({ row, importing, onClose }: LineSheetProps) {
             )}
           </Notice>
         )}
+        {moneyAtFault && money}
         <AddressField
           control={control}
           name="address"
@@ -98,24 +122,7 @@ export function LineSheet({ row, importing, onClose }: LineSheetProps) {
           label={t('importing.meanings.customer')}
           placeholder={t('common.optional')}
         />
-        <Inline gap={SPACE.gap} style={styles.amounts}>
-          <View style={FILL}>
-            <AmountField
-              control={control}
-              name="amountToCollect"
-              label={t('runs.toCollect')}
-              placeholder=""
-            />
-          </View>
-          <View style={FILL}>
-            <AmountField
-              control={control}
-              name="courierFee"
-              label={t('importing.meanings.fee')}
-              placeholder=""
-            />
-          </View>
-        </Inline>
+        {!moneyAtFault && money}
       </ScrollView>
       <Inline gap={SPACE.gap}>
         {row.mark !== 'left_out' && (

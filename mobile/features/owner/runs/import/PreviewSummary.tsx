@@ -1,4 +1,4 @@
-import { pinOf, type RunPreview } from '@tallyrun/contract';
+import { pinOf, readNumber, type RunPreview } from '@tallyrun/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -32,10 +32,15 @@ export function PreviewSummary({
   const doubtful = rows.filter(needsALook).length;
   const locating = rows.filter((row) => row.flag === 'locating').length;
   const read = columns.filter(({ meaning }) => meaning !== 'ignored');
-  const unread = columns.filter(({ meaning, sample }) => meaning === 'ignored' && sample).length;
+  const unread = columns.filter(({ meaning, sample }) => meaning === 'ignored' && sample);
+  const likelyAmounts = read.some(({ meaning }) => meaning === 'amount')
+    ? undefined
+    : unread.find(({ sample }) => /\D/.test(sample) && readNumber(sample).value);
   const markers = rows.flatMap((row) => {
     const point = row.mark !== 'left_out' && pinOf(row);
-    return point ? { id: String(row.line), point, name: row.address, label: String(row.line) } : [];
+    return point
+      ? { id: String(row.line), point, name: row.address, icon: 'package' as const }
+      : [];
   });
 
   return (
@@ -58,11 +63,17 @@ export function PreviewSummary({
           },
         ]}
       />
+      {likelyAmounts && (
+        <Notice
+          tone="warning"
+          message={t('importing.amountsUnread', { sample: likelyAmounts.sample })}
+        />
+      )}
       {locating > 0 && (
         <Notice tone="info" icon="search" message={t('importing.locating', { count: locating })} />
       )}
       {markers.length > 0 && (
-        <StreetMap clustered label={t('runs.map')} markers={markers} height={180} />
+        <StreetMap clustered label={t('runs.map')} markers={markers} height={220} />
       )}
       <RowGroup>
         <Row
@@ -76,7 +87,7 @@ export function PreviewSummary({
           title={t('importing.columns')}
           detail={dotted(
             read.map(({ meaning }) => t(`importing.meanings.${meaning}`)).join(', '),
-            unread > 0 && t('importing.unread', { count: unread }),
+            unread.length > 0 && t('importing.unread', { count: unread.length }),
           )}
           onPress={() => setSheet('columns')}
         />
