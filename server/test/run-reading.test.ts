@@ -70,6 +70,22 @@ test('a house number or a postcode in a column of its own is not money', () => {
   });
 });
 
+test.each([
+  ['21 Mill Lane,Ashby\n8 Quay Road,3', ['21 Mill Lane,Ashby', '8 Quay Road,3'], [0, 0]],
+  ['21 Mill Lane\t12000\n8 Quay Road\t25500', ['21 Mill Lane', '8 Quay Road'], [12_000, 25_500]],
+  [
+    'the mill\tBo\tcash\n8 Quay Road\tAl\t5.00\n9 Quay Road\tCy\tlater',
+    ['the mill', '8 Quay Road', '9 Quay Road'],
+    [null, 5, null],
+  ],
+])(
+  'without a header, no order and no amount of %j is lost or made up',
+  (text, addresses, amounts) => {
+    expect(orders(text).map(({ address }) => address)).toEqual(addresses);
+    expect(orders(text).map(({ amountToCollect }) => amountToCollect)).toEqual(amounts);
+  },
+);
+
 test('a pickup column is never the address', () => {
   const [order] = orders('Pickup address,Dropoff address\n1 Depot Way,21 Mill Lane');
   expect(order.address).toBe('21 Mill Lane');
@@ -126,7 +142,7 @@ test('a phone that cannot be dialled is kept in the note', () => {
 });
 
 test('chosen meanings and fixes replace what was read', () => {
-  const text = 'Where;First;Last;Owed\n1 Mill Lane;Bo;Berg;5\n;Al;Roth;soon';
+  const text = 'Address;First;Last;Owed\n1 Mill Lane;Bo;Berg;5\n;Al;Roth;soon';
   const choices = {
     columns: ['address', 'customer', 'customer', 'amount'],
     fixes: [{ line: 3, address: '2 Mill Lane', amountToCollect: 7 }],

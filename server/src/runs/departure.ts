@@ -10,7 +10,7 @@ export interface Departure {
 }
 
 /** A stop on the map, or with no id the start. */
-export type Waypoint = Point & { id?: string };
+type Waypoint = Point & { id?: string };
 
 /** A worker on shift sets out from where they are. Anyone else drives from the base. */
 export async function departureOf(

@@ -23,7 +23,10 @@ export function StopRow({ stop, elsewhere, onMove }: StopRowProps) {
   return (
     <Row
       picture={
-        <NumberBadge number={stop.stop} tone={stop.flag ? 'warning' : STATUS_TONES[stop.status]} />
+        <NumberBadge
+          number={stop.stop}
+          tone={stop.flag && stop.flag !== 'locating' ? 'warning' : STATUS_TONES[stop.status]}
+        />
       }
       title={address}
       detail={dotted(customerName !== address && customerName, elsewhere && stop.assigneeName)}

@@ -46,23 +46,30 @@ function meaningsOfContent(samples: string[][]): ColumnMeaning[] {
   give('lat', DEGREES);
   give('lng', DEGREES);
   give('phone', isLongPhone);
-  give('postcode', POSTCODE);
+  // Five digits are also a price in yen or pesos, but those are round.
+  give('postcode', (cell) => POSTCODE.test(cell) && !cell.endsWith('00'));
+  give(
+    'postcode',
+    POSTCODE,
+    (column) => nextTo('address')(column) && mostly(samples[column + 1] ?? [], WORDS),
+  );
   give('town', WORDS, nextTo('postcode'));
   give('reference', REFERENCE);
   // Whole numbers before the address count the rows.
   const afterAddress = (column: number) => column > meanings.indexOf('address');
-  for (const meaning of ['amount', 'fee'] as const) {
-    const hasCents = (column: number) => samples[column]?.some((cell) => MONEY.test(cell)) ?? false;
-    give(meaning, (cell) => MONEY.test(cell) || WHOLE_NUMBER.test(cell), hasCents);
-  }
+  const holdsMoney = (column: number) => samples[column]?.some((cell) => MONEY.test(cell)) ?? false;
+  const isFigure = (cell: string) => MONEY.test(cell) || WHOLE_NUMBER.test(cell);
+  give('amount', isFigure, holdsMoney);
+  give('fee', isFigure, holdsMoney);
   give('amount', WHOLE_NUMBER, afterAddress);
+  // A few amounts among words are still amounts, and the words are then named as problems.
+  give('amount', Boolean, holdsMoney);
   for (const meaning of ['customer', 'items', 'note'] as const) give(meaning, WORDS);
   return meanings;
 }
 
 function likelyMeanings(header: string[], samples: string[][]): ColumnMeaning[] {
   const meanings = meaningsOfHeader(header);
-  if (!meanings.some((meaning) => meaning !== 'ignored')) return meaningsOfContent(samples);
   // A header that names no address leaves it to the first unknown column that holds addresses.
   const column = meanings.findIndex(
     (meaning, at) =>
@@ -82,7 +89,8 @@ export function columnsOf({ header, rows }: Table, chosen?: ColumnMeaning[]): Li
       if (cell && sample.length < SAMPLE_CELLS) sample.push(cell.slice(0, 100));
     }
   }
-  const meanings = chosen ?? likelyMeanings(header ?? [], samples);
+  const meanings =
+    chosen ?? (header ? likelyMeanings(header, samples) : meaningsOfContent(samples));
   return samples.map(([sample = ''], column) => ({
     title: header?.[column] ?? '',
     sample,

@@ -8,17 +8,18 @@ import {
   type ListedOrder,
 } from '@tallyrun/contract';
 import { readAddress, readAmount, readPaymentStatus, readPosition, type Cells } from './cells';
+import type { TextRecord } from './records';
 
-export type LineFix = NonNullable<Body<'previewRun'>['fixes']>[number];
+type LineFix = NonNullable<Body<'previewRun'>['fixes']>[number];
 
-export interface Defaults extends Pick<Body<'previewRun'>, 'amountToCollect' | 'courierFee'> {
+interface Defaults extends Pick<Body<'previewRun'>, 'amountToCollect' | 'courierFee'> {
   currency: string;
 }
 
 /** The text of one order, gathered from its lines. */
 export interface Entry {
   line: number;
-  lines: number[];
+  records: TextRecord[];
   cells: Cells;
   /** Cells beyond the header's last: a sign that the others have slipped too. */
   overflow: string;

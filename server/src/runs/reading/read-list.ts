@@ -47,12 +47,12 @@ function entriesOf({ rows, width }: Table, columns: ListColumn[]): Entry[] {
     const cells = byMeaning(row.cells, columns);
     const earlier = byReference.get(cells.reference);
     if (earlier && addsItemsTo(earlier.cells, cells)) {
-      earlier.cells.items = [earlier.cells.items, cells.items].filter(Boolean).join(', ');
-      earlier.lines = earlier.lines.concat(linesOf(row));
+      earlier.cells.items += earlier.cells.items ? `, ${cells.items}` : cells.items;
+      earlier.records.push(row);
       continue;
     }
     const overflow = row.cells.slice(width).join(' ').trim();
-    const entry = { line: row.line, lines: linesOf(row), cells, overflow };
+    const entry = { line: row.line, records: [row], cells, overflow };
     entries.push(entry);
     if (cells.reference) byReference.set(cells.reference, entry);
   }
@@ -76,6 +76,6 @@ export function readList(
     columns,
     orders: entries.map((entry) => listedOrder(entry, defaults, fixOf.get(entry.line))),
     headingLines: table.headings.flatMap(linesOf),
-    orderLines: entries.flatMap((entry) => entry.lines),
+    orderLines: entries.flatMap((entry) => entry.records).flatMap(linesOf),
   };
 }

@@ -20,6 +20,7 @@ const MOST_TITLES = 3;
 const MOST_RECORDS = 5 * LIMITS.runRows;
 // Rules, and the fences and comments that come along from a chat or an export.
 const DECORATION = /^([-=_:]*|```\w*|# \D.*)$/;
+const FIGURE_AS_CELL = /,(\+?\d[\d ]{6,20}|\p{Sc}?\d+\.\d+|"[\d.,]+")(,|$)/mu;
 const SUM_LABEL = /^((grand |sub)?totals?|totales|sum|suma|summe)$/;
 
 const knownHeaders = ({ cells }: TextRecord) =>
@@ -30,7 +31,7 @@ function isHeader(record: TextRecord, index: number): boolean {
   const holdsNumbers = record.cells.some((cell) => /\d/.test(cell) && !meaningOfHeader(cell));
   if (holdsNumbers) return known.size >= 2 && known.has('address');
   if (known.size !== 1) return known.size > 1;
-  return index <= (known.has('address') ? MOST_TITLES : 0);
+  return known.has('address') && index <= MOST_TITLES;
 }
 
 /** The row near the top that names the most columns. */
@@ -40,6 +41,10 @@ const headerAmong = (records: TextRecord[]) =>
     .filter(isHeader)
     .sort((a, b) => knownHeaders(b).size - knownHeaders(a).size)[0];
 
+/** An address has commas too. A table has no spaces after them, and a phone or an amount as a cell. */
+const isWrittenByProgram = (sample: string) =>
+  !sample.replace(/"[^"]*"/g, '').includes(', ') && FIGURE_AS_CELL.test(sample);
+
 /** How sure it is that a separator makes columns. 0 means that it does not. */
 function evidenceFor(separator: string, sample: string): number {
   const records = readRecords(sample, separator, SAMPLE.records);
@@ -48,29 +53,14 @@ function evidenceFor(separator: string, sample: string): number {
 
   const divided = records.filter(({ cells }) => cells.length > 1).length;
   if (separator === '\t') return Number(divided > 0);
-  // People put a space after the commas of an address. Programs put none between cells.
-  const typedByHand = separator === ',' && sample.replace(/"[^"]*"/g, '').includes(', ');
-  return Number(!header && !typedByHand && divided > records.length / 2);
+  if (separator === ',' && !isWrittenByProgram(sample)) return 0;
+  return Number(!header && divided > records.length / 2);
 }
 
 function separatorOf(text: string): string {
   const sample = text.slice(0, SAMPLE.characters);
   const evidence = SEPARATORS.map((separator) => evidenceFor(separator, sample));
   return SEPARATORS[evidence.indexOf(Math.max(1, ...evidence))] ?? NO_SEPARATOR;
-}
-
-/** A header in words that we do not know: a full row with no digit, above one that has some. */
-function foreignHeader(records: TextRecord[]): TextRecord | undefined {
-  const hasDigits = ({ cells }: TextRecord) => cells.some((cell) => /\d/.test(cell));
-  const [first, next] = records.slice(0, SAMPLE.records).filter(({ cells }) => cells.length > 1);
-  return first &&
-    next &&
-    !hasDigits(first) &&
-    hasDigits(next) &&
-    first.cells.every(Boolean) &&
-    first.cells.length >= Math.max(3, next.cells.length)
-    ? first
-    : undefined;
 }
 
 function isSum({ cells }: TextRecord): boolean {
@@ -100,7 +90,7 @@ export function readTable(typed: string): Table {
   const text = plainText(typed);
   const separator = separatorOf(text);
   const records = readRecords(text, separator, MOST_RECORDS);
-  const header = headerAmong(records) ?? foreignHeader(records);
+  const header = headerAmong(records);
   const headings = new Set([
     ...(header ? [] : titlesAmong(records)),
     ...records.filter((record) => isHeading(record, header)),

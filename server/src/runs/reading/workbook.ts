@@ -6,7 +6,7 @@ import { Refusal } from '../../http/refusal';
 // Small enough that one step cannot unpack to much more than the limit.
 const STEP_BYTES = 4096;
 const MOST_CELLS = 5_000_000;
-const ADDRESSED_TAG = /\sr\s*=\s*["']([^"'<>]*)["'][^<>]*>/g;
+const ADDRESSED_TAG = /\sr\s*=\s*["']([^"'<>]{0,20})(?=([^<>]{0,100}\/>)?)/g;
 const CELL_ADDRESS = /^([A-Z]{0,3})(\d{1,6}|10\d{5})$/;
 
 /** Counts what really comes out, because the sizes that an archive declares can be false. */
@@ -35,10 +35,10 @@ function unpackXml(archive: Buffer): Map<string, Uint8Array[]> {
 /** A sheet is read as a full rectangle, so one cell in a far corner would fill the memory. */
 function refuseVastSheet(xml: string): void {
   let [rows, columns] = [0, 0];
-  for (const [tag, address = ''] of xml.matchAll(ADDRESSED_TAG)) {
+  for (const [, address = '', isEmpty] of xml.matchAll(ADDRESSED_TAG)) {
     const [, letters, row] = CELL_ADDRESS.exec(address) ?? [];
     if (!row) throw new Refusal('unreadable_list');
-    if (!letters || tag.endsWith('/>')) continue;
+    if (!letters || isEmpty) continue;
     const column = Buffer.from(letters).reduce((sum, letter) => sum * 26 + letter - 64, 0);
     [rows, columns] = [Math.max(rows, Number(row)), Math.max(columns, column)];
   }

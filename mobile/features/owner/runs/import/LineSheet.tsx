@@ -94,7 +94,7 @@ export function LineSheet({ row, importing, onClose }: LineSheetProps) {
   return (
     <Sheet title={t('importing.line', { line })} onClose={onClose}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
-        {reason && (
+        {reason !== '' && (
           <Notice tone={MARK_TONES[row.mark]} message={reason}>
             {suggestion && (
               <Button

@@ -15,10 +15,13 @@ export const MARK_TONES: Record<RowMark, Tone> = {
 export const needsALook = ({ mark }: PreviewRow) =>
   mark !== 'found' && mark !== 'unplaced' && mark !== 'left_out';
 
-/** Why a row has its mark, where that needs saying. */
+/** All that is doubtful about a row; empty when nothing is. */
 export function reasonFor(t: TFunction, { problem, flag, suggestion, duplicateOf }: PreviewRow) {
-  if (problem) return t(`importing.problems.${problem.code}`, { cell: problem.cell });
-  if (flag && flag !== 'locating')
-    return t(`importing.flags.${flag}`, { place: suggestion?.label ?? '' });
-  return duplicateOf === null ? null : t('importing.repeats', { line: duplicateOf });
+  return [
+    problem && t(`importing.problems.${problem.code}`, { cell: problem.cell }),
+    flag && flag !== 'locating' && t(`importing.flags.${flag}`, { place: suggestion?.label ?? '' }),
+    duplicateOf && t('importing.repeats', { line: duplicateOf }),
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
