@@ -64,7 +64,7 @@ test('list numbers and bullets are not house numbers, and a comma starts no colu
 });
 
 test('a house number or a postcode in a column of its own is not money', () => {
-  expect(orders('Calle Mayor,5,28013,Madrid\nGran Vía,12,28013,Madrid')[0]).toMatchObject({
+  expect(orders('Calle Mayor;5;28013;Madrid\nGran Vía;12;28013;Madrid')[0]).toMatchObject({
     address: 'Calle Mayor 5, 28013 Madrid',
     amountToCollect: 0,
   });

@@ -9,7 +9,7 @@ import { readSheets } from './workbook';
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 const DETECTION = {
-  includeEncodings: ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1252'],
+  includeEncodings: ['utf-8', 'utf-16-le', 'utf-16-be', 'windows-1252'],
   maxBytes: LIMITS.uploadBytes,
 };
 // The text comes back in a request, beside the owner's fixes.
