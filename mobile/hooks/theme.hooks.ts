@@ -1,6 +1,7 @@
-import { createContext, use } from 'react';
+import { createContext, use, useEffect } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { PALETTES, SIZE, type Palette } from '@/constants/theme';
+import { setSystemAppearance } from '@/services/system-appearance';
 import { usePreferenceStore } from '@/stores/preferences.store';
 
 export type Scheme = keyof typeof PALETTES;
@@ -10,6 +11,7 @@ export const SchemeContext = createContext<Scheme>('light');
 export function useChosenScheme(): Scheme {
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const appearance = usePreferenceStore((preferences) => preferences.appearance);
+  useEffect(() => setSystemAppearance(appearance), [appearance]);
   return appearance === 'system' ? system : appearance;
 }
 

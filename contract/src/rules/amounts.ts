@@ -13,10 +13,15 @@ export const negate = (amount: number) => subtract(0, amount);
 
 export const times = (amount: number, count: number) => (toCents(amount) * count) / 100;
 
+// Not asked of Intl: phones, browsers and versions of Node disagree, and a cost must round alike on all.
+const WHOLE_UNITS =
+  'AFN ALL BIF CLP COP DJF GNF HUF IDR IQD IRR ISK JPY KMF KPW KRW LAK LBP MGA MMK PKR PYG RWF SLL SOS SYP UGX VND VUV XAF XOF XPF YER';
+const THOUSANDTHS = 'BHD JOD KWD LYD OMR TND';
+
 /** The decimals that a currency is written with: 2 for the euro, 0 for the yen. */
 export function currencyDecimals(currency: string): number {
-  const format = new Intl.NumberFormat('en', { style: 'currency', currency });
-  return format.resolvedOptions().maximumFractionDigits ?? 2;
+  if (WHOLE_UNITS.includes(currency)) return 0;
+  return THOUSANDTHS.includes(currency) ? 3 : 2;
 }
 
 /** Kilometres times the rate, rounded half up once, to the cent or the currency's whole unit. */

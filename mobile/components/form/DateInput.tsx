@@ -1,4 +1,4 @@
-import DateTimePicker, { type DateTimePickerEvent } from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import type { DateInputProps } from './date-input';
 import { SelectBox } from './Select';
 
 export function DateInput({ label, value, onChange, optional, invalid }: DateInputProps) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const format = useFormat();
   const colors = useColors();
   const scheme = useScheme();
@@ -20,8 +20,16 @@ export function DateInput({ label, value, onChange, optional, invalid }: DateInp
     setPicking(null);
     if (date) onChange(dayjs(date).format('YYYY-MM-DD'));
   }
-  const onAndroidAnswer = ({ type }: DateTimePickerEvent, date?: Date) =>
-    finish(type === 'set' ? date : undefined);
+
+  function open() {
+    const start = dayjs(value ?? format.today()).toDate();
+    if (Platform.OS === 'ios') return setPicking(start);
+    // As a component, Android's dialog jumps back to its first date whenever the screen renders.
+    DateTimePickerAndroid.open({
+      value: start,
+      onChange: ({ type }, date) => finish(type === 'set' ? date : undefined),
+    });
+  }
 
   return (
     <Inline>
@@ -31,20 +39,18 @@ export function DateInput({ label, value, onChange, optional, invalid }: DateInp
           shown={value === null ? undefined : format.date(value)}
           icon="calendar"
           invalid={invalid}
-          onPress={() => setPicking(dayjs(value ?? format.today()).toDate())}
+          onPress={open}
         />
       </View>
       {optional && value !== null && (
         <IconButton icon="x" label={t('common.clear')} onPress={() => onChange(null)} />
       )}
-      {picking && Platform.OS === 'android' && (
-        <DateTimePicker value={picking} onChange={onAndroidAnswer} />
-      )}
-      {picking && Platform.OS === 'ios' && (
+      {picking && (
         <Sheet title={label} onClose={() => finish(undefined)}>
           <DateTimePicker
             display="inline"
             value={picking}
+            locale={i18n.language}
             accentColor={colors.action}
             themeVariant={scheme}
             onChange={(_, date) => setPicking(date ?? picking)}

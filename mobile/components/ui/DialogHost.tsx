@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/theme.hooks';
 import { useFeedbackStore } from '@/stores/feedback.store';
 import { buzz } from '@/utils/haptics';
 import { Button } from './Button';
+import { DialogLayer } from './DialogLayer';
 import { IconBadge } from './IconBadge';
 import { TONE_ICONS } from './Notice';
 import { Text } from './Text';
@@ -24,13 +25,7 @@ export function DialogHost() {
   const mainKind = tone === 'danger' ? 'danger' : 'primary';
   const dismiss = () => dialog.answer(null);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={dismiss}
-    >
+    <DialogLayer title={title} onDismiss={dismiss}>
       <ScrollView
         contentContainerStyle={styles.scrim}
         keyboardShouldPersistTaps="handled"
@@ -65,7 +60,7 @@ export function DialogHost() {
           />
         </View>
       </ScrollView>
-    </Modal>
+    </DialogLayer>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
 import { themedStyles } from '@/hooks/theme.hooks';
+import { AboveKeyboard } from './AboveKeyboard';
 import { ConnectionBanner } from './ConnectionBanner';
 
 interface ScreenProps {
@@ -11,11 +11,11 @@ interface ScreenProps {
 
 export function Screen({ header, children }: ScreenProps) {
   return (
-    <KeyboardAvoidingView behavior="padding" style={useStyles().screen}>
+    <AboveKeyboard style={useStyles().screen}>
       {header}
       <ConnectionBanner />
       {children}
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

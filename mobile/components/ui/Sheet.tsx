@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { themedStyles, useIsWide } from '@/hooks/theme.hooks';
+import { AboveKeyboard } from './AboveKeyboard';
 import { IconButton } from './IconButton';
 import { FILL, Inline } from './Inline';
 import { Text } from './Text';
@@ -21,7 +22,7 @@ export function Sheet({ title, onClose, children, tall }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const wide = useIsWide();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -30,7 +31,7 @@ export function Sheet({ title, onClose, children, tall }: SheetProps) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, wide && styles.centred]}>
+      <AboveKeyboard style={[styles.scrim, wide && styles.centred, { paddingTop: top }]}>
         <View
           style={[
             styles.sheet,
@@ -48,7 +49,7 @@ export function Sheet({ title, onClose, children, tall }: SheetProps) {
           {children}
         </View>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Modal>
   );
 }

@@ -1,3 +1,4 @@
+export * from './AboveKeyboard';
 export * from './ActionBar';
 export * from './Avatar';
 export * from './BarChart';

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components/form';
 import { Button, FILL, Inline } from '@/components/ui';
 import { useAccountActions } from '@/hooks/account.hooks';
+import { useBackButton } from '@/hooks/back-button.hooks';
 import { useDraftForm } from '@/hooks/form.hooks';
 import { toast } from '@/stores/feedback.store';
 import { FormHeading } from './FormHeading';
 
 export function CodeForm({ identity, onBack }: { identity: string; onBack: () => void }) {
   const { t } = useTranslation();
+  useBackButton(onBack);
   const account = useAccountActions();
   const { control, submit } = useDraftForm({
     name: null,

@@ -1,10 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LanguageSwitch } from '@/components/LanguageSwitch';
-import { Card, Logo, Text } from '@/components/ui';
+import { AboveKeyboard, Card, Logo, Text } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { themedStyles, useColors, useScheme } from '@/hooks/theme.hooks';
 import { device } from '@/services/device';
@@ -24,7 +24,7 @@ export function SignInScreen() {
   const { SignInAside } = device();
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <AboveKeyboard style={styles.page}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: bottom }}
@@ -55,7 +55,7 @@ export function SignInScreen() {
           <LanguageSwitch />
         </View>
       </ScrollView>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

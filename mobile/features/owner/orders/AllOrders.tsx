@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FILL, IconButton, Inline, Screen, SearchBox } from '@/components/ui';
+import { useBackButton } from '@/hooks/back-button.hooks';
 import { useSettled } from '@/hooks/clock.hooks';
 import { OrderFilters, VIEWS } from './OrderFilters';
 import { OrderList } from './OrderList';
@@ -16,6 +17,7 @@ export function AllOrders() {
   const [selecting, setSelecting] = useState(false);
   const q = useSettled(typed.trim()) || undefined;
   const stopSelecting = () => setSelecting(false);
+  useBackButton(selecting ? stopSelecting : undefined);
 
   return (
     <Screen

@@ -1,5 +1,5 @@
 import { LIMITS, SIGNATURE_BOX } from '@tallyrun/contract';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type GestureResponderEvent } from 'react-native';
 import { Signature } from '@/components/orders/Signature';
@@ -22,10 +22,13 @@ export function SignaturePad({ onSigned, onClose }: SignaturePadProps) {
   const styles = useStyles();
   const [path, setPath] = useState('');
   const [scale, setScale] = useState(1);
+  // Android measures a moving touch from whatever lies under it, so the pad's corner is kept.
+  const corner = useRef({ x: 0, y: 0 });
 
-  function pointOf({ nativeEvent: { locationX, locationY } }: GestureResponderEvent) {
+  function pointOf({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) {
     const { width, height } = SIGNATURE_BOX;
-    return `${within(width, locationX * scale)} ${within(height, locationY * scale)}`;
+    const { x, y } = corner.current;
+    return `${within(width, (pageX - x) * scale)} ${within(height, (pageY - y) * scale)}`;
   }
 
   const draw = (segment: string) =>
@@ -35,6 +38,13 @@ export function SignaturePad({ onSigned, onClose }: SignaturePadProps) {
         : drawn + segment,
     );
 
+  function startStroke(touch: GestureResponderEvent) {
+    const { pageX, pageY, locationX, locationY } = touch.nativeEvent;
+    corner.current = { x: pageX - locationX, y: pageY - locationY };
+    // A line to itself, so that a tap leaves a dot.
+    draw(`M${pointOf(touch)}L${pointOf(touch)}`);
+  }
+
   return (
     <Sheet title={t('proof.signature')} onClose={onClose}>
       <Text color="muted">{t('proof.signHere')}</Text>
@@ -42,8 +52,7 @@ export function SignaturePad({ onSigned, onClose }: SignaturePadProps) {
         onLayout={({ nativeEvent }) => setScale(SIGNATURE_BOX.width / nativeEvent.layout.width)}
         onStartShouldSetResponder={() => true}
         onResponderTerminationRequest={() => false}
-        // A stroke starts as a line to itself, so that a tap leaves a dot.
-        onResponderGrant={(touch) => draw(`M${pointOf(touch)}L${pointOf(touch)}`)}
+        onResponderGrant={startStroke}
         onResponderMove={(touch) => draw(`L${pointOf(touch)}`)}
         style={[styles.pad, OWNS_THE_TOUCH]}
       >

@@ -24,22 +24,6 @@ export function ColumnsSheet({ preview, chosen, onChange, onClose }: ColumnsShee
   }));
   const edited = editing === null ? undefined : columns[editing];
 
-  if (edited) {
-    return (
-      <PickerSheet
-        label={t('importing.readAs', { title: edited.title })}
-        options={COLUMN_MEANINGS.map((value) => ({
-          value,
-          label: t(`importing.meanings.${value}`),
-        }))}
-        value={edited.meaning}
-        onChange={(picked) =>
-          onChange(columns.map(({ meaning }, index) => (index === editing ? picked : meaning)))
-        }
-        onClose={() => setEditing(null)}
-      />
-    );
-  }
   return (
     <Sheet title={t('importing.columns')} onClose={onClose}>
       <Text color="muted">
@@ -68,6 +52,20 @@ export function ColumnsSheet({ preview, chosen, onChange, onClose }: ColumnsShee
           />
         )}
       />
+      {edited && (
+        <PickerSheet
+          label={t('importing.readAs', { title: edited.title })}
+          options={COLUMN_MEANINGS.map((value) => ({
+            value,
+            label: t(`importing.meanings.${value}`),
+          }))}
+          value={edited.meaning}
+          onChange={(picked) =>
+            onChange(columns.map(({ meaning }, index) => (index === editing ? picked : meaning)))
+          }
+          onClose={() => setEditing(null)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -1,7 +1,9 @@
 import { calls } from '@tallyrun/contract';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import { AmountField } from '@/components/form';
 import { Button, Sheet, Text } from '@/components/ui';
+import { SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/account.hooks';
 import { useDraftForm } from '@/hooks/form.hooks';
 import type { ImportChoices } from '@/hooks/run-import.hooks';
@@ -35,19 +37,23 @@ export function DefaultsSheet({ choices, onSave, onClose }: DefaultsSheetProps) 
 
   return (
     <Sheet title={t('importing.defaults')} onClose={onClose}>
-      <Text color="muted">{t('importing.defaultsHint')}</Text>
-      <AmountField
-        control={control}
-        name="amountToCollect"
-        label={t('importing.meanings.amount')}
-      />
-      <AmountField
-        control={control}
-        name="courierFee"
-        label={t('importing.meanings.fee')}
-        onEnter={save}
-      />
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+        <Text color="muted">{t('importing.defaultsHint')}</Text>
+        <AmountField
+          control={control}
+          name="amountToCollect"
+          label={t('importing.meanings.amount')}
+        />
+        <AmountField
+          control={control}
+          name="courierFee"
+          label={t('importing.meanings.fee')}
+          onEnter={save}
+        />
+      </ScrollView>
       <Button label={t('common.save')} onPress={save} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ fields: { gap: SPACE.gap, padding: 1 } });

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionBar, Chips, DetailHeader, PagedList, Screen } from '@/components/ui';
+import { useBackButton } from '@/hooks/back-button.hooks';
 import type { RunImporting } from '@/hooks/run-import.hooks';
 import { confirm, toast } from '@/stores/feedback.store';
 import { LineSheet } from './LineSheet';
@@ -18,6 +19,7 @@ interface ImportPreviewProps {
 
 export function ImportPreview({ importing, preview, name }: ImportPreviewProps) {
   const { t } = useTranslation();
+  useBackButton(importing.closePreview);
   const [wanted, setWanted] = useState<RowMark | 'all'>('all');
   const [opened, setOpened] = useState<PreviewRow | null>(null);
   const { rows, orderCount } = preview;
