@@ -1,52 +1,55 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { Animated, Dimensions, StyleSheet } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, {
-  clamp,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
 
 const TAP_ZOOM = 2.5;
 const MOST_ZOOM = 6;
 
-/** Pinch or tap twice to zoom, and drag to look around. */
-export default function PinchToZoom({ children }: { children: ReactNode }) {
-  const { width, height } = useWindowDimensions();
-  const zoom = useSharedValue(1);
-  // The point in view, from -0.5 to 0.5 on each axis, so that zooming out always ends centred.
-  const x = useSharedValue(0);
-  const y = useSharedValue(0);
+const clamp = (value: number, least: number, most: number) =>
+  Math.min(most, Math.max(least, value));
 
-  const pinch = Gesture.Pinch().onChange(({ scaleChange }) =>
-    zoom.set(clamp(zoom.get() * scaleChange, 1, MOST_ZOOM)),
-  );
+function createZoom() {
+  const scale = new Animated.Value(1);
+  // How far the picture moves for each step of zoom, so that zooming out always ends centred.
+  const shift = new Animated.ValueXY();
+  const view = { zoom: 1, x: 0, y: 0 };
+
+  const pinch = Gesture.Pinch().onChange(({ scaleChange }) => {
+    view.zoom = clamp(view.zoom * scaleChange, 1, MOST_ZOOM);
+    scale.setValue(view.zoom);
+  });
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
-    .onEnd(() => zoom.set(withTiming(zoom.get() > 1 ? 1 : TAP_ZOOM)));
+    .onEnd(() => {
+      view.zoom = view.zoom > 1 ? 1 : TAP_ZOOM;
+      Animated.timing(scale, { toValue: view.zoom, duration: 250, useNativeDriver: false }).start();
+    });
   const drag = Gesture.Pan().onChange(({ changeX, changeY }) => {
-    const hidden = zoom.get() - 1;
-    if (hidden === 0) return;
-    x.set(clamp(x.get() + changeX / (width * hidden), -0.5, 0.5));
-    y.set(clamp(y.get() + changeY / (height * hidden), -0.5, 0.5));
+    if (view.zoom === 1) return;
+    const { width, height } = Dimensions.get('window');
+    view.x = clamp(view.x + changeX / (view.zoom - 1), -width / 2, width / 2);
+    view.y = clamp(view.y + changeY / (view.zoom - 1), -height / 2, height / 2);
+    shift.setValue(view);
   });
 
-  const zoomed = useAnimatedStyle(() => {
-    const hidden = zoom.get() - 1;
-    return {
-      transform: [
-        { translateX: x.get() * width * hidden },
-        { translateY: y.get() * height * hidden },
-        { scale: zoom.get() },
-      ],
-    };
-  });
+  const hidden = Animated.subtract(scale, 1);
+  return {
+    gesture: Gesture.Simultaneous(pinch, drag, doubleTap),
+    transform: [
+      { translateX: Animated.multiply(shift.x, hidden) },
+      { translateY: Animated.multiply(shift.y, hidden) },
+      { scale },
+    ],
+  };
+}
 
+/** Pinch or tap twice to zoom, and drag to look around. */
+export default function PinchToZoom({ children }: { children: ReactNode }) {
+  const [{ gesture, transform }] = useState(createZoom);
   return (
     <GestureHandlerRootView style={styles.frame}>
-      <GestureDetector gesture={Gesture.Simultaneous(pinch, drag, doubleTap)}>
-        <Animated.View style={[styles.frame, zoomed]}>{children}</Animated.View>
+      <GestureDetector gesture={gesture}>
+        <Animated.View style={[styles.frame, { transform }]}>{children}</Animated.View>
       </GestureDetector>
     </GestureHandlerRootView>
   );
