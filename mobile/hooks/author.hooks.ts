@@ -14,7 +14,7 @@ export function useOpenShift(): Shown<Shift> | null | undefined {
   return shifts.find((shift) => shift.status === 'open') ?? (today && null);
 }
 
-export function useAuthor(): Author {
+function useAuthor(): Author {
   const { member, format } = useWorkplace();
   return { member, format, shift: useOpenShift() ?? null };
 }

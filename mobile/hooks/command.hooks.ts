@@ -2,8 +2,8 @@ import { add, effectOf, isOnline, totalsAfter, type Member } from '@tallyrun/con
 import { useEffect } from 'react';
 import { commandApi } from '@/services/command.api';
 import { previewedList, previewedRows, type Shown } from '@/services/outbox/preview';
+import { previewedMember } from '@/services/previews/members';
 import { useNow } from './clock.hooks';
-import { previewedMember } from './members.hooks';
 import { useRead } from './read.hooks';
 
 export function useCommandCentre() {

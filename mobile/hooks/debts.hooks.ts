@@ -1,10 +1,10 @@
 import { foldText, type Debtor, type MoneyRow, type StatementRow } from '@tallyrun/contract';
 import { keepPreviousData } from '@tanstack/react-query';
-import { debtTotalsAfter, previewedDebtors, unlistedCustomers } from '@/services/debt-previews';
 import { debtsApi } from '@/services/debts.api';
 import { ordersApi } from '@/services/orders.api';
 import type { Shown } from '@/services/outbox/preview';
 import { previewedStatement } from '@/services/outbox/preview-rows';
+import { debtTotalsAfter, previewedDebtors, unlistedCustomers } from '@/services/previews/debts';
 import { useWorkplace } from './account.hooks';
 import { useOpenShift, useWrite } from './author.hooks';
 import { useSettled } from './clock.hooks';

@@ -1,12 +1,12 @@
 import { totalsAfter } from '@tallyrun/contract';
+import { ledgerApi } from '@/services/ledger.api';
+import { previewedRows } from '@/services/outbox/preview';
 import {
   isFoundBy,
   previewedEntries,
   withFeesFolded,
   type LedgerFilter,
-} from '@/services/ledger-preview';
-import { ledgerApi } from '@/services/ledger.api';
-import { previewedRows } from '@/services/outbox/preview';
+} from '@/services/previews/ledger';
 import { useWorkplace } from './account.hooks';
 import { useWrite } from './author.hooks';
 import { useIsQueued } from './outbox.hooks';

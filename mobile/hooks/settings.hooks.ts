@@ -1,4 +1,5 @@
-import { departureApi, settingsApi } from '@/services/settings.api';
+import { departuresApi } from '@/services/departures.api';
+import { settingsApi } from '@/services/settings.api';
 import { useWrite } from './author.hooks';
 import { useRead } from './read.hooks';
 
@@ -6,4 +7,4 @@ export const useCurrencyIsFree = () => useRead(settingsApi.company()).data?.curr
 export const useUpdateCompany = () => useWrite(settingsApi.updateCompany);
 export const useReplaceInviteCode = () => useWrite(settingsApi.replaceInviteCode);
 export const useUpdateProfile = () => useWrite(settingsApi.updateProfile);
-export const useDepartures = () => departureApi;
+export const useDepartures = () => departuresApi;

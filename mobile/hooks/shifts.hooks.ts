@@ -1,4 +1,4 @@
-import { previewedShifts } from '@/services/shift-preview';
+import { previewedShifts } from '@/services/previews/shifts';
 import { shiftsApi, type ShiftFilter } from '@/services/shifts.api';
 import { matches } from '@/utils/matches';
 import { useOpenShift, useWrite } from './author.hooks';

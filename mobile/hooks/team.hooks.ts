@@ -1,8 +1,5 @@
-import type { DocumentRef } from '@tallyrun/contract';
-import { shareDownload } from '@/services/media.api';
 import { membersApi } from '@/services/members.api';
 import { previewedList } from '@/services/outbox/preview';
-import { PDF } from '@/services/pick-document';
 import { teamApi } from '@/services/team.api';
 import { useRead } from './read.hooks';
 
@@ -13,10 +10,4 @@ export function useDocuments(memberId: string) {
   );
 }
 
-const teamActions = {
-  ...teamApi,
-  sharePdf: ({ fileKey }: DocumentRef) =>
-    shareDownload('getMedia', { params: { fileKey } }, 'document.pdf', PDF),
-};
-
-export const useTeamActions = () => teamActions;
+export const useTeamActions = () => teamApi;

@@ -1,5 +1,5 @@
 import { previewedList } from '@/services/outbox/preview';
-import { previewedCosts } from '@/services/vehicle-preview';
+import { previewedCosts } from '@/services/previews/vehicles';
 import { vehiclesApi } from '@/services/vehicles.api';
 import { useFormat } from './account.hooks';
 import { useWrite } from './author.hooks';

@@ -16,7 +16,7 @@ import {
 import { countLines, handoffEvent, type CountableHandoff } from './cash.api';
 import type { Correctable } from './correctable';
 import { enqueue } from './outbox/enqueue';
-import type { Shown } from './outbox/preview';
+import { type Shown, unmarked } from './outbox/preview';
 import { read } from './reads';
 
 type DeliveryValues = Record<'collectedAmount' | 'amountToCollect' | 'courierFee', number> & {
@@ -67,7 +67,7 @@ export const correctionsApi = {
   },
 
   shift(
-    { pending: _, ...shift }: Shown<Shift>,
+    shift: Shown<Shift>,
     currency: string,
   ): Correctable<{ odoStart: number; odoEnd: number }> | null {
     const { id, memberId, memberName, vehicleId, costPerKm } = shift;
@@ -80,7 +80,9 @@ export const correctionsApi = {
       linesFor: (readings) =>
         mileageLines(mileageCost(kmDriven(readings), costPerKm ?? 0, currency)),
       event: { eventId: id, eventKind: 'mileage', memberId, memberName, shiftId: id, vehicleId },
-      recordsFor: (correction) => [{ kind: 'shift', id, record: shift, patch: { correction } }],
+      recordsFor: (correction) => [
+        { kind: 'shift', id, record: unmarked(shift), patch: { correction } },
+      ],
       enqueue: (body, write) => enqueue('correctShift', { params: { id }, body }, write),
     };
   },
@@ -90,7 +92,7 @@ export const correctionsApi = {
     latest: Shown<MoneyRow>,
     takenBack: boolean,
   ): Correctable<{ amount: number; method?: Method }> {
-    const { id: _id, pending: _pending, localFile: _localFile, ...event } = latest;
+    const { id, ...event } = unmarked(latest);
     const { kind, category, customerId, atDesk } = latest;
     const signed = (amount: number) => (latest.amount < 0 ? negate(amount) : amount);
     const hasMethod = kind === 'income' || kind === 'expense' || kind === 'payout';

@@ -1,20 +1,20 @@
 import { paymentLine, type Body, type Debtor } from '@tallyrun/contract';
 import { t } from 'i18next';
 import { fieldWorkOf, type Author } from './author';
-import { settledDebtor } from './debt-previews';
 import { enqueue } from './outbox/enqueue';
 import type { FormOrigin } from './outbox/outbox-item';
-import type { RecordChange, Shown } from './outbox/preview';
+import { type RecordChange, type Shown, unmarked } from './outbox/preview';
 import { rowsFor } from './outbox/preview-rows';
+import { settledDebtor } from './previews/debts';
 import { readPages, readWhole } from './reads';
 
 export type Contact = Pick<Debtor, 'name' | 'phone' | 'address'>;
 
 /** Brings a customer into lists that have not loaded them. */
-const mention = ({ pending: _, ...record }: Shown<Debtor>): RecordChange<'customer'> => ({
+const mention = (customer: Shown<Debtor>): RecordChange<'customer'> => ({
   kind: 'customer',
-  id: record.id,
-  record,
+  id: customer.id,
+  record: unmarked(customer),
 });
 
 export const debtsApi = {

@@ -2,12 +2,12 @@ import { negate, type Body, type LedgerEntry, type MoneyRow } from '@tallyrun/co
 import { t } from 'i18next';
 import { newId } from '@/utils/new-id';
 import { fieldWorkOf, type Author } from './author';
-import type { LedgerFilter } from './ledger-preview';
 import { listed } from './listed';
 import { enqueue } from './outbox/enqueue';
 import type { FormOrigin } from './outbox/outbox-item';
 import { unmarked, type Shown } from './outbox/preview';
 import { rowsFor } from './outbox/preview-rows';
+import type { LedgerFilter } from './previews/ledger';
 import { read, readPages } from './reads';
 import { serverNow } from './server-clock';
 

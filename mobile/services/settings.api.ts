@@ -1,11 +1,8 @@
 import type { Body } from '@tallyrun/contract';
 import { t } from 'i18next';
-import { accountApi } from './account.api';
-import { send } from './api';
 import type { Author } from './author';
 import { enqueue } from './outbox/enqueue';
 import type { FormOrigin } from './outbox/outbox-item';
-import { refreshTopics } from './query-client';
 import { read } from './reads';
 
 export const settingsApi = {
@@ -41,22 +38,4 @@ export const settingsApi = {
         origin,
       },
     ),
-};
-
-/** These need the server's answer, since what follows is to wipe the phone's copy. */
-export const departureApi = {
-  async leaveCompany(): Promise<void> {
-    await send('leaveCompany', {});
-    await refreshTopics(['company']);
-  },
-
-  async deleteAccount(): Promise<void> {
-    await send('deleteAccount', {});
-    await accountApi.forgetAccount();
-  },
-
-  async closeCompany(body: Body<'closeCompany'>): Promise<void> {
-    await send('closeCompany', { body }, { timeout: 300_000 });
-    await accountApi.forgetAccount();
-  },
 };

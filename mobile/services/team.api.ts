@@ -1,9 +1,10 @@
 import type { Body, DocumentRef, Member } from '@tallyrun/contract';
 import { t } from 'i18next';
 import { send } from './api';
+import { shareDownload } from './media.api';
 import { enqueue } from './outbox/enqueue';
 import type { FormOrigin } from './outbox/outbox-item';
-import type { KeptDocument } from './pick-document';
+import { type KeptDocument, PDF } from './pick-document';
 import { refreshTopics } from './query-client';
 
 const patching = ({ id }: Member, patch: Partial<Member>) => ({
@@ -56,6 +57,9 @@ export const teamApi = {
       },
     );
   },
+
+  sharePdf: ({ fileKey }: DocumentRef) =>
+    shareDownload('getMedia', { params: { fileKey } }, 'document.pdf', PDF),
 
   deleteDocument: ({ id }: DocumentRef) =>
     enqueue(

@@ -1,1 +1,1 @@
-export { MoneyScreen as default } from '@/features/common/money/MoneyScreen';
+export { MoneyScreen as default } from '@/features/owner/cash/MoneyScreen';

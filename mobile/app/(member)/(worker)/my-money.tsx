@@ -1,1 +1,1 @@
-export { MoneyScreen as default } from '@/features/common/money/MoneyScreen';
+export { MyMoneyScreen as default } from '@/features/worker/cash/MyMoneyScreen';

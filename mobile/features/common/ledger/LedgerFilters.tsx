@@ -8,7 +8,7 @@ import { Chip, PickerSheet, type Option } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { useWorkers } from '@/hooks/members.hooks';
 import { useVehicles } from '@/hooks/vehicles.hooks';
-import type { LedgerFilter } from '@/services/ledger-preview';
+import type { LedgerFilter } from '@/services/previews/ledger';
 import { clearNarrowing, useIsNarrowed, useLedgerFilter } from './ledger-filter';
 import { PeriodChip } from './PeriodChip';
 

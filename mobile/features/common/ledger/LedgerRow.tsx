@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MoneyRowItem } from '@/components/money/MoneyRowItem';
 import { Photo } from '@/components/photo/Photo';
 import { useWorkplace } from '@/hooks/account.hooks';
-import type { LedgerLine } from '@/services/ledger-preview';
+import type { LedgerLine } from '@/services/previews/ledger';
 import { dotted } from '@/utils/format';
 import { receiptOf } from './receipt';
 

@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useFormat } from '@/hooks/account.hooks';
 import { useNow } from '@/hooks/clock.hooks';
-import type { LedgerFilter } from '@/services/ledger-preview';
+import type { LedgerFilter } from '@/services/previews/ledger';
 
 /** The periods on offer, as days up to today. */
 export const RECENT_DAYS = [1, 7, 30, 365];

@@ -1,5 +1,5 @@
 import type { Member } from '@tallyrun/contract';
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import {
   Avatar,
@@ -16,15 +16,15 @@ import {
   ScrollBody,
   SectionTitle,
 } from '@/components/ui';
-import { RemoveWorkerButton, RightsPanel } from '@/features/owner/team/RightsPanel';
 import { useWorkplace } from '@/hooks/account.hooks';
 import { useNow } from '@/hooks/clock.hooks';
 import { useMember } from '@/hooks/members.hooks';
 import { callPhone, messagePhone } from '@/utils/reach';
 import { DocumentList } from './DocumentList';
 import { HoldingRows, HoldingTiles } from './Holdings';
-import { limitRows } from './limit-rows';
 import { ReliabilityCard } from './ReliabilityCard';
+import { RemoveWorkerButton } from './RemoveWorkerButton';
+import { OwnRights, RightSwitches } from './Rights';
 import { describeStanding, standingOf } from './standing';
 
 const STANDING_TONES = {
@@ -80,7 +80,7 @@ function CourierCard({ worker }: { worker: Member }) {
       {inTeam && (
         <>
           <SectionTitle>{t('card.rights')}</SectionTitle>
-          {isOwner ? <RightsPanel worker={worker} /> : <OwnRights worker={worker} />}
+          {isOwner ? <RightSwitches worker={worker} /> : <OwnRights worker={worker} />}
           <ReliabilityCard worker={worker} />
           <DocumentList memberId={worker.id} />
           {isOwner && <RemoveWorkerButton worker={worker} />}
@@ -105,30 +105,6 @@ function Contacts({ worker: { name, phone, email } }: { worker: Member }) {
   return (
     <RowGroup>
       <Row icon="user" title={phone ?? t('card.noPhone')} detail={email} control={buttons} />
-    </RowGroup>
-  );
-}
-
-function OwnRights({ worker }: { worker: Member }) {
-  const { t } = useTranslation();
-  const { format } = useWorkplace();
-  const pillFor = (given: boolean) => (
-    <Pill
-      tone={given ? 'success' : 'warning'}
-      label={t(given ? 'card.allowed' : 'card.notAllowed')}
-    />
-  );
-  return (
-    <RowGroup>
-      <Row icon="inbox" title={t('card.canClaim')} pill={pillFor(worker.canClaim)} />
-      <Row
-        icon="dollar-sign"
-        title={t('card.canHandleCash')}
-        pill={pillFor(worker.canHandleCash)}
-      />
-      {limitRows(worker, format, t).map((row) => (
-        <Row key={row.title} {...row} />
-      ))}
     </RowGroup>
   );
 }

@@ -2,8 +2,8 @@ import { Redirect } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ChoiceCards, Screen, ScrollBody, TabHeader } from '@/components/ui';
+import { useDepart } from '@/features/common/settings/depart';
 import { useAccountActions, useMe } from '@/hooks/account.hooks';
-import { useDepart } from '../settings/DepartureScreens';
 import { CreateCompanyForm } from './CreateCompanyForm';
 import { JoinCompanyForm } from './JoinCompanyForm';
 

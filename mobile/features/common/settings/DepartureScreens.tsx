@@ -16,29 +16,11 @@ import {
 import { useWorkplace } from '@/hooks/account.hooks';
 import { useMember } from '@/hooks/members.hooks';
 import { useOutboxCounts } from '@/hooks/outbox.hooks';
-import { useDepartures } from '@/hooks/settings.hooks';
-import { confirm } from '@/stores/feedback.store';
+import { useDepart, type Way } from './depart';
 import { OutboxRow } from './OutboxRow';
-
-type Way = 'leave' | 'delete';
 
 export const LeaveScreen = () => <DepartureScreen way="leave" />;
 export const DeleteAccountScreen = () => <DepartureScreen way="delete" />;
-
-/** Asks once more, then leaves the company or deletes the account. */
-export function useDepart(way: Way) {
-  const { t } = useTranslation();
-  const { leaveCompany, deleteAccount } = useDepartures();
-  return async () => {
-    const question = {
-      title: t(`me.${way}.question`),
-      message: t('me.forGood'),
-      action: t(`me.${way}.action`),
-    };
-    if (await confirm({ ...question, tone: 'danger' }))
-      await (way === 'leave' ? leaveCompany() : deleteAccount());
-  };
-}
 
 function DepartureScreen({ way }: { way: Way }) {
   const { t } = useTranslation();

@@ -22,7 +22,7 @@ import {
 import { useWorkplace } from '@/hooks/account.hooks';
 import { useDraftForm } from '@/hooks/form.hooks';
 import { useEndShift, useShift } from '@/hooks/shifts.hooks';
-import type { ShownShift } from '@/services/shift-preview';
+import type { ShownShift } from '@/services/previews/shifts';
 import { confirm } from '@/stores/feedback.store';
 import { dotted } from '@/utils/format';
 import { ShiftFacts } from './ShiftFacts';

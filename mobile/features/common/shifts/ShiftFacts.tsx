@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TransportBadge } from '@/components/TransportIcon';
 import { Row, RowGroup } from '@/components/ui';
 import { useWorkplace } from '@/hooks/account.hooks';
-import type { ShownShift } from '@/services/shift-preview';
+import type { ShownShift } from '@/services/previews/shifts';
 import { dotted } from '@/utils/format';
 import { hoursOf, readingsOf } from './describe-shift';
 

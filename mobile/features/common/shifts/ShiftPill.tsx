@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { PendingPill, Pill } from '@/components/ui';
-import type { ShownShift } from '@/services/shift-preview';
+import type { ShownShift } from '@/services/previews/shifts';
 
 export function ShiftPill({ shift }: { shift: ShownShift }) {
   const { t } = useTranslation();

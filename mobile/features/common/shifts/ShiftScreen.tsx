@@ -12,7 +12,7 @@ import {
 import { useFormat, useWorkplace } from '@/hooks/account.hooks';
 import { useShift } from '@/hooks/shifts.hooks';
 import { useToday } from '@/hooks/today.hooks';
-import type { ShownShift } from '@/services/shift-preview';
+import type { ShownShift } from '@/services/previews/shifts';
 import { dotted } from '@/utils/format';
 import { readingsOf } from './describe-shift';
 import { ShiftFacts } from './ShiftFacts';

@@ -5,7 +5,7 @@ import { TransportBadge } from '@/components/TransportIcon';
 import { Chips, DetailHeader, PagedList, Row, Screen, Text } from '@/components/ui';
 import { useWorkplace } from '@/hooks/account.hooks';
 import { useShifts } from '@/hooks/shifts.hooks';
-import type { ShownShift } from '@/services/shift-preview';
+import type { ShownShift } from '@/services/previews/shifts';
 import { dotted } from '@/utils/format';
 import { hoursOf } from './describe-shift';
 import { ShiftPill } from './ShiftPill';

@@ -7,8 +7,8 @@ import {
 } from '@tallyrun/contract';
 import type { Format } from '@/utils/format';
 import { matches } from '@/utils/matches';
-import type { OutboxItem } from './outbox/outbox-item';
-import { previewedList, previewedRows, type Shown } from './outbox/preview';
+import type { OutboxItem } from '../outbox/outbox-item';
+import { previewedList, previewedRows, type Shown } from '../outbox/preview';
 
 export type LedgerFilter = Query<'getLedgerTotals'>;
 

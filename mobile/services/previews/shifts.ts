@@ -5,8 +5,8 @@ import {
   type ShiftWithSummary,
   type WriteName,
 } from '@tallyrun/contract';
-import type { OutboxItem } from './outbox/outbox-item';
-import { previewedList, previewedRows, type Shown } from './outbox/preview';
+import type { OutboxItem } from '../outbox/outbox-item';
+import { previewedList, previewedRows, type Shown } from '../outbox/preview';
 
 /** Its summary is null when the phone has neither read one nor seen the shift from its start. */
 export type ShownShift = Shown<Shift> & { summary: ShiftSummary | null };

@@ -8,8 +8,8 @@ import {
   type VehicleSpend,
 } from '@tallyrun/contract';
 import type { Format } from '@/utils/format';
-import type { OutboxItem } from './outbox/outbox-item';
-import { previewedRows } from './outbox/preview';
+import type { OutboxItem } from '../outbox/outbox-item';
+import { previewedRows } from '../outbox/preview';
 
 type QueuedSpend = Partial<VehicleSpend> & { vehicleId: string | null; at: string };
 

@@ -8,8 +8,8 @@ import {
   type DebtTotals,
   type Order,
 } from '@tallyrun/contract';
-import type { OutboxItem } from './outbox/outbox-item';
-import { previewedList, previewedRows, type Shown } from './outbox/preview';
+import type { OutboxItem } from '../outbox/outbox-item';
+import { previewedList, previewedRows, type Shown } from '../outbox/preview';
 
 /** `readBalance` is the balance before the queued writes. */
 type PreviewedDebtor = Shown<Debtor> & { readBalance: number };

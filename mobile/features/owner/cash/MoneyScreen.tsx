@@ -1,0 +1,4 @@
+import { MoneyTab } from '@/features/common/money/MoneyTab';
+import { CashDeskScreen } from './CashDeskScreen';
+
+export const MoneyScreen = () => <MoneyTab cash={<CashDeskScreen />} />;
