@@ -26,7 +26,6 @@ export function usePhotoSource({ localFile, fileKey }: PhotoRef, size?: 'thumbna
 const photoActions = {
   keep: keepPhoto,
   pickFromGallery,
-  discard: keptFiles.remove,
   share: (fileKey: string, name: string) =>
     shareDownload(
       'getMedia',

@@ -15,12 +15,16 @@ import { useSettled } from './clock.hooks';
 import { useOnline, usePages, useRead } from './read.hooks';
 
 export function useOrders(query: Query<'listOrders'>) {
+  const online = useOnline();
   const { data, writes, ...list } = usePages({
     ...ordersApi.list(query),
     // Offline, no answer would come to replace the last search's results.
-    placeholderData: useOnline() ? keepPreviousData : undefined,
+    placeholderData: online ? keepPreviousData : undefined,
   });
-  return { ...list, data: data && { items: previewedOrders(writes, data.items, query) } };
+  const items = previewedOrders(writes, data?.items ?? [], query);
+  // A list that was never read can still show what this phone has put into it.
+  const isKnown = data !== undefined || (!online && items.length > 0);
+  return { ...list, data: isKnown ? { items } : undefined };
 }
 
 export function useOrderCounts() {

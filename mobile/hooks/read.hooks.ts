@@ -31,8 +31,8 @@ export interface LoadableList<Data> extends Loadable<Data> {
 /** `writes` are those that `data` does not hold yet. A domain's hook lays them over it. */
 type WithWrites<Read> = Read & { writes: readonly OutboxItem[] };
 
-const useWritesAfter = (readAt = 0) =>
-  useOutboxStore(useShallow(({ items }) => writesAfter(items, readAt)));
+const useWritesAfter = (sentUpTo = 0) =>
+  useOutboxStore(useShallow(({ items }) => writesAfter(items, sentUpTo)));
 
 /** A covered screen stays mounted. Its reads rest, and catch up when it shows again. */
 function useIsShowing(): boolean {
@@ -48,7 +48,7 @@ export function useRead<Value>(
   options: UseQueryOptions<Snapshot<Value>>,
 ): WithWrites<Loadable<Value>> {
   const { data, error, refetch } = useQuery({ ...options, subscribed: useIsShowing() });
-  return { data: data?.value, error, refetch, writes: useWritesAfter(data?.readAt) };
+  return { data: data?.value, error, refetch, writes: useWritesAfter(data?.sentUpTo) };
 }
 
 type PagedOptions<Value> = UseInfiniteQueryOptions<
@@ -68,7 +68,7 @@ export function usePages<Value extends Page<unknown>>(
     subscribed: useIsShowing(),
   });
   const first = data?.pages[0];
-  const writes = useWritesAfter(first?.readAt);
+  const writes = useWritesAfter(first?.sentUpTo);
   return {
     data: first && { ...first.value, items: data.pages.flatMap((page) => page.value.items) },
     error,

@@ -1,11 +1,8 @@
 import { add, effectOf, totalsAfter, type Totals } from '@tallyrun/contract';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { cashApi } from '@/services/cash.api';
-import { debtsApi } from '@/services/debts.api';
 import { previewedRows } from '@/services/outbox/preview';
 import { todayApi } from '@/services/today.api';
-import { useFormat, useWorkplace } from './account.hooks';
+import { useFormat } from './account.hooks';
 import { useNow } from './clock.hooks';
 import { useRead, type Loadable } from './read.hooks';
 
@@ -30,7 +27,8 @@ export function useToday(): Loadable<WorkerDay> {
 
   const date = outdated ? clockDate : saved.day.date;
   const queued = previewedRows(writes);
-  const queuedToday = queued.filter((row) => format.dateOf(row.occurredAt) === date);
+  // Work that a wrong clock put in the future counts as now, here as on the server.
+  const queuedToday = queued.filter((row) => format.dateOf(row.occurredAt) >= date);
   const data = {
     ...totalsAfter<Totals>(outdated ? FRESH_DAY : saved, queuedToday),
     date,
@@ -38,14 +36,4 @@ export function useToday(): Loadable<WorkerDay> {
     cashInHand: add(saved.cashInHand, effectOf(queued).cash),
   };
   return { data, error, refetch };
-}
-
-/** Keeps the worker's cash desk and debts saved on the phone, for when the signal goes. It draws nothing. */
-export function useMoneyKeptOffline(): void {
-  const { member, isOwner } = useWorkplace();
-  const unseen = { enabled: !isOwner, notifyOnChangeProps: [] };
-  useInfiniteQuery({ ...cashApi.statement(member.id), ...unseen });
-  useInfiniteQuery({ ...cashApi.earnings(member.id), ...unseen });
-  useQuery({ ...cashApi.pendingHandoffs(), ...unseen });
-  useQuery({ ...debtsApi.wholeList(), ...unseen });
 }

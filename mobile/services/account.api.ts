@@ -31,7 +31,7 @@ export const accountApi = {
   /** Wipes the phone's copy of a company that the account is no longer in. */
   async forgetCompany(): Promise<void> {
     queryClient.removeQueries({ predicate: ({ queryKey: [name] }) => name !== 'getMe' });
-    await useOutboxStore.getState().outbox?.forgetSentBefore(Infinity);
+    await useOutboxStore.getState().outbox?.forgetSentUpTo(Infinity);
   },
 
   async forgetAccount(): Promise<void> {

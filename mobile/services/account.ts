@@ -1,50 +1,50 @@
-import { claimDrafts, useDraftStore } from '@/stores/drafts.store';
+import { useClockStore } from '@/stores/clock.store';
+import { claimDrafts, DRAFTS_KEY, useDraftStore } from '@/stores/drafts.store';
 import { dismissFeedback } from '@/stores/feedback.store';
 import { usePreferenceStore } from '@/stores/preferences.store';
 import { SESSION_KEY, useSessionStore, type Session } from '@/stores/session.store';
+import { takeTurns } from '@/utils/take-turns';
 import { onStorageChange } from './other-tabs';
 import { runOutbox } from './outbox/run-outbox';
-import { queryClient } from './query-client';
-import { keepReadsSaved, restoreReads } from './saved-reads';
+import { keepReadsSaved } from './saved-reads';
+import { sweepStrayFiles } from './stray-files';
 
 /** Brings up what the phone holds for an account. The function that it gives puts it all away. */
-async function openAccount(session: Session): Promise<() => void> {
+async function openAccount(session: Session): Promise<() => Promise<void>> {
   claimDrafts(session.userId);
-  await restoreReads(session.userId);
-  const stopOutbox = await runOutbox(session);
-  const wipeReads = keepReadsSaved(session.userId);
-  return () => {
-    stopOutbox();
-    wipeReads();
-    queryClient.clear();
+  const [stopOutbox, wipeReads] = await Promise.all([
+    runOutbox(session),
+    keepReadsSaved(session.userId),
+  ]);
+  return async () => {
     dismissFeedback();
+    await Promise.allSettled([stopOutbox(), wipeReads()]);
   };
 }
 
-let closeAccount: (() => void) | undefined;
-let switching = Promise.resolve();
+const inTurn = takeTurns();
+let closeAccount: (() => Promise<void>) | undefined;
 
-function followSession(): Promise<void> {
-  return (switching = switching.then(async () => {
-    closeAccount?.();
+const followSession = () =>
+  inTurn(async () => {
+    await closeAccount?.();
+    closeAccount = undefined;
     const { session } = useSessionStore.getState();
-    closeAccount = session ? await openAccount(session) : undefined;
+    if (session) closeAccount = await openAccount(session);
     useSessionStore.setState({ openToken: session?.token ?? null });
-  }));
-}
+    sweepStrayFiles().catch(console.error);
+  });
 
 /** Restores what was saved, and from then on keeps exactly the signed-in account open. */
 export async function restoreAccount(): Promise<void> {
-  await Promise.all(
-    [useSessionStore, useDraftStore, usePreferenceStore].map(async (store) =>
-      store.persist.rehydrate(),
-    ),
-  );
+  const stores = [useSessionStore, useDraftStore, usePreferenceStore, useClockStore];
+  await Promise.all(stores.map(async (store) => store.persist.rehydrate()));
   useSessionStore.subscribe((state, earlier) => {
     if (state.session?.token !== earlier.session?.token) void followSession();
   });
   onStorageChange((key) => {
     if (key === SESSION_KEY) void useSessionStore.persist.rehydrate();
+    if (key === DRAFTS_KEY) void useDraftStore.persist.rehydrate();
   });
   await followSession();
 }

@@ -4,7 +4,7 @@ import { create } from 'axios';
 import i18next from 'i18next';
 import { useSessionStore } from '@/stores/session.store';
 import { failureCodeOf } from './api-error';
-import { setClockOffset } from './server-clock';
+import { hearServerTime } from './server-clock';
 import { createTransport, type SendOptions, type Transport } from './transport';
 
 /** The web app that the server hosts needs no address. A phone build is given one. */
@@ -17,22 +17,26 @@ http.interceptors.request.use((request) => {
   return request;
 });
 
-http.interceptors.response.use((answer) => {
-  setClockOffset(Date.parse(String(answer.headers.date)) + 500 - Date.now());
-  return answer;
-});
+let answersHeard = 0;
+
+function noteAnswer(): void {
+  answersHeard++;
+  onlineManager.setOnline(true);
+}
 
 /** A transport whose every outcome also tells the app whether it is online and still signed in. */
 export function transportFor(token: string | undefined): Transport {
-  const transport = createTransport(http, token);
+  const transport = createTransport(http, token, hearServerTime);
   return async (...request) => {
+    const heardBefore = answersHeard;
     try {
       const answer = await transport(...request);
-      onlineManager.setOnline(true);
+      noteAnswer();
       return answer;
     } catch (error) {
       const code = failureCodeOf(error);
-      if (code === 'offline') onlineManager.setOnline(false);
+      // A request that set out in a dead spot can time out long after the signal is back.
+      if (code === 'offline' && answersHeard === heardBefore) onlineManager.setOnline(false);
       if (code === 'no_session' && useSessionStore.getState().session?.token === token) {
         useSessionStore.setState({ session: null });
       }

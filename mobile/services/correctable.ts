@@ -1,7 +1,7 @@
 import { negate, type Correction, type MoneyLine, type Problem } from '@tallyrun/contract';
 import type { Schema } from 'yup';
 import { newId } from '@/utils/new-id';
-import type { FormOrigin, Write } from './outbox/outbox-item';
+import type { FormOrigin, WriteDetails } from './outbox/outbox-item';
 import type { Preview } from './outbox/preview';
 import { rowsFor } from './outbox/preview-rows';
 import { serverNow } from './server-clock';
@@ -18,7 +18,7 @@ export interface Correctable<Values> {
   linesFor(values: Values): MoneyLine[];
   event: Parameters<typeof rowsFor>[0];
   recordsFor?(correction: Correction<Values>): Preview['records'];
-  enqueue(body: Values & { reason: string }, write: Omit<Write, 'op' | 'payload'>): Promise<void>;
+  enqueue(body: Values & { reason: string }, write: WriteDetails): Promise<void>;
 }
 
 /** The one mechanism: take back the lines that stand, and book the right ones. */

@@ -14,6 +14,15 @@ export const keptFiles = {
     return name;
   },
 
+  names: (): Promise<string[]> =>
+    Promise.resolve(
+      folder().exists
+        ? folder()
+            .list()
+            .map(({ name }) => name)
+        : [],
+    ),
+
   uriOf: (name: string): Promise<string | null> => Promise.resolve(fileNamed(name).uri),
 
   open(name: string): Promise<Blob | null> {

@@ -1,4 +1,4 @@
-import { createStore, del, get, set } from 'idb-keyval';
+import { createStore, del, get, keys, set } from 'idb-keyval';
 import { newId } from '@/utils/new-id';
 
 const store = createStore('tallyrun', 'outbox-files');
@@ -13,6 +13,8 @@ export const keptFiles = {
     await set(name, await (await fetch(uri)).blob(), store);
     return name;
   },
+
+  names: () => keys<string>(store),
 
   async uriOf(name: string): Promise<string | null> {
     const file = await open(name);

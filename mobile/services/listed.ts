@@ -12,8 +12,8 @@ export function listed<N extends ListName>(list: N, id: string): Snapshot<ItemOf
   return queryClient
     .getQueriesData<SavedList<ItemOf<N>>>({ queryKey: [list] })
     .flatMap(([, data]) => (data && 'pages' in data ? data.pages : (data ?? [])))
-    .flatMap(({ value: { items }, readAt }) =>
-      items.filter((item) => item.id === id).map((value) => ({ value, readAt })),
+    .flatMap(({ value: { items }, ...taken }) =>
+      items.filter((item) => item.id === id).map((value) => ({ ...taken, value })),
     )
     .sort((a, b) => b.readAt - a.readAt)[0];
 }

@@ -9,6 +9,7 @@ import {
   type OrderView,
   type Query,
 } from '@tallyrun/contract';
+import { queuedSteps } from './order-steps';
 import type { OutboxItem } from './outbox/outbox-item';
 import { previewedList, previewedRows, type RecordChange, type Shown } from './outbox/preview';
 import { serverNow } from './server-clock';
@@ -109,6 +110,7 @@ export function previewedDetails(
   orders: readonly OrderDetail[],
 ): ShownOrder[] {
   const rows = previewedRows(writes).reverse();
+  const steps = queuedSteps(writes);
   return previewedList(writes, 'order', orders)
     .map(withBlankDetails)
     .map((order) => {
@@ -116,6 +118,7 @@ export function previewedDetails(
       return {
         ...order,
         customerBalance: order.customerBalance === null ? null : add(order.customerBalance, debt),
+        timeline: [...order.timeline, ...(steps.get(order.id) ?? [])],
         moneyRows: [...order.moneyRows, ...rows.filter((row) => row.orderId === order.id)],
       };
     });

@@ -1,6 +1,8 @@
-// A phone runs one copy of the app, so there is nobody to take turns with or to hear from.
+import { takeTurns } from '@/utils/take-turns';
 
-export const inTurn = <Result>(work: () => Promise<Result>): Promise<Result> => work();
+// A phone runs one copy of the app, so it takes turns only with itself, and hears from nobody.
+
+export const inTurn = takeTurns();
 
 export const onStorageChange: (listener: (key: string) => void) => () => void = () => () =>
   undefined;

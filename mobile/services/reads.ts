@@ -10,16 +10,17 @@ import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 import { useOutboxStore } from '@/stores/outbox.store';
 import { send } from './api';
 
-/** An answer, and when it was asked for: it holds exactly the writes that had been sent by then. */
 export interface Snapshot<Value> {
   value: Value;
   readAt: number;
+  /** It holds exactly the outbox's writes whose `sentAt` is no higher. No clock decides this. */
+  sentUpTo: number;
 }
 
 export type ListName = { [N in ReadName]: Answer<N> extends Page<unknown> ? N : never }[ReadName];
 
 function snapshot<Value>(ask: () => Promise<Value>): Promise<Snapshot<Value>> {
-  const take = async () => ({ readAt: Date.now(), value: await ask() });
+  const take = async (sentUpTo = 0) => ({ readAt: Date.now(), sentUpTo, value: await ask() });
   return useOutboxStore.getState().outbox?.betweenWrites(take) ?? take();
 }
 

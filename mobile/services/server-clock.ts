@@ -1,13 +1,37 @@
+import { useClockStore } from '@/stores/clock.store';
+
 // The Date header counts whole seconds, so a smaller difference says nothing about the phone.
 const NOISE_MS = 2000;
+const SAVE_INTERVAL_MS = 60_000;
 
-let offset = 0;
+let savedAt = performance.now();
 
-/** The phone's time, corrected by what the server last said. */
-export const serverNow = (): string => new Date(Date.now() + offset).toISOString();
+/** The stopwatch cannot be set, but stands still while the phone sleeps: it gives only a lower bound. */
+const earliest = () => useClockStore.getState().notBefore + performance.now() - savedAt;
 
-export const clockOffset = () => offset;
+function save(offset: number, notBefore: number): void {
+  savedAt = performance.now();
+  useClockStore.setState({ offset: Math.round(offset), notBefore });
+}
 
-export function setClockOffset(milliseconds: number): void {
-  if (Number.isFinite(milliseconds)) offset = Math.abs(milliseconds) < NOISE_MS ? 0 : milliseconds;
+/** The phone's time, corrected by what the server last said and for a clock that was since set back. */
+export function serverTime(): number {
+  const { offset, notBefore } = useClockStore.getState();
+  const [bound, phone] = [earliest(), Date.now()];
+  if (phone + offset < bound - NOISE_MS) save(bound - phone, bound);
+  else if (bound - notBefore > SAVE_INTERVAL_MS) save(offset, bound);
+  return phone + useClockStore.getState().offset;
+}
+
+export const serverNow = (): string => new Date(serverTime()).toISOString();
+
+/** Takes in an answer's date. The server wrote it at some moment of the round trip. */
+export function hearServerTime(date: number, roundTripMs: number): void {
+  if (Number.isNaN(date)) return;
+  const fits = (time: number) => time > date - NOISE_MS && time < date + roundTripMs + NOISE_MS;
+  const known = useClockStore.getState().offset;
+  const phone = Date.now();
+  const offset = [known, 0].find((guess) => fits(phone + guess)) ?? date + 500 - phone;
+  const gained = date - earliest();
+  if (offset !== known || gained > SAVE_INTERVAL_MS) save(offset, date);
 }

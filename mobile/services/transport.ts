@@ -31,7 +31,10 @@ function asApiError(error: unknown): unknown {
   if (!isAxiosError<Partial<RefusalBody> | null>(error) || error.code === 'ERR_CANCELED')
     return error;
   const { status = 0, data } = error.response ?? {};
-  if (data?.code && data.code !== 'unavailable') {
+  // A gateway's own JSON can have a `code` too.
+  if ([502, 503, 504].includes(status) && data?.code !== 'code_not_sent')
+    return new ApiError('offline', status);
+  if (data?.code && status !== 429) {
     return new ApiError(data.code in REFUSALS ? data.code : 'unexpected', status, data.fields);
   }
   // The rest never came from our server: a proxy's page, a Wi-Fi login, or nothing at all.
@@ -40,10 +43,15 @@ function asApiError(error: unknown): unknown {
 }
 
 /** Sends the contract's calls with one token, so that nothing queued can go out as someone else. */
-export function createTransport(http: AxiosInstance, token: string | undefined): Transport {
+export function createTransport(
+  http: AxiosInstance,
+  token: string | undefined,
+  hearTime?: (date: number, roundTripMs: number) => void,
+): Transport {
   return async (name, { params, query, body }, { idempotencyKey, file, ...config } = {}) => {
     const form = file && new FormData();
     if (file) form?.append('file', file);
+    const askedAt = Date.now();
     const answer = await http
       .request<Answer<typeof name>>({
         method: calls[name].method,
@@ -63,6 +71,8 @@ export function createTransport(http: AxiosInstance, token: string | undefined):
       });
     // A Wi-Fi login page answers 200 to anything, and must not pass for a write that arrived.
     if (!config.responseType && typeof answer.data !== 'object') throw new ApiError('offline');
+    const mayBeCached = /max-age=[1-9]/.test(String(answer.headers['cache-control']));
+    if (!mayBeCached) hearTime?.(Date.parse(String(answer.headers.date)), Date.now() - askedAt);
     return answer.data;
   };
 }

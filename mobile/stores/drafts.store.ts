@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { serverTime } from '@/services/server-clock';
 
+export const DRAFTS_KEY = 'drafts';
 const DRAFT_LIFE_MS = 24 * 60 * 60_000;
 
 /** What has been typed into a form and not yet saved. */
@@ -17,17 +19,17 @@ interface DraftState {
 
 export const useDraftStore = create(
   persist((): DraftState => ({ userId: null, drafts: {} }), {
-    name: 'drafts',
+    name: DRAFTS_KEY,
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
     skipHydration: true,
   }),
 );
 
-const freshDrafts = () =>
+export const freshDrafts = () =>
   Object.fromEntries(
     Object.entries(useDraftStore.getState().drafts).filter(
-      ([, { typedAt }]) => Date.now() - typedAt < DRAFT_LIFE_MS,
+      ([, { typedAt }]) => serverTime() - typedAt < DRAFT_LIFE_MS,
     ),
   );
 
@@ -35,7 +37,7 @@ export const findDraft = (name: string): Draft | undefined => freshDrafts()[name
 
 export function saveDraft(name: string, { id, values }: Draft): void {
   useDraftStore.setState({
-    drafts: { ...freshDrafts(), [name]: { id, values, typedAt: Date.now() } },
+    drafts: { ...freshDrafts(), [name]: { id, values, typedAt: serverTime() } },
   });
 }
 

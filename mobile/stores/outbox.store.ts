@@ -6,6 +6,12 @@ interface OutboxState {
   /** The signed-in account's. */
   outbox: Outbox | null;
   items: readonly OutboxItem[];
+  /** The Outbox screen is in front, so a refusal needs no dialog. */
+  isShowing: boolean;
 }
 
-export const useOutboxStore = create<OutboxState>(() => ({ outbox: null, items: [] }));
+export const useOutboxStore = create<OutboxState>(() => ({
+  outbox: null,
+  items: [],
+  isShowing: false,
+}));

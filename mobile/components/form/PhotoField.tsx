@@ -26,11 +26,6 @@ export function PhotoField<Values extends FieldValues>({
     onChange({ localFile: await photos.keep(uri).finally(() => setCameraOpen(false)) });
   }
 
-  async function remove() {
-    onChange(null);
-    if (photo?.localFile) await photos.discard(photo.localFile);
-  }
-
   return (
     <>
       <AttachTile
@@ -39,7 +34,7 @@ export function PhotoField<Values extends FieldValues>({
         hint={hint}
         removeLabel={t('photo.remove')}
         onAdd={() => setCameraOpen(true)}
-        onRemove={remove}
+        onRemove={() => onChange(null)}
       >
         {photo && (
           <ZoomablePhoto {...photo} label={t('photo.photo')} style={StyleSheet.absoluteFill} />

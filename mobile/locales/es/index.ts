@@ -13,6 +13,7 @@ export * from './order-detail';
 export * from './order-forms';
 export * from './order-lists';
 export * from './orders';
+export * from './outbox';
 export * from './reports';
 export * from './runs';
 export * from './settings';

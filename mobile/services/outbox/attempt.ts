@@ -1,37 +1,44 @@
 import { ApiError } from '../api-error';
 import type { Transport } from '../transport';
-import type { OutboxItem } from './outbox-item';
+import { awaitsUpload, isUnsent, type OutboxItem } from './outbox-item';
 import type { Shelf } from './shelf';
 
 const MOST_SERVER_ERRORS = 5;
 
-export interface Courier {
+export interface Carrier {
   transport: Transport;
   files: { open(name: string): Promise<Blob | null>; remove(name: string): Promise<void> };
 }
 
 async function upload(
   shelf: Shelf,
-  { transport, files }: Courier,
-  { file, ...item }: OutboxItem & Required<Pick<OutboxItem, 'file'>>,
+  { transport, files }: Carrier,
+  item: OutboxItem & Required<Pick<OutboxItem, 'file'>>,
+  signal: AbortSignal,
 ) {
+  const { key, file, payload } = item;
   const bytes = await files.open(file.name);
   if (!bytes) throw new ApiError('file_missing');
-  const options = { file: bytes, idempotencyKey: `${item.key}:file` };
+  const options = { file: bytes, idempotencyKey: `${key}:${file.name}`, signal };
   const { fileKey } = await transport('uploadMedia', { query: { kind: file.kind } }, options);
-  await shelf.put({
-    ...item,
-    file,
-    payload: { ...item.payload, body: { ...item.payload.body, [file.field]: fileKey } },
-  });
+  const body = { ...payload.body, [file.field]: fileKey };
+  await shelf.put({ ...item, serverErrors: 0, payload: { ...payload, body } });
 }
 
-async function write(shelf: Shelf, { transport, files }: Courier, item: OutboxItem) {
+/** Lets go of an item's file, unless another needs it. One that is left behind is swept up later. */
+export async function releaseFile(shelf: Shelf, { files }: Carrier, { file }: OutboxItem) {
+  if (!file || shelf.items.some((other) => isUnsent(other) && other.file?.name === file.name))
+    return;
+  await files.remove(file.name).catch(() => undefined);
+}
+
+async function write(shelf: Shelf, carrier: Carrier, item: OutboxItem) {
   if (!item.inDoubt) await shelf.put({ ...item, inDoubt: true });
-  await transport(item.op, item.payload, { idempotencyKey: item.key });
-  await shelf.put({ ...item, payload: {}, origin: undefined, inDoubt: false, sentAt: Date.now() });
-  // A file left behind wastes room, but must not make a write that arrived look failed.
-  if (item.file) await files.remove(item.file.name).catch(() => undefined);
+  await carrier.transport(item.op, item.payload, { idempotencyKey: item.key });
+  const { origin, file, ...kept } = item;
+  const sentAt = Math.max(Date.now(), shelf.lastSentAt + 1);
+  await shelf.put({ ...kept, payload: {}, inDoubt: false, sentAt });
+  await releaseFile(shelf, carrier, item);
 }
 
 function afterFailure(
@@ -40,30 +47,34 @@ function afterFailure(
   about: 'write' | 'file',
 ): OutboxItem {
   const serverErrors = item.serverErrors + (status === 500 ? 1 : 0);
-  const passing =
-    ['offline', 'too_often', 'no_session'].includes(code) ||
-    (status === 500 && serverErrors < MOST_SERVER_ERRORS);
-  // Only the server's verdict on the write itself settles an earlier try that went unanswered.
-  const inDoubt = passing && about === 'write' && (item.inDoubt || code === 'offline');
+  // A proxy can answer 500 for a write that the server took.
+  const unanswered = code === 'offline' || (status === 500 && serverErrors < MOST_SERVER_ERRORS);
+  const passing = unanswered || code === 'too_often' || code === 'no_session';
   return {
     ...item,
     tries: item.tries + 1,
     serverErrors,
-    inDoubt,
+    // Only the server's verdict on the write itself settles an earlier try that went unanswered.
+    inDoubt: passing && about === 'write' && (item.inDoubt || unanswered),
     problem: passing ? null : { code, fields, about },
   };
 }
 
-export const awaitsUpload = ({ file, payload }: OutboxItem) =>
-  file !== undefined && !payload.body?.[file.field];
-
-/** Takes an item one step on: its file first, then the write. True when it is worth waiting before the next. */
-export async function attempt(shelf: Shelf, courier: Courier, key: string): Promise<boolean> {
+/**
+ * Takes an item one step on: its file first, then the write. True when it is worth waiting before
+ * the next. The signal breaks off an upload.
+ */
+export async function attempt(
+  shelf: Shelf,
+  carrier: Carrier,
+  key: string,
+  signal: AbortSignal,
+): Promise<boolean> {
   const item = await shelf.reload(key);
   if (item?.sentAt !== null || item.problem) return false;
   const file = awaitsUpload(item) ? item.file : undefined;
   try {
-    await (file ? upload(shelf, courier, { ...item, file }) : write(shelf, courier, item));
+    await (file ? upload(shelf, carrier, { ...item, file }, signal) : write(shelf, carrier, item));
     return false;
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;

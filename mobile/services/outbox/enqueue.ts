@@ -1,15 +1,16 @@
 import type { Payload, WriteName } from '@tallyrun/contract';
 import { useOutboxStore } from '@/stores/outbox.store';
 import { ApiError } from '../api-error';
-import type { Write } from './outbox-item';
+import { serverNow } from '../server-clock';
+import type { WriteDetails } from './outbox-item';
 
 /** The way that every write leaves the app. It resolves as soon as the write is safe on the phone. */
 export async function enqueue<N extends WriteName>(
   op: N,
   payload: Payload<N>,
-  details: Omit<Write, 'op' | 'payload'>,
+  details: WriteDetails,
 ): Promise<void> {
   const { outbox } = useOutboxStore.getState();
   if (!outbox) throw new ApiError('no_session');
-  await outbox.add({ ...details, op, payload });
+  await outbox.add({ ...details, op, payload, madeAt: serverNow() });
 }

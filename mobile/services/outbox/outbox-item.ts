@@ -16,6 +16,8 @@ export interface FormOrigin<Values = object> {
 export interface Write {
   op: WriteName;
   payload: AnyPayload;
+  /** When the user made it, by the server's clock. */
+  madeAt: string;
   /** What it is, in the user's words. */
   label: string;
   /** The id of the record that it makes or changes. Writes to one record never overtake each other. */
@@ -28,11 +30,14 @@ export interface Write {
   origin?: FormOrigin;
 }
 
+/** What a domain says about its write, beside the call. */
+export type WriteDetails = Omit<Write, 'op' | 'payload' | 'madeAt'>;
+
 export interface OutboxItem extends Write {
-  format: typeof OUTBOX_FORMAT;
+  format: number;
   /** The idempotency key, the same on every try. */
   key: string;
-  /** Its place in the queue: the time it was added, made unique. */
+  /** Its place in the queue. It rises from item to item, whatever the clock does. */
   queuedAt: number;
   tries: number;
   serverErrors: number;
@@ -40,26 +45,17 @@ export interface OutboxItem extends Write {
   inDoubt: boolean;
   /** Why it needs attention. */
   problem: { code: FailureCode; fields?: FieldProblems; about: 'write' | 'file' } | null;
-  /** A sent item stays a while, to be laid over reads that are older than it. */
+  /** Rises like `queuedAt`. A sent item stays a while, to be laid over reads that lack it. */
   sentAt: number | null;
 }
 
 export const isUnsent = (item: OutboxItem) => item.sentAt === null;
 
-/** Unsent items that need attention, or that depend on an earlier one which is stuck. */
-export function stuckItems(items: readonly OutboxItem[]): Set<OutboxItem> {
-  const stuck = new Set<OutboxItem>();
-  const subjects = new Set<string>();
-  for (const item of items.filter(isUnsent)) {
-    if (item.problem || [item.subject, ...(item.needs ?? [])].some((id) => subjects.has(id))) {
-      stuck.add(item);
-      subjects.add(item.subject);
-    }
-  }
-  return stuck;
-}
+export const isRefused = (item: OutboxItem) => item.problem?.about === 'write';
 
-export function nextToSend(items: readonly OutboxItem[]): OutboxItem | undefined {
-  const stuck = stuckItems(items);
-  return items.find((item) => isUnsent(item) && !stuck.has(item));
-}
+export const awaitsUpload = ({ file, payload }: OutboxItem) =>
+  file !== undefined && !payload.body?.[file.field];
+
+/** A document is its file, so there would be nothing left to send. */
+export const canGoWithoutFile = (item: OutboxItem) =>
+  awaitsUpload(item) && item.file?.kind !== 'document';

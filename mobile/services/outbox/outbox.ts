@@ -1,11 +1,21 @@
-import { attempt, awaitsUpload, type Courier } from './attempt';
-import { isUnsent, nextToSend, OUTBOX_FORMAT, type OutboxItem, type Write } from './outbox-item';
+import { attempt, releaseFile, type Carrier } from './attempt';
+import {
+  awaitsUpload,
+  canGoWithoutFile,
+  isUnsent,
+  OUTBOX_FORMAT,
+  type OutboxItem,
+  type Write,
+} from './outbox-item';
+import { nextToSend } from './queue-order';
+import { ReadGate } from './read-gate';
+import { datedLike, firstTryOf } from './second-try';
 import { Shelf, type KeyValueStorage } from './shelf';
 
-export interface OutboxPorts extends Courier {
+export interface OutboxPorts extends Carrier {
   storage: KeyValueStorage;
   newKey(): string;
-  /** Runs work while no other tab does. */
+  /** Runs one piece of work at a time, across every outbox that shares the storage. */
   inTurn<Result>(work: () => Promise<Result>): Promise<Result>;
   /** Milliseconds to wait after this many failed tries. */
   backoff(tries: number): number;
@@ -15,18 +25,18 @@ export interface OutboxPorts extends Courier {
 export const randomBackoff = (tries: number) =>
   Math.min(30_000, 500 * 2 ** tries) * (0.5 + Math.random() / 2);
 
+const UNTRIED = { tries: 0, serverErrors: 0, problem: null };
+
 /** One account's writes: saved first, then sent one at a time, in order, until each has an answer. */
 export class Outbox {
   private readonly shelf: Shelf;
+  private readonly reads = new ReadGate(() => this.isQuiet());
   private lastQueuedAt = 0;
   private closed = false;
   private draining = false;
   /** A write is going out, or the next is about to. */
   private writing = false;
-  /** Rises whenever the server may have taken one of our writes. */
-  private epoch = 0;
-  private turn: Promise<unknown> = Promise.resolve();
-  private waitingReads: (() => void)[] = [];
+  private underWay: { key: string; upload: AbortController; hurried: boolean } | undefined;
   private endPause: (() => void) | undefined;
 
   private constructor(
@@ -34,9 +44,9 @@ export class Outbox {
     userId: string,
   ) {
     this.shelf = new Shelf(ports.storage, userId, (changed) => {
-      if (changed && (changed.inDoubt || !isUnsent(changed))) this.epoch++;
+      if (changed && (changed.inDoubt || !isUnsent(changed))) this.reads.noteWrite();
       if (!this.closed) ports.onChange(this.shelf.items);
-      this.releaseReads();
+      this.reads.openIfQuiet();
     });
   }
 
@@ -50,51 +60,47 @@ export class Outbox {
   /** Resolves once the write is safe on the phone. It takes the place of a refused write like it. */
   async add(write: Write): Promise<OutboxItem> {
     const { items } = this.shelf;
-    const refused = items.find(
-      ({ problem, op, subject }) => problem && op === write.op && subject === write.subject,
-    );
-    this.lastQueuedAt = Math.max(
-      Date.now(),
-      this.lastQueuedAt + 1,
-      (items.at(-1)?.queuedAt ?? 0) + 1,
-    );
+    const first = firstTryOf(items, write);
+    const last = Math.max(this.lastQueuedAt, items.at(-1)?.queuedAt ?? 0);
+    this.lastQueuedAt = Math.max(Date.now(), last + 1);
     const item = await this.shelf.put({
-      ...write,
-      ...FRESH,
+      ...(first ? datedLike(first, write) : write),
+      ...UNTRIED,
       format: OUTBOX_FORMAT,
-      key: this.ports.newKey(),
-      queuedAt: refused?.queuedAt ?? this.lastQueuedAt,
+      // The server keeps no key of a write that it refused, and one that it took must not go twice.
+      key: first?.key ?? this.ports.newKey(),
+      queuedAt: first?.queuedAt ?? this.lastQueuedAt,
       inDoubt: false,
       sentAt: null,
     });
-    if (refused) await this.discard(refused.key);
+    if (first) await releaseFile(this.shelf, this.ports, first);
     this.wake();
     return item;
   }
 
   retry(key: string): Promise<void> {
-    return this.change(key, (item) => this.shelf.put({ ...item, ...FRESH }));
+    return this.change(key, (item) => this.shelf.put({ ...item, ...UNTRIED }));
   }
 
   sendWithoutFile(key: string): Promise<void> {
     return this.change(key, async (item) => {
-      if (!awaitsUpload(item)) return;
-      await this.shelf.put({ ...item, ...FRESH, file: undefined });
-      await this.removeFileOf(item);
+      if (canGoWithoutFile(item)) await this.shelf.put({ ...item, ...UNTRIED, file: undefined });
     });
   }
 
   discard(key: string): Promise<void> {
-    return this.change(key, async (item) => {
-      await this.shelf.remove(key);
-      await this.removeFileOf(item);
-    });
+    return this.change(key, () => this.shelf.remove(key));
   }
 
   /** Drops sent items that no read still needs laid over it. */
-  async forgetSentBefore(time: number): Promise<void> {
-    const settled = this.shelf.items.filter(({ sentAt }) => sentAt !== null && sentAt <= time);
+  async forgetSentUpTo(mark: number): Promise<void> {
+    const settled = this.shelf.items.filter(({ sentAt }) => sentAt !== null && sentAt <= mark);
     await Promise.all(settled.map(({ key }) => this.shelf.remove(key)));
+  }
+
+  /** The read holds every write sent up to the mark that it is given, and no other. */
+  betweenWrites<Result>(read: (sentUpTo: number) => Promise<Result>): Promise<Result> {
+    return this.reads.pass(() => read(this.shelf.lastSentAt));
   }
 
   /** Follows a change that another tab made to the storage. */
@@ -105,33 +111,18 @@ export class Outbox {
     void this.drain();
   }
 
-  /**
-   * Runs a read while no write is on its way, and again if one left meanwhile. The read then holds
-   * every sent write and no unsent one, so that nothing is shown twice or not at all.
-   */
-  async betweenWrites<Result>(read: () => Promise<Result>): Promise<Result> {
-    for (;;) {
-      while (!this.isQuiet()) await new Promise<void>((go) => this.waitingReads.push(go));
-      const { epoch } = this;
-      try {
-        const result = await read();
-        if (epoch === this.epoch) return result;
-      } catch (error) {
-        if (epoch === this.epoch) throw error;
-      }
-    }
-  }
-
   /** Tries now, without waiting out the backoff. */
   wake(): void {
+    if (this.underWay) this.underWay.hurried = true;
     this.endPause?.();
     void this.drain();
   }
 
   close(): void {
     this.closed = true;
-    this.endPause?.();
-    this.releaseReads();
+    this.underWay?.upload.abort();
+    this.wake();
+    this.reads.openIfQuiet();
   }
 
   private async drain(): Promise<void> {
@@ -140,12 +131,14 @@ export class Outbox {
     let item: OutboxItem | undefined;
     while (!this.closed && (item = nextToSend(this.shelf.items))) {
       const { key, tries } = item;
+      const upload = new AbortController();
+      this.underWay = { key, upload, hurried: false };
       this.setWriting(!awaitsUpload(item));
-      // Storage that fails leaves the item as it was, to be tried again.
-      const failed = await this.inTurn(() => attempt(this.shelf, this.ports, key)).catch(
-        () => true,
-      );
-      if (failed) await this.pause(this.ports.backoff(tries + 1));
+      const failed = await this.ports
+        .inTurn(() => attempt(this.shelf, this.ports, key, upload.signal))
+        // Storage that fails leaves the item as it was, to be tried again.
+        .catch(() => true);
+      if (failed && !this.underWay.hurried) await this.pause(this.ports.backoff(tries + 1));
     }
     this.draining = false;
     this.setWriting(false);
@@ -154,7 +147,7 @@ export class Outbox {
   private pause(milliseconds: number): Promise<void> {
     this.setWriting(false);
     return new Promise((resolve) => {
-      const timer = setTimeout(resolve, this.closed ? 0 : milliseconds);
+      const timer = setTimeout(resolve, milliseconds);
       this.endPause = () => {
         clearTimeout(timer);
         resolve();
@@ -162,40 +155,24 @@ export class Outbox {
     });
   }
 
-  /** The user's changes to an item wait for a try that is under way, here or in another tab. */
+  /** The user's change to an item breaks off its upload, but waits for a write that is under way. */
   private async change(key: string, apply: (item: OutboxItem) => Promise<unknown>): Promise<void> {
-    await this.inTurn(async () => {
+    if (this.underWay?.key === key) this.underWay.upload.abort();
+    await this.ports.inTurn(async () => {
       const item = await this.shelf.reload(key);
-      if (item && isUnsent(item)) await apply(item);
+      if (!item || !isUnsent(item)) return;
+      await apply(item);
+      await releaseFile(this.shelf, this.ports, item);
     });
     this.wake();
   }
 
-  private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = this.turn.then(() => this.ports.inTurn(work));
-    this.turn = result.catch(() => undefined);
-    return result;
-  }
-
-  private async removeFileOf({ file }: OutboxItem): Promise<void> {
-    const stillNeeded = this.shelf.items.some(
-      (other) => isUnsent(other) && other.file?.name === file?.name,
-    );
-    if (file && !stillNeeded) await this.ports.files.remove(file.name);
-  }
-
   private setWriting(writing: boolean): void {
     this.writing = writing;
-    this.releaseReads();
+    this.reads.openIfQuiet();
   }
 
   private isQuiet(): boolean {
     return this.closed || !(this.writing || this.shelf.items.some((item) => item.inDoubt));
   }
-
-  private releaseReads(): void {
-    if (this.isQuiet()) for (const go of this.waitingReads.splice(0)) go();
-  }
 }
-
-const FRESH = { tries: 0, serverErrors: 0, problem: null };

@@ -12,7 +12,7 @@ import type {
   Shift,
   Vehicle,
 } from '@tallyrun/contract';
-import type { OutboxItem } from './outbox-item';
+import { isRefused, type OutboxItem } from './outbox-item';
 
 /** The kinds of record that a queued write can make or change. */
 export interface Records {
@@ -51,11 +51,16 @@ export type Shown<Record> = Record & { pending?: boolean; localFile?: string };
 export const unmarked = <Record>({ pending, localFile, ...record }: Shown<Record>) =>
   record as Record;
 
-/** The writes that a read does not hold yet. A refused write will never be in one. */
-export const writesAfter = (items: readonly OutboxItem[], readAt: number) =>
-  items.filter(({ sentAt, problem }) =>
-    sentAt === null ? problem?.about !== 'write' : sentAt > readAt,
-  );
+/**
+ * The writes that a read does not hold yet. A refused write will never be in one, and neither will
+ * a change to the money that it would have booked.
+ */
+export function writesAfter(items: readonly OutboxItem[], sentUpTo: number): OutboxItem[] {
+  const unbooked = items.filter((item) => isRefused(item) && item.preview?.rows?.length);
+  const counts = (item: OutboxItem) =>
+    !isRefused(item) && !unbooked.some(({ subject }) => subject === item.subject);
+  return items.filter((item) => (item.sentAt === null ? counts(item) : item.sentAt > sentUpTo));
+}
 
 const marksOf = ({ sentAt, file }: OutboxItem): Shown<unknown> =>
   sentAt === null ? { pending: true, ...(file && { localFile: file.name }) } : {};

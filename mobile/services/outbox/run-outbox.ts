@@ -6,35 +6,23 @@ import { newId } from '@/utils/new-id';
 import { transportFor } from '../api';
 import { keptFiles } from '../kept-files';
 import { inTurn, onStorageChange } from '../other-tabs';
-import { queryClient, refreshTopics } from '../query-client';
+import { catchUp } from './catch-up';
 import { Outbox, randomBackoff } from './outbox';
 import type { OutboxItem } from './outbox-item';
-
-const SENT_ITEM_LIFE_MS = 12 * 60 * 60_000;
+import { nextToSend } from './queue-order';
 
 const countAnswered = (items: readonly OutboxItem[]) =>
   items.filter((item) => item.sentAt ?? item.problem).length;
 
-/** Reads again after an answer, then lets go of old sent items along with the reads that lack them. */
-async function catchUp(): Promise<void> {
-  await refreshTopics();
-  if (!onlineManager.isOnline()) return;
-  const longAgo = Date.now() - SENT_ITEM_LIFE_MS;
-  queryClient.removeQueries({
-    type: 'inactive',
-    predicate: ({ state }) => state.data !== undefined && state.dataUpdatedAt <= longAgo,
-  });
-  await useOutboxStore.getState().outbox?.forgetSentBefore(longAgo);
-}
-
 function onChange(items: readonly OutboxItem[]): void {
   const answered = countAnswered(items) > countAnswered(useOutboxStore.getState().items);
   useOutboxStore.setState({ items });
-  if (answered) void catchUp();
+  // A long queue is read after once, at its end.
+  if (answered && !nextToSend(items)) catchUp().catch(console.error);
 }
 
 /** Opens an account's outbox on this device and keeps it sending, until the function it gives is called. */
-export async function runOutbox({ token, userId }: Session): Promise<() => void> {
+export async function runOutbox({ token, userId }: Session): Promise<() => Promise<void>> {
   const outbox = await Outbox.open(
     {
       storage: AsyncStorage,
@@ -57,5 +45,7 @@ export async function runOutbox({ token, userId }: Session): Promise<() => void>
     stopWatching();
     outbox.close();
     useOutboxStore.setState({ outbox: null, items: [] });
+    // Only unsent work outlasts a session: sent items are copies of the company's data.
+    return outbox.forgetSentUpTo(Infinity);
   };
 }

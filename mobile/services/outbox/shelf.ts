@@ -1,4 +1,6 @@
-import type { OutboxItem } from './outbox-item';
+import { OUTBOX_FORMAT, type OutboxItem } from './outbox-item';
+
+export const OUTBOX_PREFIX = 'outbox:';
 
 export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
@@ -11,6 +13,8 @@ export interface KeyValueStorage {
 export class Shelf {
   /** In the order of the queue. */
   items: readonly OutboxItem[] = [];
+  /** The highest `sentAt` seen, of items since forgotten too. */
+  lastSentAt = 0;
   private readonly prefix: string;
 
   constructor(
@@ -18,13 +22,14 @@ export class Shelf {
     userId: string,
     private readonly onChange: (changed?: OutboxItem) => void,
   ) {
-    this.prefix = `outbox:${userId}:`;
+    this.prefix = `${OUTBOX_PREFIX}${userId}:`;
   }
 
   async load(): Promise<void> {
     const keys = (await this.storage.getAllKeys()).flatMap((key) => this.keyOf(key) ?? []);
     const items = await Promise.all(keys.map((key) => this.read(key)));
     this.items = items.filter((item) => item !== undefined).sort(inQueueOrder);
+    this.lastSentAt = Math.max(0, ...this.items.map(({ sentAt }) => sentAt ?? 0));
     this.onChange();
   }
 
@@ -55,12 +60,15 @@ export class Shelf {
 
   private async read(key: string): Promise<OutboxItem | undefined> {
     const text = await this.storage.getItem(this.prefix + key);
-    return text === null ? undefined : (JSON.parse(text) as OutboxItem);
+    const item = JSON.parse(text ?? 'null') as OutboxItem | null;
+    // What a newer release wrote in another tab is left for that release to send.
+    return item?.format === OUTBOX_FORMAT ? item : undefined;
   }
 
   private remember(key: string, item: OutboxItem | undefined): void {
     const others = this.items.filter((other) => other.key !== key);
     this.items = item ? [...others, item].sort(inQueueOrder) : others;
+    this.lastSentAt = Math.max(this.lastSentAt, item?.sentAt ?? 0);
     this.onChange(item);
   }
 }

@@ -2,17 +2,13 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ALERT_LOOKS } from '@/components/alerts/alert-looks';
 import { describeAlert } from '@/components/alerts/describe-alert';
+import { useRefusalDialog } from '@/features/common/outbox/refusal-dialog';
 import { useWorkplace } from '@/hooks/account.hooks';
 import { useAlerts } from '@/hooks/alerts.hooks';
-import { useOpenShift } from '@/hooks/author.hooks';
-import { useLedger } from '@/hooks/ledger.hooks';
 import { useLiveChanges } from '@/hooks/live.hooks';
 import { useNotificationTaps, useVehicleReminders } from '@/hooks/notifications.hooks';
-import { useOrdersInHand } from '@/hooks/orders.hooks';
-import { useShift, useShifts } from '@/hooks/shifts.hooks';
-import { useMoneyKeptOffline } from '@/hooks/today.hooks';
+import { useKeptOffline } from '@/hooks/offline.hooks';
 import { useShiftTracking } from '@/hooks/tracking.hooks';
-import { useVehicles } from '@/hooks/vehicles.hooks';
 import { notifyOnce } from '@/services/notifications';
 
 function useAlertNotifications(): void {
@@ -36,16 +32,11 @@ export function Background() {
   useAlertNotifications();
   useVehicleReminders();
   useNotificationTaps();
-  return useWorkplace().isOwner ? null : <FieldReads />;
+  useRefusalDialog();
+  return useWorkplace().isOwner ? null : <KeptOffline />;
 }
 
-/** What a worker needs when the signal goes. Read here, it is always current. */
-function FieldReads() {
-  useOrdersInHand();
-  useMoneyKeptOffline();
-  useLedger();
-  useShifts();
-  useShift(useOpenShift()?.id);
-  useVehicles();
+function KeptOffline() {
+  useKeptOffline();
   return null;
 }

@@ -1,0 +1,46 @@
+import { onlineManager, type InfiniteData, type Query } from '@tanstack/react-query';
+import { useOutboxStore } from '@/stores/outbox.store';
+import { queryClient, topicsOf } from '../query-client';
+import type { Snapshot } from '../reads';
+import type { OutboxItem } from './outbox-item';
+
+/** Room for sent items: about two hundred of a worker's. */
+const SENT_CHARACTERS = 400_000;
+
+/** Options for a read that is only kept on the phone. The server's news keeps it current. */
+export const UNSEEN = { notifyOnChangeProps: [], meta: { unseen: true } };
+
+const isOnScreen = ({ observers }: Query) => observers.some(({ options }) => !options.meta?.unseen);
+
+function lacksWritesUpTo(mark: number, query: Query): boolean {
+  const data = query.state.data as Snapshot<unknown> | InfiniteData<Snapshot<unknown>> | undefined;
+  const snapshot = data && 'pages' in data ? data.pages[0] : data;
+  return topicsOf(query).length > 0 && snapshot !== undefined && snapshot.sentUpTo < mark;
+}
+
+/** The `sentAt` up to which sent items have to make room, or 0. */
+function overflowMark(items: readonly OutboxItem[]): number {
+  let room = SENT_CHARACTERS;
+  for (const item of [...items].reverse()) {
+    if (item.sentAt !== null && (room -= JSON.stringify(item).length) < 0) return item.sentAt;
+  }
+  return 0;
+}
+
+/** Reads again after an answer, then lets go of old sent items along with the reads that lack them. */
+export async function catchUp(): Promise<void> {
+  const { outbox, items } = useOutboxStore.getState();
+  const mark = overflowMark(items);
+  const isBehind = (query: Query) => lacksWritesUpTo(mark, query);
+  const canChange = (query: Query) => topicsOf(query).length > 0;
+
+  await queryClient.invalidateQueries({ predicate: canChange, refetchType: 'none' });
+  await queryClient.refetchQueries({
+    type: 'active',
+    predicate: (query) => canChange(query) && (isOnScreen(query) || isBehind(query)),
+  });
+  const stillNeeded = queryClient.getQueryCache().findAll({ type: 'active', predicate: isBehind });
+  if (mark === 0 || stillNeeded.length > 0 || !onlineManager.isOnline()) return;
+  queryClient.removeQueries({ predicate: isBehind });
+  await outbox?.forgetSentUpTo(mark);
+}
