@@ -1,5 +1,4 @@
 import { setStringAsync } from 'expo-clipboard';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, FILL, Inline, Text } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/theme';
@@ -8,8 +7,8 @@ import { themedStyles } from '@/hooks/theme.hooks';
 import { shareText } from '@/services/share-text';
 import { toast } from '@/stores/feedback.store';
 
-/** The company's invite code, for the owner. Children go below its buttons. */
-export function InviteCodeCard({ children }: { children?: ReactNode }) {
+/** The company's invite code, for the owner. */
+export function InviteCodeCard() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { name: company, inviteCode: code } = useWorkplace().company;
@@ -45,7 +44,6 @@ export function InviteCodeCard({ children }: { children?: ReactNode }) {
           style={FILL}
         />
       </Inline>
-      {children}
     </Card>
   );
 }

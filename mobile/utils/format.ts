@@ -36,14 +36,14 @@ function numberFormats({ locale, currency, t }: FormatSettings) {
     km,
     distance: (meters: number) =>
       meters < 995 ? t('units.meters', { value: Math.round(meters / 10) * 10 }) : km(meters / 1000),
-    /** An amount as the text that a field starts with. */
-    typedAmount: (amount: number) =>
+    /** An amount as the text that a field starts with. Without one the field is blank. */
+    typedAmount: (amount?: number | null) =>
       amount
-        .toFixed(Number.isInteger(amount) ? Math.min(decimals, 2) : 2)
-        .replace('.', decimalMark),
+        ?.toFixed(Number.isInteger(amount) ? Math.min(decimals, 2) : 2)
+        .replace('.', decimalMark) ?? '',
     /** The same for a reading or a rate. Three decimals get a fourth, or they could be thousands. */
-    typedNumber: (value: number) =>
-      String(value)
+    typedNumber: (value?: number | null) =>
+      String(value ?? '')
         .replace(/\.\d{3}$/, '$&0')
         .replace('.', decimalMark),
   };
@@ -106,6 +106,7 @@ function timeFormats({ locale, timezone: timeZone, t }: FormatSettings) {
     day,
     shortDate: calendar({ day: 'numeric', month: 'short' }),
     month: calendar({ month: 'short' }),
+    monthAndYear: calendar({ month: 'short', year: 'numeric' }),
     /** The time alone for today, and with its day otherwise. */
     moment: (instant: string) =>
       daysUntil(instant) === 0 ? time(instant) : `${day(instant)}, ${time(instant)}`,
@@ -122,6 +123,10 @@ export const createFormat = (settings: FormatSettings) => ({
 
 export type Format = ReturnType<typeof createFormat>;
 
+type Words = string | false | null | undefined;
+
 /** Joins the parts of a detail line, leaving out those that are absent. */
-export const dotted = (...parts: (string | false | null | undefined)[]) =>
-  parts.filter(Boolean).join(' · ');
+export const dotted = (...parts: Words[]) => parts.filter(Boolean).join(' · ');
+
+/** Joins the sentences that apply into one message. */
+export const sentences = (...parts: Words[]) => parts.filter(Boolean).join(' ');

@@ -29,7 +29,6 @@ const PATH = {
 } satisfies Record<string, readonly OrderStatus[]>;
 
 export type OrderAction = keyof typeof PATH;
-export const ORDER_ACTIONS = Object.keys(PATH) as OrderAction[];
 
 export interface OrderState {
   status: OrderStatus;

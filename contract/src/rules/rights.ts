@@ -20,3 +20,6 @@ export function deliveryBlock(worker: Rights, amountDue: number, collected = 0) 
   if (worker.status !== 'active') return 'suspended';
   return !worker.canHandleCash && (amountDue > 0 || collected > 0) ? 'cannot_handle_cash' : null;
 }
+
+export const isOverCashLimit = (worker: { cashInHand: number; cashLimit: number | null }) =>
+  worker.cashLimit !== null && worker.cashInHand > worker.cashLimit;

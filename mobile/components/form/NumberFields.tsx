@@ -4,7 +4,7 @@ import { Text } from '@/components/ui';
 import { useFormat } from '@/hooks/account.hooks';
 import { TextField, type TextFieldProps } from './TextField';
 
-/** Its value is the typed text. The schema reads it as a number, and `readNumber` does so for a live line. */
+/** Its value is the typed text. The schema reads it as a number, and `amountTyped` does so for a live line. */
 export function NumberField<Values extends FieldValues>({
   unit,
   ...field

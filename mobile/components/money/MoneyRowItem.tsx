@@ -5,7 +5,7 @@ import { PendingPill, Pill, Row, type RowProps } from '@/components/ui';
 import { useWorkplace } from '@/hooks/account.hooks';
 import type { Shown } from '@/services/outbox/preview';
 import { dotted } from '@/utils/format';
-import { describeRow } from './describe-row';
+import { describeRow, methodWord } from './describe-row';
 
 interface MoneyRowItemProps extends Partial<RowProps> {
   row: Shown<MoneyRow>;
@@ -23,7 +23,7 @@ export function MoneyRowItem({ row, change, holderId, ...overrides }: MoneyRowIt
   const isDebt = row.customerId === holderId;
   const detail = dotted(
     format.time(row.occurredAt),
-    row.method && t(`money.methods.${row.method}`).toLowerCase(),
+    row.method && methodWord(t, row.method),
     row.memberId !== member.id && row.memberId !== holderId && row.memberName,
     row.reason ?? row.note,
   );

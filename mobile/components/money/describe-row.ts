@@ -1,4 +1,4 @@
-import type { EntryType, LineKind, MoneyRow } from '@tallyrun/contract';
+import type { EntryType, LineKind, Method, MoneyRow } from '@tallyrun/contract';
 import type { TFunction } from 'i18next';
 import type { IconName } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
@@ -54,6 +54,10 @@ export const categoryName = (t: TFunction, category: string) =>
 
 export const categoryIcon = (category: string) =>
   CATEGORY_ICONS[isKnown(category) ? category : 'other'];
+
+/** A method as it reads in the middle of a line. */
+export const methodWord = (t: TFunction, method: Method) =>
+  t(`money.methods.${method}`).toLowerCase();
 
 /** What any row of the books is called, and how it looks. */
 export function describeRow(

@@ -2,6 +2,7 @@ import type { HeldDelivery } from '@tallyrun/contract';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
 import { useWorkplace } from '@/hooks/account.hooks';
+import { sentences } from '@/utils/format';
 
 interface HeldNoticeProps {
   /** With its address where the screen is not that order's own. */
@@ -14,17 +15,17 @@ export function HeldNotice({ delivery }: HeldNoticeProps) {
   const { format, member } = useWorkplace();
   const { address, cause, collectedAmount, memberName: name } = delivery;
   const state = delivery.status === 'waiting' ? 'waiting' : 'dismissed';
-  const sentences = [
+  const message = sentences(
     t(`held.causes.${cause}`),
     collectedAmount > 0 && t('held.booked', { amount: format.money(collectedAmount) }),
     t(`held.${state}.${member.role}`, { name }),
-  ];
+  );
   return (
     <Notice
       tone={state === 'waiting' ? 'warning' : 'neutral'}
       icon="pause-circle"
       lead={address ? t(`held.${state}.leadAt`, { address }) : t(`held.${state}.lead`)}
-      message={sentences.filter(Boolean).join(' ')}
+      message={message}
     />
   );
 }

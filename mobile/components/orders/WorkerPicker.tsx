@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PickerSheet, type Option } from '@/components/ui';
 import { useWorkers } from '@/hooks/members.hooks';
 import { confirm } from '@/stores/feedback.store';
-import { dotted } from '@/utils/format';
+import { dotted, sentences } from '@/utils/format';
 
 /** What is about to be handed out. */
 export interface Load {
@@ -38,12 +38,10 @@ const optionFor = (t: TFunction, worker: Member): Option<string> => ({
 function warningsFor(t: TFunction, worker: Member, load: Load): string {
   const { name, maxActiveOrders: limit } = worker;
   const count = worker.activeOrders + load.count;
-  return [
+  return sentences(
     count > limit && t('assigning.pastLimit', { name, count, limit }),
     load.collectsCash && !worker.canHandleCash && t('assigning.cashWarning', { name }),
-  ]
-    .filter(Boolean)
-    .join(' ');
+  );
 }
 
 /** Chooses the pool or a worker, with those on shift first. A doubtful choice is confirmed. */

@@ -15,8 +15,6 @@ export const debts = {
   customer: 'Customer',
   age: 'Age of the debt',
   fromToday: 'New',
-  call: 'Call {{name}}',
-  message: 'Text {{name}}',
   noHistoryTitle: 'No history yet',
   noHistory: 'Deliveries and payments show up here.',
   noOwnHistory: 'Your own deliveries to them, and payments from them, show up here.',

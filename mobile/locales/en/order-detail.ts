@@ -2,8 +2,6 @@ export const order = {
   title: 'Order',
   stopOf: 'stop {{stop}} of {{stops}}',
   navigate: 'Navigate',
-  call: 'Call {{name}}',
-  message: 'Message {{name}}',
   owesFromEarlier: 'Owes {{amount}} from earlier orders',
   owesInAll: 'Owes {{amount}} in all',
   inCredit: '{{amount}} in credit',

@@ -32,8 +32,6 @@ export const team = {
 
 export const card = {
   title: 'Courier card',
-  call: 'Call {{name}}',
-  message: 'Message {{name}}',
   noPhone: 'No phone number',
   cashInHand: 'Cash in hand',
   toRepay: 'Company owes',

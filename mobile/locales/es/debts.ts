@@ -15,8 +15,6 @@ export const debts = {
   customer: 'Cliente',
   age: 'Antigüedad',
   fromToday: 'Nueva',
-  call: 'Llamar a {{name}}',
-  message: 'Escribir a {{name}}',
   noHistoryTitle: 'Aún no hay historial',
   noHistory: 'Aquí aparecen las entregas y los pagos.',
   noOwnHistory: 'Aquí aparecen tus entregas a este cliente y lo que te pague.',

@@ -2,8 +2,6 @@ export const order = {
   title: 'Pedido',
   stopOf: 'parada {{stop}} de {{stops}}',
   navigate: 'Cómo llegar',
-  call: 'Llamar a {{name}}',
-  message: 'Escribir a {{name}}',
   owesFromEarlier: 'Debe {{amount}} de pedidos anteriores',
   owesInAll: 'Debe {{amount}} en total',
   inCredit: '{{amount}} a su favor',

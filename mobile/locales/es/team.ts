@@ -32,8 +32,6 @@ export const team = {
 
 export const card = {
   title: 'Ficha',
-  call: 'Llamar a {{name}}',
-  message: 'Escribir a {{name}}',
   noPhone: 'Sin teléfono',
   cashInHand: 'Efectivo en mano',
   toRepay: 'Debe la empresa',

@@ -2,8 +2,7 @@ import { calls, expectedAfterSpending, subtract } from '@tallyrun/contract';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AmountField, ChoiceField, TextField } from '@/components/form';
-import { FieldLink } from '@/components/form/FieldLink';
+import { AmountField, ChoiceField, FieldLink, NoteField } from '@/components/form';
 import { ActionBar, Notice, ScrollBody } from '@/components/ui';
 import { useFormat } from '@/hooks/account.hooks';
 import { useDraftForm } from '@/hooks/form.hooks';
@@ -86,12 +85,7 @@ export function CountForm({
         {counted !== undefined && !unanswered && (
           <Difference difference={subtract(counted, expected)} lateCash={handoff.lateCash} />
         )}
-        <TextField
-          control={control}
-          name="note"
-          label={t('common.note')}
-          placeholder={t('common.optional')}
-        />
+        <NoteField control={control} name="note" />
         <AlsoCheck evidence={handoff.evidence} />
         <CancelHandoffButton handoff={handoff} />
       </ScrollBody>

@@ -1,8 +1,8 @@
 import type { Debtor } from '@tallyrun/contract';
 import { useTranslation } from 'react-i18next';
-import { Avatar, IconButton, ProfileCard, Row, Tiles, type Tile } from '@/components/ui';
+import { ContactButtons } from '@/components/ContactButtons';
+import { Avatar, ProfileCard, Row, Tiles, type Tile } from '@/components/ui';
 import { useFormat } from '@/hooks/account.hooks';
-import { callPhone, messagePhone } from '@/utils/reach';
 import { addressOf, ageOf } from './describe-debt';
 
 export function CustomerCard({ customer }: { customer: Debtor }) {
@@ -25,21 +25,7 @@ export function CustomerCard({ customer }: { customer: Debtor }) {
         <Row
           title={phone}
           detail={t('debts.phone')}
-          control={
-            <>
-              <IconButton
-                icon="message-square"
-                label={t('debts.message', { name })}
-                onPress={() => messagePhone(phone)}
-              />
-              <IconButton
-                icon="phone"
-                color="brand"
-                label={t('debts.call', { name })}
-                onPress={() => callPhone(phone)}
-              />
-            </>
-          }
+          control={<ContactButtons name={name} phone={phone} />}
         />
       ) : null}
     </ProfileCard>

@@ -2,7 +2,7 @@ import { calls, negate, type Debtor } from '@tallyrun/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AmountField, MethodField, TextField } from '@/components/form';
+import { AmountField, MethodField, NoteField } from '@/components/form';
 import { ActionBar, DetailHeader, Loaded, Screen, ScrollBody } from '@/components/ui';
 import { useFormat } from '@/hooks/account.hooks';
 import { useDebt, usePaymentBlock, useRecordPayment } from '@/hooks/debts.hooks';
@@ -62,12 +62,7 @@ function PaymentForm({ customer }: { customer: Debtor }) {
         />
         <MethodField control={control} name="method" />
         {paid !== undefined && <BalanceAfter customer={customer} change={negate(paid)} />}
-        <TextField
-          control={control}
-          name="note"
-          label={t('common.note')}
-          placeholder={t('common.optional')}
-        />
+        <NoteField control={control} name="note" />
       </ScrollBody>
       <ActionBar
         main={{

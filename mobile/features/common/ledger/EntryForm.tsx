@@ -2,7 +2,7 @@ import { OFFERED_CATEGORIES, type EntryType, type LedgerEntry } from '@tallyrun/
 import { useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AmountField, ChoiceField, MethodField, TextField } from '@/components/form';
+import { AmountField, ChoiceField, MethodField, NoteField } from '@/components/form';
 import { categoryIcon, categoryName } from '@/components/money/describe-row';
 import { ActionBar, ScrollBody, Segments, Text } from '@/components/ui';
 import { useWorkplace } from '@/hooks/account.hooks';
@@ -111,12 +111,7 @@ export function EntryForm({ entry }: { entry?: Shown<LedgerEntry> }) {
         )}
         {type === 'expense' && isOwner && !entry && <VehicleField control={control} />}
         <ReceiptField control={control} earlier={entry ? receiptOf(entry) : null} />
-        <TextField
-          control={control}
-          name="note"
-          label={t('common.note')}
-          placeholder={t('common.optional')}
-        />
+        <NoteField control={control} name="note" />
       </ScrollBody>
       <ActionBar
         main={{ label: t('ledger.save'), icon: 'check-circle', locked: whyLocked(), onPress: save }}

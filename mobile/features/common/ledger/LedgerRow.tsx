@@ -1,6 +1,7 @@
 import { negate } from '@tallyrun/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { methodWord } from '@/components/money/describe-row';
 import { MoneyRowItem } from '@/components/money/MoneyRowItem';
 import { Photo } from '@/components/photo/Photo';
 import { useWorkplace } from '@/hooks/account.hooks';
@@ -22,7 +23,7 @@ export function LedgerRow({ line }: { line: LedgerLine }) {
       change={type === 'expense' ? negate(amount) : amount}
       detail={dotted(
         format.time(line.occurredAt),
-        line.method && t(`money.methods.${line.method}`).toLowerCase(),
+        line.method && methodWord(t, line.method),
         line.eventKind === 'mileage' && t('ledger.wear'),
         !mine && line.memberName,
         earned !== undefined &&

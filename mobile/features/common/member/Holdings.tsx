@@ -1,23 +1,20 @@
-import type { Member } from '@tallyrun/contract';
+import { isOverCashLimit, type Member } from '@tallyrun/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Row, RowGroup, Tiles } from '@/components/ui';
 import { useFormat, useWorkplace } from '@/hooks/account.hooks';
 
-export function HoldingTiles({
-  worker: { id, cashInHand, cashLimit, earningsOwed },
-}: {
-  worker: Member;
-}) {
+export function HoldingTiles({ worker }: { worker: Member }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { id, cashInHand, earningsOwed } = worker;
   return (
     <Tiles
       tiles={[
         {
           label: t(cashInHand < 0 ? 'card.toRepay' : 'card.cashInHand'),
           figure: format.money(Math.abs(cashInHand)),
-          tone: cashInHand > (cashLimit ?? Infinity) ? 'danger' : 'warning',
+          tone: isOverCashLimit(worker) ? 'danger' : 'warning',
           onPress: () => router.push(`/cash/${id}`),
         },
         {

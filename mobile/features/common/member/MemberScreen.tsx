@@ -1,11 +1,10 @@
 import type { Member } from '@tallyrun/contract';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { ContactButtons } from '@/components/ContactButtons';
 import {
   Avatar,
   DetailHeader,
-  IconButton,
-  Inline,
   Loaded,
   PendingPill,
   Pill,
@@ -19,7 +18,6 @@ import {
 import { useWorkplace } from '@/hooks/account.hooks';
 import { useNow } from '@/hooks/clock.hooks';
 import { useMember } from '@/hooks/members.hooks';
-import { callPhone, messagePhone } from '@/utils/reach';
 import { DocumentList } from './DocumentList';
 import { HoldingRows, HoldingTiles } from './Holdings';
 import { ReliabilityCard } from './ReliabilityCard';
@@ -92,16 +90,7 @@ function CourierCard({ worker }: { worker: Member }) {
 
 function Contacts({ worker: { name, phone, email } }: { worker: Member }) {
   const { t } = useTranslation();
-  const buttons = phone !== null && (
-    <Inline gap={0}>
-      <IconButton
-        icon="message-circle"
-        label={t('card.message', { name })}
-        onPress={() => messagePhone(phone)}
-      />
-      <IconButton icon="phone" label={t('card.call', { name })} onPress={() => callPhone(phone)} />
-    </Inline>
-  );
+  const buttons = phone !== null && <ContactButtons name={name} phone={phone} />;
   return (
     <RowGroup>
       <Row icon="user" title={phone ?? t('card.noPhone')} detail={email} control={buttons} />

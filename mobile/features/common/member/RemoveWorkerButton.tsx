@@ -5,6 +5,7 @@ import { useFormat } from '@/hooks/account.hooks';
 import { useOnline } from '@/hooks/read.hooks';
 import { useTeamActions } from '@/hooks/team.hooks';
 import { confirm, toast } from '@/stores/feedback.store';
+import { sentences } from '@/utils/format';
 import { goBack } from '@/utils/go-back';
 
 export function RemoveWorkerButton({ worker }: { worker: Member }) {
@@ -15,14 +16,13 @@ export function RemoveWorkerButton({ worker }: { worker: Member }) {
   const { name, cashInHand, goodsInHand, activeOrders, earningsOwed } = worker;
 
   async function remove() {
-    const consequences = [
+    const message = sentences(
       cashInHand > 0 && t('card.removeCash', { amount: format.money(cashInHand) }),
       goodsInHand > 0 && t('card.removeGoods', { count: goodsInHand }),
       activeOrders > 0 && t('card.removeOrders', { count: activeOrders }),
       earningsOwed > 0 && t('card.removeOwed', { amount: format.money(earningsOwed) }),
       t('card.removeAccess'),
-    ];
-    const message = consequences.filter(Boolean).join(' ');
+    );
     const sure = await confirm({
       tone: 'danger',
       icon: 'user-x',

@@ -1,5 +1,6 @@
 import { pinOf, type HeldDelivery, type OrderDetail } from '@tallyrun/contract';
 import { useTranslation } from 'react-i18next';
+import { methodWord } from '@/components/money/describe-row';
 import { HeldNotice } from '@/components/orders/HeldNotice';
 import { Notice, RowGroup, SumLine } from '@/components/ui';
 import { useFormat } from '@/hooks/account.hooks';
@@ -37,7 +38,7 @@ function Held({ order, delivery }: { order: OrderDetail; delivery: HeldDelivery 
           <SumLine label={t('held.dueNow')} value={format.money(order.amountToCollect)} />
           <SumLine
             total
-            label={dotted(t('order.collected'), t(`money.methods.${method}`).toLowerCase())}
+            label={dotted(t('order.collected'), methodWord(t, method))}
             value={format.money(collectedAmount)}
           />
         </RowGroup>

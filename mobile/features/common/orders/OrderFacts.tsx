@@ -1,10 +1,11 @@
 import type { OrderDetail } from '@tallyrun/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { ContactButtons } from '@/components/ContactButtons';
 import { reasonOf } from '@/components/orders/describe-order';
-import { IconButton, Inline, Row, RowGroup } from '@/components/ui';
+import { IconButton, Row, RowGroup } from '@/components/ui';
 import { useWorkplace } from '@/hooks/account.hooks';
-import { callPhone, messagePhone, navigateTo } from '@/utils/reach';
+import { navigateTo } from '@/utils/reach';
 
 /** Where it goes, to whom, what it is, and what it is linked to. */
 export function OrderFacts({ order }: { order: OrderDetail }) {
@@ -111,22 +112,7 @@ function CustomerRow({ order, customer: { id, name, phone } }: CustomerRowProps)
       detail={standing()}
       onPress={balance === null ? undefined : () => router.push(`/customer/${id}`)}
       chevron={balance !== null && !phone}
-      control={
-        phone ? (
-          <Inline gap={0}>
-            <IconButton
-              icon="message-circle"
-              label={t('order.message', { name })}
-              onPress={() => messagePhone(phone)}
-            />
-            <IconButton
-              icon="phone"
-              label={t('order.call', { name })}
-              onPress={() => callPhone(phone)}
-            />
-          </Inline>
-        ) : null
-      }
+      control={phone ? <ContactButtons name={name} phone={phone} /> : null}
     />
   );
 }

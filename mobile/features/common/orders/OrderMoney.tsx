@@ -1,7 +1,7 @@
 import { UNFINISHED_STATUSES, type OrderDetail } from '@tallyrun/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { describeRow } from '@/components/money/describe-row';
+import { describeRow, methodWord } from '@/components/money/describe-row';
 import { MoneyRowItem } from '@/components/money/MoneyRowItem';
 import { Notice, Row, RowGroup, SectionTitle, Tiles, type Tile } from '@/components/ui';
 import { useWorkplace } from '@/hooks/account.hooks';
@@ -70,7 +70,7 @@ export function OrderMoneyRows({ order }: { order: OrderDetail }) {
             title={describeRow(t, row).title}
             detail={dotted(
               format.moment(row.occurredAt),
-              row.method && t(`money.methods.${row.method}`).toLowerCase(),
+              row.method && methodWord(t, row.method),
               row.memberId !== order.assigneeId && row.memberName,
             )}
             value={format.money(row.amount)}

@@ -5,6 +5,7 @@ import { useAccountActions, useWorkplace } from '@/hooks/account.hooks';
 import { useOpenShift } from '@/hooks/author.hooks';
 import { useOutboxCounts } from '@/hooks/outbox.hooks';
 import { confirm } from '@/stores/feedback.store';
+import { sentences } from '@/utils/format';
 
 export function AccountRows() {
   const { t } = useTranslation();
@@ -14,22 +15,18 @@ export function AccountRows() {
   const { unsent: count } = useOutboxCounts();
 
   async function signOut() {
-    const warnings = [
+    const warning = sentences(
       count > 0 && t('me.signOutUnsent', { count }),
       shift && t('me.signOutOnShift'),
-    ].filter(Boolean);
-    const message = [...warnings, t('me.signOutMessage')].join(' ');
-    const tone = warnings.length > 0 ? 'warning' : 'brand';
-    if (
-      await confirm({
-        tone,
-        icon: 'log-out',
-        title: t('me.signOutTitle'),
-        message,
-        action: t('common.signOut'),
-      })
-    )
-      account.signOut();
+    );
+    const sure = await confirm({
+      tone: warning ? 'warning' : 'brand',
+      icon: 'log-out',
+      title: t('me.signOutTitle'),
+      message: sentences(warning, t('me.signOutMessage')),
+      action: t('common.signOut'),
+    });
+    if (sure) account.signOut();
   }
 
   return (

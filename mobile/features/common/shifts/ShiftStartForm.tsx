@@ -31,7 +31,7 @@ export function ShiftStartForm({ vehicles }: { vehicles: Vehicle[] }) {
 
   function chooseVehicle(chosen: Vehicle | undefined) {
     vehicleId.onChange(chosen?.id ?? '');
-    setValue('odoStart', chosen ? format.typedNumber(chosen.odometer) : '');
+    setValue('odoStart', format.typedNumber(chosen?.odometer));
   }
 
   function chooseTransport(chosen: Transport) {

@@ -11,8 +11,7 @@ import {
 } from '@tallyrun/contract';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AmountField, ChoiceField, MethodField, TextField } from '@/components/form';
-import { FieldLink } from '@/components/form/FieldLink';
+import { AmountField, ChoiceField, FieldLink, MethodField, NoteField } from '@/components/form';
 import { ActionBar, RowGroup, ScrollBody, SectionTitle, SumLine } from '@/components/ui';
 import { useFormat } from '@/hooks/account.hooks';
 import { useTransfer } from '@/hooks/cash.hooks';
@@ -116,12 +115,7 @@ export function TransferForm({ kind, desk, workers, memberId = '' }: TransferFor
           autoFocus={!workers || memberId !== ''}
         />
         {isPayout && <MethodField control={control} name="method" />}
-        <TextField
-          control={control}
-          name="note"
-          label={t('common.note')}
-          placeholder={t('common.optional')}
-        />
+        <NoteField control={control} name="note" />
         <SectionTitle>{t('transfer.afterwards')}</SectionTitle>
         <RowGroup>
           <SumLine

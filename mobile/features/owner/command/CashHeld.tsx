@@ -1,4 +1,4 @@
-import { sumOf, type Member } from '@tallyrun/contract';
+import { isOverCashLimit, type Member, sumOf } from '@tallyrun/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Button, ProgressBar, Row, RowGroup, SectionTitle, Text } from '@/components/ui';
@@ -8,11 +8,8 @@ import { whereaboutsOf } from './whereabouts';
 
 const MOST_SHOWN = 8;
 
-const isOverLimit = ({ cashInHand, cashLimit }: Member) =>
-  cashLimit !== null && cashInHand > cashLimit;
-
 const byCashAtRisk = (a: Member, b: Member) =>
-  Number(isOverLimit(b)) - Number(isOverLimit(a)) ||
+  Number(isOverCashLimit(b)) - Number(isOverCashLimit(a)) ||
   b.cashInHand - a.cashInHand ||
   Number(b.online) - Number(a.online);
 
@@ -53,7 +50,7 @@ function HolderRow({ worker, now }: { worker: Member; now: string }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { id, name, online, cashInHand, cashLimit } = worker;
-  const over = isOverLimit(worker);
+  const over = isOverCashLimit(worker);
   return (
     <Row
       picture={<Avatar name={name} online={online} />}

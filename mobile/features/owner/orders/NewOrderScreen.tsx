@@ -1,4 +1,3 @@
-import { readNumber } from '@tallyrun/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { useDraftForm } from '@/hooks/form.hooks';
 import { useMapSource } from '@/hooks/maps.hooks';
 import { useDispatch } from '@/hooks/orders.hooks';
 import { toast } from '@/stores/feedback.store';
+import { amountTyped } from '@/utils/amount-typed';
 import { goBack } from '@/utils/go-back';
 import { RunImport } from '../runs/RunImport';
 import { BLANK_ORDER, bodyOf, ORDER_FORM } from './order-form';
@@ -45,7 +45,7 @@ function NewOrderForm() {
     schema: ORDER_FORM,
     defaults: BLANK_ORDER,
   });
-  const { value: due = 0 } = readNumber(useWatch({ control, name: 'amountToCollect' }));
+  const due = amountTyped(useWatch({ control, name: 'amountToCollect' })) ?? 0;
 
   const save = (draft: boolean) =>
     submit(async (checked, origin) => {

@@ -19,7 +19,7 @@ export function ProfitChart({ days }: Pick<Report, 'days'>) {
         values: [profit],
       }))
     : [...new Set(days.map(({ date }) => date.slice(0, 7)))].map((month) => {
-        const title = `${format.month(`${month}-01`)} ${month.slice(0, 4)}`;
+        const title = format.monthAndYear(`${month}-01`);
         return {
           title,
           label: title,

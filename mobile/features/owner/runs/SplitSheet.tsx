@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { Button, Notice, Sheet, SwitchRow, Text } from '@/components/ui';
-import { dotted } from '@/utils/format';
+import { dotted, sentences } from '@/utils/format';
 
 interface SplitSheetProps {
   stops: RunStop[];
@@ -33,12 +33,10 @@ export function SplitSheet({ stops, workers, firstId, onSplit, onClose }: SplitS
   const noCash = stops.some((stop) => stop.amountToCollect > 0)
     ? chosen.filter((worker) => !worker.canHandleCash)
     : [];
-  const warning = [
+  const warning = sentences(
     pastLimit.length > 0 && t('runs.pastLimit', { names: names(pastLimit) }),
     noCash.length > 0 && t('runs.noCash', { names: names(noCash) }),
-  ]
-    .filter(Boolean)
-    .join(' ');
+  );
 
   return (
     <Sheet title={t('runs.splitTitle')} onClose={onClose}>

@@ -29,7 +29,7 @@ function LimitsForm({ worker }: { worker: Member }) {
     schema: calls.updateMember.body,
     defaults: {
       maxActiveOrders: String(worker.maxActiveOrders),
-      cashLimit: worker.cashLimit === null ? '' : format.typedAmount(worker.cashLimit),
+      cashLimit: format.typedAmount(worker.cashLimit),
     },
   });
 

@@ -1,4 +1,4 @@
-import { foldText, type Member } from '@tallyrun/contract';
+import { foldText, isOverCashLimit, type Member } from '@tallyrun/contract';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -74,7 +74,7 @@ export function TeamScreen() {
 function WorkerRow({ worker, now }: { worker: Member; now: string }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { id, name, status, canClaim, canHandleCash, cashInHand, cashLimit, activeOrders } = worker;
+  const { id, name, status, canClaim, canHandleCash, cashInHand, activeOrders } = worker;
   const { online, detail } = describeStanding(worker, { now, format, t });
   return (
     <Row
@@ -82,7 +82,7 @@ function WorkerRow({ worker, now }: { worker: Member; now: string }) {
       title={name}
       detail={dotted(detail, activeOrders > 0 && t('team.activeOrders', { count: activeOrders }))}
       value={cashInHand === 0 ? undefined : format.money(cashInHand)}
-      valueColor={cashInHand > (cashLimit ?? Infinity) ? 'danger' : 'strong'}
+      valueColor={isOverCashLimit(worker) ? 'danger' : 'strong'}
       pill={
         status === 'active' &&
         !canClaim &&

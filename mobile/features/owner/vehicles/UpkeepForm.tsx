@@ -1,7 +1,7 @@
 import { date, kilometres, shape, upkeepFields, type Vehicle } from '@tallyrun/contract';
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
-import { AmountField, MethodField, PhotoField, TextField } from '@/components/form';
+import { AmountField, MethodField, NoteField, PhotoField } from '@/components/form';
 import { ActionBar, ScrollBody } from '@/components/ui';
 import { useFormat } from '@/hooks/account.hooks';
 import { useDraftForm } from '@/hooks/form.hooks';
@@ -92,12 +92,7 @@ export function UpkeepForm({ vehicle, kind }: { vehicle: Vehicle; kind: UpkeepKi
           <InsuranceField control={control} name="insuranceUntil" />
         )}
         <PhotoField control={control} name="receipt" label={t('ledger.addReceipt')} />
-        <TextField
-          control={control}
-          name="note"
-          label={t('common.note')}
-          placeholder={t('common.optional')}
-        />
+        <NoteField control={control} name="note" />
       </ScrollBody>
       <ActionBar
         main={{ label: t(`vehicles.${kind}.save`), icon: 'check-circle', onPress: save }}

@@ -77,7 +77,7 @@ function MonthsChart({ id, months }: { id: string; months: VehicleCosts['months'
         bars={months.map((month) => ({
           ...month,
           label: format.month(month.from),
-          title: `${format.month(month.from)} ${month.from.slice(0, 4)}`,
+          title: format.monthAndYear(month.from),
           values: byKm ? [month.km] : COST_PARTS.map((part) => month[part]),
         }))}
         formatValue={byKm ? format.km : format.money}

@@ -14,17 +14,15 @@ import { goBack } from '@/utils/go-back';
 import { InsuranceField, ServiceFields } from './ReminderFields';
 
 function valuesOf(vehicle: Partial<Vehicle>, format: Format) {
-  const typed = (value?: number | null) =>
-    typeof value === 'number' ? format.typedNumber(value) : '';
   return {
     type: vehicle.type ?? 'car',
     plate: vehicle.plate ?? '',
-    mileage: typed(vehicle.mileage),
-    costPerKm: typed(vehicle.costPerKm),
+    mileage: format.typedNumber(vehicle.mileage),
+    costPerKm: format.typedNumber(vehicle.costPerKm),
     garage: vehicle.garage ?? '',
     insuranceUntil: vehicle.insuranceUntil ?? null,
     nextServiceAt: vehicle.nextServiceAt ?? null,
-    nextServiceKm: typed(vehicle.nextServiceKm),
+    nextServiceKm: format.typedNumber(vehicle.nextServiceKm),
   };
 }
 

@@ -1,15 +1,16 @@
-import { add, readNumber, subtract, type OrderDetail } from '@tallyrun/contract';
+import { add, subtract, type OrderDetail } from '@tallyrun/contract';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
 import { useFormat } from '@/hooks/account.hooks';
+import { amountTyped } from '@/utils/amount-typed';
 
 /** What the typed amount will leave the customer owing. */
 export function BalanceLine({ order, typed }: { order: OrderDetail; typed: string }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { amountToCollect, customerBalance, customer } = order;
-  const collected = readNumber(typed).value;
-  if (collected === undefined || collected < 0) return null;
+  const collected = amountTyped(typed);
+  if (collected === undefined) return null;
 
   const short = subtract(amountToCollect, collected);
   const gap = { amount: format.money(Math.abs(short)) };

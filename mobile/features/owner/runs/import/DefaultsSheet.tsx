@@ -19,13 +19,13 @@ interface DefaultsSheetProps {
 export function DefaultsSheet({ choices, onSave, onClose }: DefaultsSheetProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const typed = (amount: number | undefined) => (amount ? format.typedAmount(amount) : '');
+
   const { control, submit } = useDraftForm({
     name: null,
     schema,
     defaults: {
-      amountToCollect: typed(choices.amountToCollect),
-      courierFee: typed(choices.courierFee),
+      amountToCollect: format.typedAmount(choices.amountToCollect),
+      courierFee: format.typedAmount(choices.courierFee),
     },
   });
 

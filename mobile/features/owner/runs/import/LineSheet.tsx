@@ -28,7 +28,7 @@ export function LineSheet({ row, importing, onClose }: LineSheetProps) {
   const { line, suggestion } = row;
   const { fixes = [], leftOut = [] } = importing.draft.choices;
   const reason = reasonFor(t, row);
-  const typed = (amount: number | null) => (amount === null ? '' : format.typedAmount(amount));
+
   const { control, submit, setValue } = useDraftForm({
     name: null,
     schema,
@@ -36,8 +36,8 @@ export function LineSheet({ row, importing, onClose }: LineSheetProps) {
       address: row.address,
       pin: pinOf(row),
       customerName: row.customerName,
-      amountToCollect: typed(row.amountToCollect),
-      courierFee: typed(row.courierFee),
+      amountToCollect: format.typedAmount(row.amountToCollect),
+      courierFee: format.typedAmount(row.courierFee),
     },
   });
 

@@ -1,6 +1,7 @@
 import type { PreviewRow, RowMark } from '@tallyrun/contract';
 import type { TFunction } from 'i18next';
 import type { Tone } from '@/constants/theme';
+import { sentences } from '@/utils/format';
 
 export const MARK_TONES: Record<RowMark, Tone> = {
   unreadable: 'danger',
@@ -17,11 +18,9 @@ export const needsALook = ({ mark }: PreviewRow) =>
 
 /** All that is doubtful about a row; empty when nothing is. */
 export function reasonFor(t: TFunction, { problem, flag, suggestion, duplicateOf }: PreviewRow) {
-  return [
+  return sentences(
     problem && t(`importing.problems.${problem.code}`, { cell: problem.cell }),
     flag && flag !== 'locating' && t(`importing.flags.${flag}`, { place: suggestion?.label ?? '' }),
-    duplicateOf && t('importing.repeats', { line: duplicateOf }),
-  ]
-    .filter(Boolean)
-    .join(' ');
+    duplicateOf !== null && t('importing.repeats', { line: duplicateOf }),
+  );
 }
