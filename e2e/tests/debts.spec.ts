@@ -62,7 +62,7 @@ test('field case 14: a debt made offline is paid offline with 82.49, 77.99 and 7
   await expect(text(page, 'Pending')).toHaveCount(0);
   await expect(figure(page, 'Cash in hand')).toContainText('€230.94');
   const { items } = await owner.get(`/debts/${customerId}`);
-  expect(items.map((row) => row.change)).toEqual([-70.46, -77.99, -82.49, 300]);
+  expect(items.map((row) => row.amount)).toEqual([-70.46, -77.99, -82.49, 300]);
 });
 
 test('a new customer’s opening balance is written off, and search still finds them', async ({

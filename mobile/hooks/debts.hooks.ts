@@ -1,4 +1,4 @@
-import { foldText, type Debtor, type MoneyRow, type StatementRow } from '@tallyrun/contract';
+import { foldText, type Debtor, type MoneyRow } from '@tallyrun/contract';
 import { keepPreviousData } from '@tanstack/react-query';
 import { debtsApi } from '@/services/debts.api';
 import { ordersApi } from '@/services/orders.api';
@@ -60,7 +60,7 @@ export function useCustomerSearch(typed: string): LoadableList<{ items: Shown<De
 
 export interface CustomerAccount {
   customer: Shown<Debtor>;
-  items: Shown<StatementRow>[];
+  items: Shown<MoneyRow>[];
   /** False while the phone has the balance but only its own recent part of the history. */
   hasHistory: boolean;
 }

@@ -33,13 +33,8 @@ export interface MoneyRow extends Required<MoneyLine> {
   recordedAt: string;
 }
 
-/** A row of a statement, with what it did to the balance. The API signs its `amount` the same way. */
-export interface StatementRow extends MoneyRow {
-  change: number;
-}
-
-/** A balance and the rows behind it, newest first. */
-export interface Statement extends Page<StatementRow> {
+/** A balance and the rows behind it, newest first. Each `amount` is what its row did to the balance. */
+export interface Statement extends Page<MoneyRow> {
   balance: number;
 }
 

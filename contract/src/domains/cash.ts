@@ -59,8 +59,6 @@ export interface HandoffDetail extends CashHandoff {
   cashInHand: number;
   /** Cash that was taken before this hand-off began, and synced after. */
   lateCash: number;
-  /** The part of the overage that cash which synced later has explained. */
-  explainedOverage: number;
   lastSyncedAt: string | null;
 }
 

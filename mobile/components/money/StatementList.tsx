@@ -1,4 +1,4 @@
-import type { StatementRow } from '@tallyrun/contract';
+import type { MoneyRow } from '@tallyrun/contract';
 import type { ReactNode } from 'react';
 import { PagedList, type EmptyStateProps } from '@/components/ui';
 import { useFormat } from '@/hooks/account.hooks';
@@ -11,12 +11,12 @@ interface StatementListProps<Data> {
   /** The worker or customer whose balance it is. The rows do not repeat their name. */
   holderId?: string;
   above: (data: Data) => ReactNode;
-  sectionOf?: (row: StatementRow) => string;
+  sectionOf?: (row: MoneyRow) => string;
   empty: EmptyStateProps;
 }
 
 /** A balance above the rows behind it, by day. */
-export function StatementList<Data extends { items: Shown<StatementRow>[] }>({
+export function StatementList<Data extends { items: Shown<MoneyRow>[] }>({
   holderId,
   ...list
 }: StatementListProps<Data>) {
@@ -25,7 +25,7 @@ export function StatementList<Data extends { items: Shown<StatementRow>[] }>({
     <PagedList
       as="rows"
       sectionOf={(row) => format.day(row.occurredAt)}
-      renderItem={(row) => <MoneyRowItem row={row} change={row.change} holderId={holderId} />}
+      renderItem={(row) => <MoneyRowItem row={row} change={row.amount} holderId={holderId} />}
       {...list}
     />
   );

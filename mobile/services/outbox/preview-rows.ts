@@ -5,7 +5,6 @@ import {
   type MoneyLine,
   type MoneyRow,
   type Statement,
-  type StatementRow,
 } from '@tallyrun/contract';
 import { newId } from '@/utils/new-id';
 import { serverNow } from '../server-clock';
@@ -48,14 +47,14 @@ export function previewedStatement<Read extends Statement>(
   statement: Read,
   account: keyof Effect,
   isTheirs: (row: MoneyRow) => boolean = () => true,
-): Omit<Read, 'items'> & { items: Shown<StatementRow>[] } {
+): Omit<Read, 'items'> & { items: Shown<MoneyRow>[] } {
   const queued = previewedRows(writes)
     .filter(isTheirs)
-    .map((row) => ({ ...row, change: effectOf([row])[account] }))
-    .filter((row) => row.change !== 0);
+    .map((row) => ({ ...row, amount: effectOf([row])[account] }))
+    .filter((row) => row.amount !== 0);
   return {
     ...statement,
-    balance: add(statement.balance, effectOf(queued)[account]),
+    balance: add(statement.balance, ...queued.map((row) => row.amount)),
     items: [...queued, ...statement.items],
   };
 }

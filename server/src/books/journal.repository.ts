@@ -1,4 +1,4 @@
-import type { MoneyRow, Page, StatementRow } from '@tallyrun/contract';
+import type { MoneyRow, Page } from '@tallyrun/contract';
 import { and, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
 import type { SelectedFields } from 'drizzle-orm/pg-core';
 import { prepared, type Db } from '../database/connection';
@@ -67,7 +67,7 @@ export async function statementRows(
   account: BookAccount,
   holderId: string,
   query: PageQuery,
-): Promise<Page<StatementRow>> {
+): Promise<Page<MoneyRow>> {
   const { where, order, take, page } = pageByTime(query, journal.occurredAt, journal.seq);
   const rows = await selectMoneyRows(db, { change: journal[account], companyId: journal.companyId })
     .where(and(eq(journal[HOLDERS[account]], holderId), sql`${journal[account]} <> 0`, where))
@@ -80,7 +80,6 @@ export async function statementRows(
       companyId,
       createdAt: row.occurredAt,
       amount: change,
-      change,
     }),
   );
 }

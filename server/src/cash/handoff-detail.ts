@@ -49,7 +49,6 @@ export async function handoffDetail(db: Db, stored: StoredHandoff): Promise<Hand
     lines: expectedLines(stored, cash),
     cashInHand,
     lateCash: overage.missed,
-    explainedOverage: overage.explained,
     lastSyncedAt,
   };
 }
