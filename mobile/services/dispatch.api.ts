@@ -107,12 +107,12 @@ export const dispatchApi = {
     );
   },
 
-  publish(order: Order, body: Body<'publishOrder'>) {
+  publish(order: Order, body: Body<'publishOrder'>, origin?: FormOrigin) {
     const patch = { ...body, ...givenTo(order.assigneeId, order.assigneeName) };
     return enqueue(
       'publishOrder',
       { params: { id: order.id }, body },
-      aboutOne('publish', order, patch),
+      { ...aboutOne('publish', order, patch), origin },
     );
   },
 

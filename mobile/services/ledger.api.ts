@@ -46,15 +46,16 @@ export function newEntry(author: Author, id: string, typed: TypedEntry): LedgerE
 }
 
 /** These rows are only added up, so a receipt that is still on the phone goes by its file's name. */
-const editRow = (entry: Shown<LedgerEntry>): MoneyRow => ({
+const editRow = (entry: Shown<LedgerEntry>, recordedAt: string): MoneyRow => ({
   ...unmarked(entry),
   id: newId(),
   cause: 'edit',
+  recordedAt,
   receiptKey: entry.localFile ?? entry.receiptKey,
 });
 
-const reversalOf = (entry: Shown<LedgerEntry>) =>
-  editRow({ ...entry, reversesId: entry.id, amount: negate(entry.amount) });
+const reversalOf = (entry: Shown<LedgerEntry>, recordedAt: string) =>
+  editRow({ ...entry, reversesId: entry.id, amount: negate(entry.amount) }, recordedAt);
 
 const named = ({ format }: Author, { type, amount }: Pick<TypedEntry, 'type' | 'amount'>) => ({
   type: t(`ledger.types.${type}`),
@@ -92,19 +93,20 @@ export const ledgerApi = {
     const { earner, vehicleId, receiptFile, ...fields } = typed;
     const record = unmarked(shown);
     const { id } = record;
+    const now = serverNow();
     const removal = receiptFile === null && { receiptKey: null };
     // A photo that an earlier queued write still carries must not show through.
     const patch = { ...lineOf(typed), ...(removal && { ...removal, localFile: '' }) };
     return enqueue(
       'editEntry',
-      { params: { id }, body: { ...fields, ...removal, occurredAt: serverNow() } },
+      { params: { id }, body: { ...fields, ...removal, occurredAt: now } },
       {
         label: t('ledger.editing', named(author, typed)),
         subject: id,
         file: receiptUpload(receiptFile),
         preview: {
           records: [{ kind: 'entry', id, record, patch }],
-          rows: [reversalOf(shown), editRow({ ...shown, ...patch })],
+          rows: [reversalOf(shown, now), editRow({ ...shown, ...patch }, now)],
         },
         origin,
       },
@@ -113,15 +115,16 @@ export const ledgerApi = {
 
   delete(author: Author, shown: Shown<LedgerEntry>) {
     const { id } = shown;
+    const now = serverNow();
     return enqueue(
       'deleteEntry',
-      { params: { id }, query: { occurredAt: serverNow() } },
+      { params: { id }, query: { occurredAt: now } },
       {
         label: t('ledger.deleting', named(author, shown)),
         subject: id,
         preview: {
           records: [{ kind: 'entry', id, removed: true }],
-          rows: [reversalOf(shown)],
+          rows: [reversalOf(shown, now)],
         },
       },
     );

@@ -67,6 +67,19 @@ test('progress counts a second try once, a cancelled stop not at all, and money 
   ]);
 });
 
+test('a stop carries its correction, so that the stops add up to the run', async () => {
+  const { owner, ana, run, path } = await runForAna(1);
+  const right = { collectedAmount: 4, amountToCollect: 7 };
+  await deliver(ana, run.orders[0]);
+  await owner.post(`/orders/${run.orders[0].id}/corrections`, { ...right, reason: 'Mistyped' });
+
+  expect(await owner.get(path)).toMatchObject({
+    amountDue: 7,
+    amountCollected: 4,
+    stops: [{ collectedAmount: 10, correction: right }],
+  });
+});
+
 test('best order shortens the way, leaves finished stops alone, and is never worse the second time', async () => {
   const { owner, ana, run, path } = await runForAna(25, 'behind the station');
   await deliver(ana, run.orders[0]);

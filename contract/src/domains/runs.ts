@@ -37,6 +37,8 @@ export type RunStop = Pick<
   | 'lat'
   | 'lng'
   | 'amountToCollect'
+  | 'collectedAmount'
+  | 'correction'
   | 'assigneeId'
   | 'assigneeName'
 > & { customerName: string };

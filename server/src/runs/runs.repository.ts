@@ -109,6 +109,8 @@ export const stopsOfRun = (db: Db, runId: string): Promise<RunStop[]> =>
       lat: orders.lat,
       lng: orders.lng,
       amountToCollect: orders.amountToCollect,
+      collectedAmount: orders.collectedAmount,
+      correction: orders.correction,
       assigneeId: orders.assigneeId,
       assigneeName: orderRecord.assigneeName,
       customerName: sql<string>`(select name from customers where id = orders.customer_id)`,

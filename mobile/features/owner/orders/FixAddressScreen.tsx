@@ -29,8 +29,12 @@ function AddressForm({ order }: { order: Order }) {
   });
   const pin = useWatch({ control, name: 'pin' });
 
-  const publish = submit(async ({ address }) => {
-    await dispatch.publish(order, { address, lat: pin?.lat ?? null, lng: pin?.lng ?? null });
+  const publish = submit(async ({ address }, origin) => {
+    await dispatch.publish(
+      order,
+      { address, lat: pin?.lat ?? null, lng: pin?.lng ?? null },
+      origin,
+    );
     toast(t('orders.done.publish'));
     goBack();
   });

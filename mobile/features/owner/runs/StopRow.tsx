@@ -19,7 +19,8 @@ interface StopRowProps {
 export function StopRow({ stop, elsewhere, onMove }: StopRowProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { address, customerName, amountToCollect } = stop;
+  const { address, customerName } = stop;
+  const { amountToCollect } = stop.correction ?? stop;
   return (
     <Row
       picture={
