@@ -1,11 +1,12 @@
 import {
-  LIMITS,
   type Body,
+  deliveryLines,
   type HeldDelivery,
+  inBatches,
+  LIMITS,
   type Member,
   type Order,
   type OrderDetail,
-  deliveryLines,
 } from '@tallyrun/contract';
 import { t } from 'i18next';
 import { newId } from '@/utils/new-id';
@@ -55,16 +56,12 @@ function aboutMany(
   selection: Order[],
   patchOf: (order: Order) => Partial<Order>,
 ) {
-  const size = LIMITS.largestPage;
-  return Array.from({ length: Math.ceil(selection.length / size) }, (_, batch) => {
-    const orders = selection.slice(batch * size, (batch + 1) * size);
-    return {
-      label: t(`orders.writes.${decision}`, { count: orders.length }),
-      subject: newId(),
-      needs: orders.map((order) => order.id),
-      preview: { records: orders.map((order) => orderChange(order, patchOf(order))) },
-    };
-  });
+  return inBatches(selection, LIMITS.largestPage).map((orders) => ({
+    label: t(`orders.writes.${decision}`, { count: orders.length }),
+    subject: newId(),
+    needs: orders.map((order) => order.id),
+    preview: { records: orders.map((order) => orderChange(order, patchOf(order))) },
+  }));
 }
 
 function decided(order: OrderDetail, { id }: HeldDelivery, status: HeldDelivery['status']) {

@@ -1,4 +1,4 @@
-export type NumberReading =
+type NumberReading =
   | { value: number; problem?: undefined }
   | { value?: undefined; problem: 'not_a_number' | 'ambiguous_number' };
 

@@ -4,6 +4,9 @@ export interface Point {
 }
 
 const EARTH_RADIUS_METERS = 6_371_000;
+/** Of latitude anywhere, and of longitude on the equator. */
+export const METERS_PER_DEGREE = 111_195;
+
 const radians = (degrees: number) => (degrees * Math.PI) / 180;
 
 /** The distance as the crow flies. */

@@ -25,7 +25,7 @@ export function categoryTotals(lines: readonly MoneyLine[]): CategoryTotal[] {
   });
 }
 
-export interface ShiftWork {
+interface ShiftWork {
   lines: readonly MoneyLine[];
   deliveries: number;
   refusals: number;

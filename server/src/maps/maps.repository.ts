@@ -1,3 +1,4 @@
+import { inBatches } from '@tallyrun/contract';
 import { sql } from 'drizzle-orm';
 import { prepared, type Db } from '../database/connection';
 import type { Database } from '../database/database';
@@ -30,9 +31,7 @@ export async function replaceMap(db: Db, id: string, rows: Street[]): Promise<vo
   await db.delete(maps);
   await db.delete(streets);
   await db.insert(maps).values({ id });
-  for (let start = 0; start < rows.length; start += STREETS_PER_INSERT) {
-    await insertAll(db, streets, rows.slice(start, start + STREETS_PER_INSERT));
-  }
+  for (const batch of inBatches(rows, STREETS_PER_INSERT)) await insertAll(db, streets, batch);
 }
 
 export const listStreetNames = (db: Db) =>

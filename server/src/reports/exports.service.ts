@@ -1,5 +1,5 @@
 import { Injectable, StreamableFile } from '@nestjs/common';
-import type { MoneyRow, Order, Query } from '@tallyrun/contract';
+import { inBatches, type MoneyRow, type Order, type Query } from '@tallyrun/contract';
 import type { Db } from '../database/connection';
 import { Database } from '../database/database';
 import { listEntries } from '../ledger/ledger.repository';
@@ -72,10 +72,8 @@ export class ExportsService {
   }
 
   private async *orderBatches(company: ActingCompany, numbers: number[]): AsyncIterable<Order[]> {
-    for (let start = 0; start < numbers.length; start += BATCH) {
-      yield await this.readFor(company, (db) =>
-        ordersNumbered(db, numbers.slice(start, start + BATCH)),
-      );
+    for (const batch of inBatches(numbers, BATCH)) {
+      yield await this.readFor(company, (db) => ordersNumbered(db, batch));
     }
   }
 

@@ -14,7 +14,7 @@ import { lockOrdersWhere, orderRecord } from '../orders/orders.repository';
 import { orders } from '../orders/orders.tables';
 import { runs } from './runs.tables';
 
-export type RunRow = typeof runs.$inferSelect;
+type RunRow = typeof runs.$inferSelect;
 
 const IS_UNFINISHED = sql`orders.status in ${sqlList(UNFINISHED_STATUSES)}`;
 

@@ -1,7 +1,5 @@
-import { metersBetween, type Point } from '@tallyrun/contract';
+import { METERS_PER_DEGREE, metersBetween, type Point } from '@tallyrun/contract';
 import KDBush from 'kdbush';
-
-const METERS_PER_DEGREE = 111_195;
 
 /** Finds, among fixed points, those near another. */
 export class Nearby<Item extends Point & { reach?: number }> {

@@ -1,4 +1,4 @@
-import type { Point, Transport } from '@tallyrun/contract';
+import { inBatches, type Point, type Transport } from '@tallyrun/contract';
 import { estimateLeg } from './estimates';
 import type { Cost, ValhallaRequests } from './valhalla-requests';
 
@@ -12,11 +12,6 @@ export interface Matrix {
 
 type RoadCosts = (Cost | null | undefined)[][];
 
-const inBlocks = <Item>(items: Item[], size: number) =>
-  Array.from({ length: Math.ceil(items.length / size) }, (_, block) =>
-    items.slice(block * size, (block + 1) * size),
-  );
-
 /** One point off the map fails a whole request, so those are left out first. */
 export async function roadCosts(valhalla: ValhallaRequests, points: Point[]): Promise<RoadCosts> {
   const stops = points.map(({ lat, lng }, index) => ({
@@ -25,7 +20,7 @@ export async function roadCosts(valhalla: ValhallaRequests, points: Point[]): Pr
     index,
     row: [] as RoadCosts[number],
   }));
-  const blocks = inBlocks(await valhalla.nearRoads(stops), valhalla.engine.matrixSide);
+  const blocks = inBatches(await valhalla.nearRoads(stops), valhalla.engine.matrixSide);
   for (const sources of blocks) {
     for (const targets of blocks) {
       const costs = await valhalla.costs(sources, targets);

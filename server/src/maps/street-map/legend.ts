@@ -1,7 +1,7 @@
 import type { TileKinds } from '@tallyrun/contract';
 import type { Tags } from '../osm/osm-feature';
 
-export type Form = 'point' | 'line' | 'area';
+type Form = 'point' | 'line' | 'area';
 
 /** What something is drawn as, and from which zoom on. */
 export type Look = {

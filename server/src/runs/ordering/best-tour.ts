@@ -1,6 +1,6 @@
+import { Turn } from '../../platform/turns';
 import { LEAST_GAIN, LocalSearch } from './local-search';
 import { Tour, type Cost } from './tour';
-import { Turn } from './turn';
 
 const NEIGHBOURS = 10;
 const KICKS_PER_PLACE = 30;

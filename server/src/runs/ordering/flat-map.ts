@@ -1,6 +1,4 @@
-import type { Point } from '@tallyrun/contract';
-
-const METERS_PER_DEGREE = 111_195;
+import { METERS_PER_DEGREE, type Point } from '@tallyrun/contract';
 
 export interface Flat {
   x: number;

@@ -39,7 +39,13 @@ export function readPosition(cells: Cells): Point | null | 'unreadable' {
 }
 
 /** The parts of an address on one line, without those that its first part has said already. */
-export function readAddress({ address, houseNumber, secondLine, postcode, town }: Cells): string {
+export function readAddressLine({
+  address,
+  houseNumber,
+  secondLine,
+  postcode,
+  town,
+}: Cells): string {
   const street = address.replace(LIST_MARKER, '');
   if (!/[\p{L}\p{N}]/u.test(street)) return '';
   const said = ` ${foldText(street.replace(/^[^,]*/, ''))} `;

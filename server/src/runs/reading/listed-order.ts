@@ -7,7 +7,7 @@ import {
   type LineProblemCode,
   type ListedOrder,
 } from '@tallyrun/contract';
-import { readAddress, readAmount, readPaymentStatus, readPosition, type Cells } from './cells';
+import { readAddressLine, readAmount, readPaymentStatus, readPosition, type Cells } from './cells';
 import type { TextRecord } from './records';
 
 type LineFix = NonNullable<Body<'previewRun'>['fixes']>[number];
@@ -50,7 +50,7 @@ export function listedOrder(
   const pin = position === 'unreadable' ? null : position;
   const dialable = isPhone(cells.phone);
   const texts = {
-    address: fix?.address ?? readAddress(cells),
+    address: fix?.address ?? readAddressLine(cells),
     customerName: fix?.customerName ?? cells.customer,
     phone: dialable ? cells.phone : '',
     items: cells.items,

@@ -12,7 +12,7 @@ import { linesOf } from './records';
 import { readTable, type Table } from './table';
 
 /** Every line that is not empty is one of `headingLines` or one of `orderLines`. */
-export interface OrderList {
+interface OrderList {
   columns: ListColumn[];
   orders: ListedOrder[];
   headingLines: number[];

@@ -15,7 +15,7 @@ const UNSTORABLE = /[^\P{Cc}\t\n]|[\p{Cs}\u00ad\u200b\u200e\u200f\u202a-\u202e\u
 // The two ways in which exports keep a spreadsheet from reading text as a number.
 const KEPT_AS_TEXT = /^'(?=[\d+=@-])(.*)$|^="(.*)"$/;
 
-export const plainText = (text: string) =>
+export const storableText = (text: string) =>
   text.replace(/\r{1,2}\n|\r/g, '\n').replace(UNSTORABLE, '');
 
 function tidy(cells: string[]): string[] {

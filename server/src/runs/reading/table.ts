@@ -1,6 +1,6 @@
 import { foldText, LIMITS } from '@tallyrun/contract';
 import { meaningOfHeader } from './headers';
-import { NO_SEPARATOR, plainText, readRecords, type TextRecord } from './records';
+import { NO_SEPARATOR, storableText, readRecords, type TextRecord } from './records';
 
 export interface Table {
   header: string[] | null;
@@ -87,7 +87,7 @@ function isHeading(record: TextRecord, header: TextRecord | undefined): boolean 
 
 /** Finds the columns and the header of a pasted list or a CSV file. */
 export function readTable(typed: string): Table {
-  const text = plainText(typed);
+  const text = storableText(typed);
   const separator = separatorOf(text);
   const records = readRecords(text, separator, MOST_RECORDS);
   const header = headerAmong(records);

@@ -15,3 +15,17 @@ export class Turn {
     this.startedAt = performance.now();
   }
 }
+
+/** Like `map`, but lets other requests in along the way. */
+export async function mapInTurns<Item, Result>(
+  items: Item[],
+  convert: (item: Item) => Result,
+): Promise<Result[]> {
+  const turn = new Turn();
+  const results: Result[] = [];
+  for (const item of items) {
+    results.push(convert(item));
+    if (turn.isOver) await turn.next();
+  }
+  return results;
+}
