@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { serverNow } from '@/services/server-clock';
+import { useFormat } from './account.hooks';
 
 const TICK_MS = 15_000;
 
@@ -12,6 +13,9 @@ export function useNow(): string {
   }, []);
   return now;
 }
+
+/** The company's date. It turns over at the company's midnight. */
+export const useCompanyDate = () => useFormat().dateOf(useNow());
 
 /** A value once it has stopped changing, for searching as the user types. */
 export function useSettled<Value>(value: Value, delayMs = 200): Value {

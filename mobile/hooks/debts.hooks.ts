@@ -1,4 +1,4 @@
-import { foldText, type Debtor, type MoneyRow } from '@tallyrun/contract';
+import { type Debtor, mentions, type MoneyRow } from '@tallyrun/contract';
 import { keepPreviousData } from '@tanstack/react-query';
 import { debtsApi } from '@/services/debts.api';
 import { ordersApi } from '@/services/orders.api';
@@ -47,7 +47,7 @@ export function useCustomerSearch(typed: string): LoadableList<{ items: Shown<De
     placeholderData: keepPreviousData,
   });
   const holdsWords = ({ name, phone, address }: Debtor) =>
-    foldText(`${name} ${phone ?? ''} ${address}`).includes(foldText(words));
+    mentions(`${name} ${phone ?? ''} ${address}`, words);
   if (!online)
     return { ...known, data: known.data && { items: known.data.items.filter(holdsWords) } };
 
@@ -58,7 +58,7 @@ export function useCustomerSearch(typed: string): LoadableList<{ items: Shown<De
   return { ...list, data: data && { items } };
 }
 
-export interface CustomerAccount {
+interface CustomerAccount {
   customer: Shown<Debtor>;
   items: Shown<MoneyRow>[];
   /** False while the phone has the balance but only its own recent part of the history. */

@@ -7,7 +7,7 @@ import {
   withFeesFolded,
   type LedgerFilter,
 } from '@/services/previews/ledger';
-import { useWorkplace } from './account.hooks';
+import { useFormat, useWorkplace } from './account.hooks';
 import { useWrite } from './author.hooks';
 import { useIsQueued } from './outbox.hooks';
 import { usePages, useRead } from './read.hooks';
@@ -21,7 +21,7 @@ export function useLedger(filter: LedgerFilter = {}) {
 }
 
 export function useLedgerTotals(filter: LedgerFilter) {
-  const { format } = useWorkplace();
+  const format = useFormat();
   const { data, writes } = useRead(ledgerApi.totals(filter));
   const queued = previewedRows(writes).filter((row) => isFoundBy(filter, row, format));
   return data && totalsAfter(data, queued);

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { previewedRows } from '@/services/outbox/preview';
 import { todayApi } from '@/services/today.api';
 import { useFormat } from './account.hooks';
-import { useNow } from './clock.hooks';
+import { useCompanyDate } from './clock.hooks';
 import { useRead, type Loadable } from './read.hooks';
 
 const FRESH_DAY: Totals = { income: 0, expenses: 0, earnings: 0, profit: 0 };
@@ -17,7 +17,7 @@ export interface WorkerDay extends Totals {
 /** The worker's money on the company's day, queued work included. It turns over at midnight, online or not. */
 export function useToday(): Loadable<WorkerDay> {
   const format = useFormat();
-  const clockDate = format.dateOf(useNow());
+  const clockDate = useCompanyDate();
   const { data: saved, writes, error, refetch } = useRead(todayApi.today());
   const outdated = saved !== undefined && saved.day.date < clockDate;
   useEffect(() => {

@@ -8,7 +8,7 @@ import { rowsFor } from './outbox/preview-rows';
 import { settledDebtor } from './previews/debts';
 import { readPages, readWhole } from './reads';
 
-export type Contact = Pick<Debtor, 'name' | 'phone' | 'address'>;
+type Contact = Pick<Debtor, 'name' | 'phone' | 'address'>;
 
 /** Brings a customer into lists that have not loaded them. */
 const mention = (customer: Shown<Debtor>): RecordChange<'customer'> => ({

@@ -11,7 +11,7 @@ import type { LedgerFilter } from './previews/ledger';
 import { read, readPages } from './reads';
 import { serverNow } from './server-clock';
 
-export interface TypedEntry extends Pick<
+interface TypedEntry extends Pick<
   Body<'addEntry'>,
   'type' | 'category' | 'amount' | 'method' | 'note' | 'vehicleId'
 > {

@@ -2,7 +2,7 @@ import {
   ACTIVE_STATUSES,
   add,
   effectOf,
-  foldText,
+  mentions,
   type Order,
   type OrderCounts,
   type OrderDetail,
@@ -77,7 +77,7 @@ export function previewedOrders(
 ): Shown<Order>[] {
   const found = new Set(orders.map((order) => order.id));
   const matchesSearch = ({ id, address, customer }: Order) =>
-    found.has(id) || foldText(`${address} ${customer?.name ?? ''}`).includes(foldText(q));
+    found.has(id) || mentions(`${address} ${customer?.name ?? ''}`, q);
   return previewedList(writes, 'order', orders).filter(
     (order) =>
       isInView(order, status) &&

@@ -11,7 +11,7 @@ const EXPORTS = {
   handoffs: 'exportHandoffs',
   debts: 'exportDebts',
 } as const;
-export type Spreadsheet = keyof typeof EXPORTS;
+type Spreadsheet = keyof typeof EXPORTS;
 
 export const reportsApi = {
   summary: (dates: Dates) => read('getReport', { query: dates }),

@@ -11,7 +11,7 @@ import { serverNow } from './server-clock';
 
 export type UpkeepKind = 'service' | 'insurance';
 
-export interface Upkeep {
+interface Upkeep {
   kind: UpkeepKind;
   cost: Pick<Body<'recordService'>, 'amount' | 'method' | 'note'>;
   receiptFile: string | null | undefined;

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/constants/theme';
 
-export interface Question<Choice extends string = string> {
+interface Question<Choice extends string = string> {
   title: string;
   message?: string;
   tone?: Tone;

@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import type { TFunction } from 'i18next';
 import { serverNow } from '@/services/server-clock';
 
-export interface FormatSettings {
+interface FormatSettings {
   locale: string;
   currency: string;
   timezone: string;

@@ -8,3 +8,6 @@ export function foldText(text: string): string {
     .replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ')
     .trim();
 }
+
+/** Whether a search for `typed` finds the text. */
+export const mentions = (text: string, typed: string) => foldText(text).includes(foldText(typed));

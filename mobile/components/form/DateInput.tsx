@@ -6,6 +6,7 @@ import { Platform, View } from 'react-native';
 import { Button, FILL, IconButton, Inline, Sheet } from '@/components/ui';
 import { useFormat } from '@/hooks/account.hooks';
 import { useColors, useScheme } from '@/hooks/theme.hooks';
+import { isoDate } from '@/utils/iso-date';
 import type { DateInputProps } from './date-input';
 import { SelectBox } from './Select';
 
@@ -18,7 +19,7 @@ export function DateInput({ label, value, onChange, optional, invalid }: DateInp
 
   function finish(date: Date | undefined) {
     setPicking(null);
-    if (date) onChange(dayjs(date).format('YYYY-MM-DD'));
+    if (date) onChange(isoDate(dayjs(date)));
   }
 
   function open() {

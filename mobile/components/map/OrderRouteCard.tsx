@@ -1,4 +1,4 @@
-import { pinOf, type Order, type OrderStatus, type Point } from '@tallyrun/contract';
+import { isUnfinished, type Order, pinOf, type Point } from '@tallyrun/contract';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/account.hooks';
 import { useOrderRoute } from '@/hooks/maps.hooks';
@@ -7,12 +7,10 @@ import { pointOf } from './camera';
 import { StreetMap } from './StreetMap';
 import type { MapMarker } from './surface';
 
-const STILL_TO_REACH: OrderStatus[] = ['draft', 'open', 'assigned', 'picked_up'];
-
 function RouteMap({ order, pin }: { order: Order; pin: Point }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const ahead = STILL_TO_REACH.includes(order.status);
+  const ahead = isUnfinished(order);
   const position = usePositionStore((store) => (ahead ? store.position : null));
   const route = useOrderRoute(order.id, pin, position, ahead);
 

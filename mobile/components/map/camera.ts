@@ -1,4 +1,5 @@
 import type { Bounds, LngLat, Point } from '@tallyrun/contract';
+import { clamp } from '@/utils/clamp';
 
 export interface Camera extends Point {
   zoom: number;
@@ -21,8 +22,6 @@ const WORLD = 512;
 /** Keeps markers clear of the edges, and of the caption above. */
 const MARGIN = { side: 40, top: 64, bottom: 40 };
 const RADIANS = Math.PI / 180;
-
-const clamp = (value: number, low: number, high: number) => Math.max(low, Math.min(high, value));
 
 export const pointOf = ([lng, lat]: LngLat): Point => ({ lat, lng });
 

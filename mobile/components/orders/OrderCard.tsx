@@ -1,4 +1,4 @@
-import { UNFINISHED_STATUSES, type Order } from '@tallyrun/contract';
+import { isUnfinished, type Order } from '@tallyrun/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +26,7 @@ export function OrderCard({ order, selection, children }: OrderCardProps) {
   const styles = useStyles();
   const { format, isOwner } = useWorkplace();
   const { status, runName, stop } = order;
-  const hasMoney = status === 'delivered' || UNFINISHED_STATUSES.includes(status);
+  const hasMoney = status === 'delivered' || isUnfinished(order);
   return (
     <Card style={[styles.card, selection?.checked && styles.checked]}>
       <Touchable

@@ -20,6 +20,9 @@ interface WorkerPickerProps {
   onClose: () => void;
 }
 
+export const onShiftFirst = (a: Member, b: Member) =>
+  Number(b.shift !== null) - Number(a.shift !== null);
+
 const optionFor = (t: TFunction, worker: Member): Option<string> => ({
   value: worker.id,
   label: worker.name,
@@ -49,7 +52,7 @@ export function WorkerPicker({ load, value, onPick, onClose }: WorkerPickerProps
   const { t } = useTranslation();
   const workers = (useWorkers().data?.items ?? [])
     .filter((worker) => worker.status !== 'former')
-    .sort((a, b) => Number(b.shift !== null) - Number(a.shift !== null));
+    .sort(onShiftFirst);
 
   async function pick(id: string | null) {
     const worker = workers.find((candidate) => candidate.id === id);

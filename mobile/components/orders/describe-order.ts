@@ -1,5 +1,6 @@
 import { allows, type Order, type OrderAction } from '@tallyrun/contract';
 import type { TFunction } from 'i18next';
+import type { Assignee } from '@/services/dispatch.api';
 import { dotted, type Format } from '@/utils/format';
 
 export const orderName = (t: TFunction, { number }: Pick<Order, 'number'>) =>
@@ -22,3 +23,7 @@ export function lockOf(t: TFunction, order: Order, action: OrderAction): string 
   if (allows(order, action)) return null;
   return order.held ? t('orders.locks.delivery_held') : t(`orders.statuses.${order.status}`);
 }
+
+/** Says that orders went to a worker, or with null to the pool. */
+export const sentTo = (t: TFunction, to: Assignee, count = 1) =>
+  t(to ? 'orders.done.assign' : 'orders.done.pool', { count, name: to?.name });

@@ -1,12 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { Animated, Dimensions, StyleSheet } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { clamp } from '@/utils/clamp';
 
 const TAP_ZOOM = 2.5;
 const MOST_ZOOM = 6;
-
-const clamp = (value: number, least: number, most: number) =>
-  Math.min(most, Math.max(least, value));
 
 function createZoom() {
   const scale = new Animated.Value(1);

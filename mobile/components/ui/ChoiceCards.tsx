@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/theme.hooks';
@@ -9,19 +8,13 @@ import type { ChooserProps } from './option';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface ChoiceCardsProps<Value> extends ChooserProps<Value> {
-  /** In place of an option's icon. */
-  pictureOf?: (value: Value) => ReactNode;
-}
-
 /** An either/or choice as large cards. */
 export function ChoiceCards<Value extends string>({
   label,
   options,
   value,
   onChange,
-  pictureOf,
-}: ChoiceCardsProps<Value>) {
+}: ChooserProps<Value>) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -37,7 +30,7 @@ export function ChoiceCards<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.card, chosen && styles.chosen, option.disabled && styles.disabled]}
           >
-            {pictureOf?.(option.value) ?? (option.icon && <IconBadge icon={option.icon} />)}
+            {option.icon && <IconBadge icon={option.icon} />}
             <View style={FILL}>
               <Text variant="cardTitle" color={option.disabled ? 'neutral' : 'strong'}>
                 {option.label}

@@ -1,4 +1,4 @@
-import { foldText } from '@tallyrun/contract';
+import { mentions } from '@tallyrun/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
@@ -23,7 +23,7 @@ export function PickerSheet<Value>({
   const [typed, setTyped] = useState('');
   const searchable = options.length >= SEARCH_FROM;
   const found = options.filter((option) =>
-    foldText(`${option.label} ${option.detail ?? ''}`).includes(foldText(typed)),
+    mentions(`${option.label} ${option.detail ?? ''}`, typed),
   );
 
   function choose(chosen: Value) {

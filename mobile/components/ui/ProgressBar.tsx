@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '@/constants/theme';
 import { useColors } from '@/hooks/theme.hooks';
+import { clamp } from '@/utils/clamp';
 
 interface ProgressBarProps {
   label: string;
@@ -17,7 +18,7 @@ export function ProgressBar({
   track = 'neutralTint',
 }: ProgressBarProps) {
   const colors = useColors();
-  const percent = Math.round(Math.min(1, Math.max(0, share || 0)) * 100);
+  const percent = Math.round(clamp(share || 0, 0, 1) * 100);
   return (
     <View
       role="progressbar"

@@ -9,7 +9,7 @@ import { IconButton } from './IconButton';
 import { FILL, Inline } from './Inline';
 import { Text } from './Text';
 
-export interface SheetProps {
+interface SheetProps {
   title: string;
   onClose: () => void;
   children: ReactNode;

@@ -1,3 +1,5 @@
+import { clamp } from '@/utils/clamp';
+
 const STEPS_WANTED = 4;
 const FILLED_SHARE = 0.7;
 const WIDEST_BAR = 48;
@@ -33,7 +35,7 @@ export function plotOf(ticks: number[], barCount: number, width: number, height:
   return {
     slot,
     y,
-    barAt: (x: number) => Math.max(0, Math.min(barCount - 1, Math.floor(x / slot))),
+    barAt: (x: number) => clamp(Math.floor(x / slot), 0, barCount - 1),
     outline: (index: number, [low, high]: [number, number]) =>
       `M${(index + 0.5) * slot - thickness / 2} ${y(low)}V${y(high)}h${thickness}V${y(low)}z`,
   };

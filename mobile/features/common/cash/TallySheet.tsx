@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, FILL, IconButton, Inline, InputBox, Sheet, SumLine, Text } from '@/components/ui';
 import { useFormat, useWorkplace } from '@/hooks/account.hooks';
+import { clamp } from '@/utils/clamp';
 import { denominationsOf } from '@/utils/denominations';
 
 const MOST_PIECES = 9999;
@@ -64,7 +65,7 @@ function PileCounter({ value, pieces, onChange }: Pile & { onChange: (pieces: nu
   const { t } = useTranslation();
   const format = useFormat();
   const amount = format.money(value);
-  const step = (by: number) => onChange(Math.min(MOST_PIECES, Math.max(0, pieces + by)));
+  const step = (by: number) => onChange(clamp(pieces + by, 0, MOST_PIECES));
   return (
     <Inline gap={4} style={styles.pile}>
       <View style={FILL}>

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { DateInput, FieldFrame } from '@/components/form';
 import { Button, Chip, Chips, Sheet } from '@/components/ui';
 import { useFormat } from '@/hooks/account.hooks';
-import { useNow } from '@/hooks/clock.hooks';
+import { useCompanyDate } from '@/hooks/clock.hooks';
 import { firstOfLast, RECENT_DAYS, useLedgerFilter } from './ledger-filter';
 
 const recentPeriods = (t: TFunction, today: string) =>
@@ -18,7 +18,7 @@ const recentPeriods = (t: TFunction, today: string) =>
 export function PeriodChip() {
   const { t } = useTranslation();
   const format = useFormat();
-  const today = format.dateOf(useNow());
+  const today = useCompanyDate();
   const [open, setOpen] = useState(false);
   const filter = useLedgerFilter();
   // A link can hold anything.

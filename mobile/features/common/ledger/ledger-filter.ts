@@ -1,18 +1,16 @@
 import { ENTRY_TYPES } from '@tallyrun/contract';
 import dayjs from 'dayjs';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useFormat } from '@/hooks/account.hooks';
-import { useNow } from '@/hooks/clock.hooks';
+import { useCompanyDate } from '@/hooks/clock.hooks';
 import type { LedgerFilter } from '@/services/previews/ledger';
+import { isoDate } from '@/utils/iso-date';
 
 /** The periods on offer, as days up to today. */
 export const RECENT_DAYS = [1, 7, 30, 365];
 const USUAL_DAYS = 30;
 
 export const firstOfLast = (days: number, today: string) =>
-  dayjs(today)
-    .subtract(days - 1, 'day')
-    .format('YYYY-MM-DD');
+  isoDate(dayjs(today).subtract(days - 1, 'day'));
 
 const NARROWING = ['vehicleId', 'type', 'category', 'from', 'to', 'noReceipt'];
 
@@ -27,7 +25,7 @@ export const clearNarrowing = () =>
 
 /** The filter lives in the link, so that any total elsewhere can open the rows behind it. */
 export function useLedgerFilter(): LedgerFilter {
-  const today = useFormat().dateOf(useNow());
+  const today = useCompanyDate();
   const { memberId, shiftId, vehicleId, type, category, from, to, noReceipt } =
     useLocalSearchParams<Partial<Record<keyof LedgerFilter, string>>>();
   return {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ContactButtons } from '@/components/ContactButtons';
 import { reasonOf } from '@/components/orders/describe-order';
 import { IconButton, Row, RowGroup } from '@/components/ui';
-import { useWorkplace } from '@/hooks/account.hooks';
+import { useFormat, useWorkplace } from '@/hooks/account.hooks';
 import { navigateTo } from '@/utils/reach';
 
 /** Where it goes, to whom, what it is, and what it is linked to. */
@@ -93,7 +93,7 @@ interface CustomerRowProps {
 
 function CustomerRow({ order, customer: { id, name, phone } }: CustomerRowProps) {
   const { t } = useTranslation();
-  const { format } = useWorkplace();
+  const format = useFormat();
   const balance = order.customerBalance;
 
   function standing() {

@@ -1,4 +1,4 @@
-import { UNFINISHED_STATUSES, type OrderDetail } from '@tallyrun/contract';
+import { isUnfinished, type OrderDetail } from '@tallyrun/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { describeRow, methodWord } from '@/components/money/describe-row';
@@ -11,7 +11,7 @@ import { dotted } from '@/utils/format';
 export function OrderAmounts({ order }: { order: OrderDetail }) {
   const { t } = useTranslation();
   const { format, isOwner } = useWorkplace();
-  const { correction, status } = order;
+  const { correction } = order;
   const { amountToCollect, collectedAmount, courierFee } = correction ?? order;
   const due = format.money(amountToCollect);
   const delivered = collectedAmount !== null;
@@ -31,7 +31,7 @@ export function OrderAmounts({ order }: { order: OrderDetail }) {
   }
 
   // Refusals and cancellations make no fee and no debt.
-  if (!delivered && !UNFINISHED_STATUSES.includes(status)) return null;
+  if (!delivered && !isUnfinished(order)) return null;
   const earning = t(delivered ? 'order.youEarned' : 'orders.youEarn');
   return (
     <>

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { orderName } from '@/components/orders/describe-order';
+import { orderName, sentTo } from '@/components/orders/describe-order';
 import { OrderStatusPill } from '@/components/orders/OrderStatusPill';
 import { WorkerPicker } from '@/components/orders/WorkerPicker';
 import { DetailHeader, Loaded, PendingPill, Screen } from '@/components/ui';
@@ -64,7 +64,7 @@ function OwnerView(view: OrderViewProps) {
 
   async function assign(to: Assignee) {
     await dispatch.assign(order, to);
-    toast(t(to ? 'orders.done.assign' : 'orders.done.pool', { count: 1, name: to?.name }));
+    toast(sentTo(t, to));
   }
 
   return (

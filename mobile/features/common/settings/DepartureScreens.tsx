@@ -13,7 +13,7 @@ import {
   SectionTitle,
   type RowProps,
 } from '@/components/ui';
-import { useWorkplace } from '@/hooks/account.hooks';
+import { useFormat, useWorkplace } from '@/hooks/account.hooks';
 import { useMember } from '@/hooks/members.hooks';
 import { useOutboxCounts } from '@/hooks/outbox.hooks';
 import { useDepart, type Way } from './depart';
@@ -36,7 +36,7 @@ function DepartureScreen({ way }: { way: Way }) {
 
 function Departure({ way, worker }: { way: Way; worker: Member }) {
   const { t } = useTranslation();
-  const { format } = useWorkplace();
+  const format = useFormat();
   const { unsent } = useOutboxCounts();
   const depart = useDepart(way);
   const left = leftInHand(worker);

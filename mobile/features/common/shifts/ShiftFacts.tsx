@@ -5,7 +5,7 @@ import { Row, RowGroup } from '@/components/ui';
 import { useWorkplace } from '@/hooks/account.hooks';
 import type { ShownShift } from '@/services/previews/shifts';
 import { dotted } from '@/utils/format';
-import { hoursOf, readingsOf } from './describe-shift';
+import { timeSpanOf, readingsOf } from './describe-shift';
 
 /** When a shift ran, and on what. */
 export function ShiftFacts({ shift }: { shift: ShownShift }) {
@@ -16,7 +16,7 @@ export function ShiftFacts({ shift }: { shift: ShownShift }) {
     <RowGroup>
       <Row
         icon="clock"
-        title={hoursOf(t, format, shift)}
+        title={timeSpanOf(t, format, shift)}
         detail={format.day(shift.startedAt)}
         value={summary ? format.duration(summary.hours * 3600) : undefined}
       />

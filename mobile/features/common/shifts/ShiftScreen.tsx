@@ -51,7 +51,7 @@ export function ShiftScreen() {
                 />
               )}
             </ScrollBody>
-            <NextStep shift={shift} />
+            <ShiftActions shift={shift} />
           </>
         )}
       </Loaded>
@@ -92,7 +92,7 @@ function ShiftRemarks({ shift }: { shift: ShownShift }) {
   );
 }
 
-function NextStep({ shift: { id, status, odoStart, pending } }: { shift: ShownShift }) {
+function ShiftActions({ shift: { id, status, odoStart, pending } }: { shift: ShownShift }) {
   const { t } = useTranslation();
   const { isOwner } = useWorkplace();
   if (status === 'open') {

@@ -7,7 +7,7 @@ import { useWorkplace } from '@/hooks/account.hooks';
 import { useShifts } from '@/hooks/shifts.hooks';
 import type { ShownShift } from '@/services/previews/shifts';
 import { dotted } from '@/utils/format';
-import { hoursOf } from './describe-shift';
+import { timeSpanOf } from './describe-shift';
 import { ShiftPill } from './ShiftPill';
 
 const VIEWS = ['all', 'open', 'closed'] as const;
@@ -59,7 +59,7 @@ function ShiftRow({ shift }: { shift: ShownShift }) {
   const { t } = useTranslation();
   const { format, isOwner } = useWorkplace();
   const { summary } = shift;
-  const hours = hoursOf(t, format, shift);
+  const hours = timeSpanOf(t, format, shift);
   const setting = dotted(isOwner && hours, shift.vehiclePlate ?? t('transports.foot'));
   const work =
     summary &&

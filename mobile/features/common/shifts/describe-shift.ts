@@ -2,7 +2,7 @@ import type { Shift } from '@tallyrun/contract';
 import type { TFunction } from 'i18next';
 import type { Format } from '@/utils/format';
 
-export function hoursOf(t: TFunction, format: Format, { startedAt, endedAt }: Shift): string {
+export function timeSpanOf(t: TFunction, format: Format, { startedAt, endedAt }: Shift): string {
   const from = format.time(startedAt);
   if (endedAt === null) return t('shifts.since', { time: from });
   const sameDay = format.dateOf(endedAt) === format.dateOf(startedAt);

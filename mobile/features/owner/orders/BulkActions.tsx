@@ -2,6 +2,7 @@ import { allows, type Order } from '@tallyrun/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { sentTo } from '@/components/orders/describe-order';
 import { WorkerPicker } from '@/components/orders/WorkerPicker';
 import { ActionBar, Button, FILL, Inline, Text } from '@/components/ui';
 import { READABLE, SPACE } from '@/constants/theme';
@@ -37,8 +38,7 @@ export function BulkActions({ orders, listed, onSelectListed, onActed }: BulkAct
 
   async function assign(to: Assignee) {
     await dispatch.assignMany(assignable, to);
-    const values = { count: assignable.length, name: to?.name };
-    finish(t(to ? 'orders.done.assign' : 'orders.done.pool', values), assignable);
+    finish(sentTo(t, to, assignable.length), assignable);
   }
 
   async function cancel() {

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AssigneeField } from '@/components/orders/AssigneeField';
+import { sentTo } from '@/components/orders/describe-order';
 import { ActionBar, DetailHeader, Screen, Segments } from '@/components/ui';
 import { useDraftForm } from '@/hooks/form.hooks';
 import { useMapSource } from '@/hooks/maps.hooks';
@@ -56,8 +57,7 @@ function NewOrderForm() {
         router.replace(`/order/${origin.id}`);
         return;
       }
-      const sent = assignee ? 'orders.done.assign' : 'orders.done.pool';
-      toast(draft ? t('orderEditor.draftSaved') : t(sent, { count: 1, name: assignee?.name }));
+      toast(draft ? t('orderEditor.draftSaved') : sentTo(t, assignee));
       goBack();
     });
 

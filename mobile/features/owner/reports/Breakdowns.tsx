@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { categoryIcon, categoryName, ENTRY_TONES } from '@/components/money/describe-row';
 import { Avatar, Button, ProgressBar, Row, RowGroup, SectionTitle, Text } from '@/components/ui';
-import { useWorkplace } from '@/hooks/account.hooks';
+import { useFormat } from '@/hooks/account.hooks';
 import type { Dates } from '@/services/reports.api';
 import { dotted } from '@/utils/format';
 
@@ -41,7 +41,7 @@ function Breakdown<Item>({ title, items, children }: BreakdownProps<Item>) {
 /** What a profit is made of. */
 function Parts({ totals, differences = 0 }: { totals: Totals; differences?: number }) {
   const { t } = useTranslation();
-  const { format } = useWorkplace();
+  const format = useFormat();
   const parts = (['income', 'expenses', 'earnings'] as const).map(
     (part) => `${t(`reports.${part}`)}\u00a0${format.money(totals[part])}`,
   );
@@ -62,7 +62,7 @@ export const openLedger = (
 
 export function Breakdowns({ report, dates }: { report: Report; dates: Dates }) {
   const { t } = useTranslation();
-  const { format } = useWorkplace();
+  const format = useFormat();
   const refused = sumOf(report.refusals, ({ count }) => count);
   const wholes = { expense: report.totals.expenses, income: report.totals.income };
   return (

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { DateInput } from '@/components/form';
 import { Chips, DetailHeader, EmptyState, FILL, Inline, Screen } from '@/components/ui';
 import { useFormat } from '@/hooks/account.hooks';
-import { useNow } from '@/hooks/clock.hooks';
+import { useCompanyDate } from '@/hooks/clock.hooks';
 import type { Dates } from '@/services/reports.api';
 import { ReportBody } from './ReportBody';
 import { datesOf, SPANS, type Span } from './spans';
@@ -14,7 +14,7 @@ import { datesOf, SPANS, type Span } from './spans';
 export function ReportsScreen() {
   const { t } = useTranslation();
   const format = useFormat();
-  const today = format.dateOf(useNow());
+  const today = useCompanyDate();
   const linked = useLocalSearchParams().span;
   const [choice, setChoice] = useState<Span | Dates>(
     SPANS.find((span) => span === linked) ?? 'week',

@@ -1,5 +1,6 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import type { Dates } from '@/services/reports.api';
+import { isoDate } from '@/utils/iso-date';
 
 const SPAN_DATES = {
   today: (today) => [today, today],
@@ -17,5 +18,5 @@ export const SPANS = Object.keys(SPAN_DATES) as Span[];
 
 export function datesOf(span: Span, today: string): Dates {
   const [from, to] = SPAN_DATES[span](dayjs(today));
-  return { from: from.format('YYYY-MM-DD'), to: to.format('YYYY-MM-DD') };
+  return { from: isoDate(from), to: isoDate(to) };
 }

@@ -2,6 +2,7 @@ import { MOST_RUN_PARTS, type Member, type RunStop } from '@tallyrun/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
+import { onShiftFirst } from '@/components/orders/WorkerPicker';
 import { Button, Notice, Sheet, SwitchRow, Text } from '@/components/ui';
 import { dotted, sentences } from '@/utils/format';
 
@@ -17,9 +18,7 @@ interface SplitSheetProps {
 export function SplitSheet({ stops, workers, firstId, onSplit, onClose }: SplitSheetProps) {
   const { t } = useTranslation();
   const [ids, setIds] = useState([firstId]);
-  const available = workers
-    .filter((worker) => worker.status === 'active')
-    .sort((a, b) => Number(b.shift !== null) - Number(a.shift !== null));
+  const available = workers.filter((worker) => worker.status === 'active').sort(onShiftFirst);
   const chosen = available.filter((worker) => ids.includes(worker.id));
   const each = Math.ceil(stops.length / Math.max(2, chosen.length));
   const tooMany = chosen.length > Math.min(stops.length, MOST_RUN_PARTS);

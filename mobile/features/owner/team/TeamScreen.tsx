@@ -1,4 +1,4 @@
-import { foldText, isOverCashLimit, type Member } from '@tallyrun/contract';
+import { isOverCashLimit, type Member, mentions } from '@tallyrun/contract';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,7 +29,7 @@ export function TeamScreen() {
   const everyone = workers.data?.items ?? [];
   const rank = (worker: Member) => STANDINGS.indexOf(standingOf(worker));
   const items = everyone
-    .filter(({ name }) => foldText(name).includes(foldText(typed)))
+    .filter(({ name }) => mentions(name, typed))
     .sort((a, b) => rank(a) - rank(b));
   const count = everyone.filter(({ status }) => status !== 'former').length;
   const invite = {

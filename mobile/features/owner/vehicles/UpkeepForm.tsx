@@ -10,9 +10,10 @@ import { useRecordUpkeep } from '@/hooks/vehicles.hooks';
 import type { UpkeepKind } from '@/services/vehicles.api';
 import { toast } from '@/stores/feedback.store';
 import { goBack } from '@/utils/go-back';
+import { isoDate } from '@/utils/iso-date';
 import { InsuranceField, ServiceFields } from './ReminderFields';
 
-const yearAfter = (date: string) => dayjs(date).add(1, 'year').format('YYYY-MM-DD');
+const yearAfter = (date: string) => isoDate(dayjs(date).add(1, 'year'));
 
 /** Books a service or an insurance premium, and sets when the next is due. */
 export function UpkeepForm({ vehicle, kind }: { vehicle: Vehicle; kind: UpkeepKind }) {

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { UpkeepKind } from '@/services/vehicles.api';
 import { dotted, type Format } from '@/utils/format';
 
-export interface DescribedDue {
+interface DescribedDue {
   kind: UpkeepKind;
   /** Such as "Due in 9 days" or "120 km overdue". */
   when: string;

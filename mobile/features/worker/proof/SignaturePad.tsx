@@ -6,13 +6,14 @@ import { Signature } from '@/components/orders/Signature';
 import { Button, FILL, Inline, Sheet, Text } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/theme.hooks';
+import { clamp } from '@/utils/clamp';
 
 interface SignaturePadProps {
   onSigned: (path: string) => void;
   onClose: () => void;
 }
 
-const within = (most: number, value: number) => Math.round(Math.min(most, Math.max(0, value)));
+const within = (most: number, value: number) => Math.round(clamp(value, 0, most));
 
 // Without these a browser takes the stroke for scrolling, or for selecting text.
 const OWNS_THE_TOUCH: object = { touchAction: 'none', userSelect: 'none' };
