@@ -21,6 +21,8 @@ export default defineConfig({
     timezoneId: 'Europe/Berlin',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
+    // It stores the whole app, which only the tests that reload offline need.
+    serviceWorkers: 'block',
     launchOptions: {
       executablePath,
       args: ['--use-fake-device-for-media-stream', '--disable-quic'],

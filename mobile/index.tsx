@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { Root } from './Root';
+import { keepAppSaved } from './services/app-shell';
 import { provideDevice } from './services/device';
 import { createCrashReporter } from './services/phone/crashes';
 import { locationSource } from './services/phone/location';
@@ -11,4 +12,5 @@ provideDevice({
   location: locationSource(takeReading),
   notifier: createNotifier(),
 });
+keepAppSaved();
 registerRootComponent(Root);
