@@ -41,7 +41,7 @@ test('field case 13: the card shows a shortage, and removing its worker says wha
   });
   const page = await open(owner, `/member/${ana.id}`);
 
-  await expect(button(page, /Total shortage.*−€10.00/)).toBeVisible();
+  await expect(button(page, /Total shortage/)).toContainText('−€10.00');
   await tap(page, 'Remove from the team');
   await expect(text(page, 'The €20.00 they hold is written off')).toBeVisible();
   await tap(page, 'Remove');

@@ -8,6 +8,8 @@ const light = {
   outline: '#94A3B8',
   /** Behind segments and blocked actions. */
   well: '#E2E8F0',
+  /** What stands out of a well. */
+  raised: '#FFFFFF',
   strong: '#0F172A',
   text: '#1E293B',
   muted: '#64748B',
@@ -57,6 +59,7 @@ const dark: Palette = {
   divider: '#1E293B',
   outline: '#64748B',
   well: '#27344B',
+  raised: '#4A5B78',
   strong: '#F8FAFC',
   text: '#E2E8F0',
   muted: '#9AA9BF',

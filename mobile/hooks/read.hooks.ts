@@ -35,7 +35,7 @@ const useWritesAfter = (sentUpTo = 0) =>
   useOutboxStore(useShallow(({ items }) => writesAfter(items, sentUpTo)));
 
 /** A covered screen stays mounted. Its reads rest, and catch up when it shows again. */
-function useIsShowing(): boolean {
+export function useIsShowing(): boolean {
   const screen = use(NavigationContext);
   const subscribe = (notify: () => void) => {
     const stops = [screen?.addListener('focus', notify), screen?.addListener('blur', notify)];

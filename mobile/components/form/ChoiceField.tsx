@@ -22,8 +22,12 @@ export function ChoiceField<Values extends FieldValues>({
     value: field.value as string,
     onChange: field.onChange,
   };
+  const { error } = fieldState;
   return (
-    <FieldFrame {...frame} error={fieldState.error}>
+    <FieldFrame
+      {...frame}
+      error={error?.type === 'required' ? { ...error, type: 'not_allowed' } : error}
+    >
       {as === 'segments' && <Segments {...chooser} />}
       {as === 'chips' && <Chips wrap {...chooser} />}
       {as === 'cards' && <ChoiceCards {...chooser} />}

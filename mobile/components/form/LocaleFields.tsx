@@ -28,7 +28,7 @@ export function CurrencyField<Values extends FieldValues>(field: LocaleFieldProp
     ...names.keys(),
   ]).map((code) => ({
     value: code,
-    label: names.get(code) ?? code,
+    label: names.get(code)?.replace(/^./, (initial) => initial.toUpperCase()) ?? code,
     detail: code,
   }));
   return <ChoiceField {...field} as="sheet" label={t('onboarding.currency')} options={options} />;

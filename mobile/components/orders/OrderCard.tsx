@@ -43,7 +43,7 @@ export function OrderCard({ order, selection, children }: OrderCardProps) {
               size={22}
             />
           )}
-          <Text variant="cardTitle" color="strong" numberOfLines={2} style={FILL}>
+          <Text variant="cardTitle" color="strong" numberOfLines={3} style={FILL}>
             {order.address}
           </Text>
           <OrderStatusPill order={order} />

@@ -34,6 +34,7 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: SPACE.gutter,
     paddingVertical: SPACE.gap,
   },
-  other: { flex: 2 },
-  main: { flex: 3 },
+  // Each starts from the width of its label, so that neither wraps while both fit.
+  other: { flexGrow: 1, flexShrink: 1 },
+  main: { flexGrow: 3, flexShrink: 1 },
 }));

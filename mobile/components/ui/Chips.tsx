@@ -1,4 +1,5 @@
-import { ScrollView, View } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/theme.hooks';
 import { Icon, type IconName } from './Icon';
@@ -36,6 +37,13 @@ export function Chips<Value extends string>({
   wrap,
 }: ChooserProps<Value> & { wrap?: boolean }) {
   const styles = useStyles();
+  const strip = useRef<ScrollView>(null);
+  const room = Math.min(useWindowDimensions().width, SIZE.readable) - 2 * SPACE.gutter;
+  // A link can choose a chip that lies past the edge.
+  const reveal = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    if (layout.x + layout.width > room)
+      strip.current?.scrollTo({ x: layout.x - (room - layout.width) / 2, animated: false });
+  };
   const chips = (
     <View role="radiogroup" aria-label={label} style={[styles.group, wrap && styles.wrap]}>
       {options.map((option) => (
@@ -46,6 +54,7 @@ export function Chips<Value extends string>({
           chosen={option.value === value}
           icon={option.icon}
           label={option.count ? `${option.label} · ${option.count}` : option.label}
+          onLayout={(event) => option.value === value && reveal(event)}
           onPress={() => onChange(option.value)}
         />
       ))}
@@ -54,6 +63,7 @@ export function Chips<Value extends string>({
   if (wrap) return chips;
   return (
     <ScrollView
+      ref={strip}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

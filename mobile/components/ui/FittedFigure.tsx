@@ -10,15 +10,22 @@ const widthOf = (figure: string) =>
 /** The least room that keeps a figure on one line. */
 export const roomFor = (figure: string) => Math.ceil(widthOf(figure) * TYPE.small.fontSize);
 
+interface FittedFigureProps extends TextProps {
+  children: string;
+  /** Figures in boxes of the same width beside it, so that all get one size. */
+  peers?: string[];
+}
+
 /** A figure that shrinks to its box, because a cut-off amount is a wrong amount. */
 export function FittedFigure({
   variant = 'figure',
   children,
+  peers = [],
   ...props
-}: TextProps & { children: string }) {
+}: FittedFigureProps) {
   const [room, setRoom] = useState(Infinity);
   const { fontScale } = useWindowDimensions();
-  const fitting = Math.floor(room / fontScale / widthOf(children));
+  const fitting = Math.floor(room / fontScale / Math.max(...[children, ...peers].map(widthOf)));
   const fontSize = Math.max(
     TYPE.small.fontSize / fontScale,
     Math.min(TYPE[variant].fontSize, fitting),

@@ -8,6 +8,7 @@ import { themedStyles } from '@/hooks/theme.hooks';
 import { goBack } from '@/utils/go-back';
 import { IconButton } from './IconButton';
 import { FILL, Inline } from './Inline';
+import { PageTitle } from './PageTitle';
 import { Text } from './Text';
 
 interface HeaderProps {
@@ -33,6 +34,7 @@ function Header({
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: top }]}>
+      <PageTitle title={title} />
       <View style={[styles.content, !fullWidth && READABLE]}>
         <Inline style={styles.titleLine}>
           {start && <View style={styles.start}>{start}</View>}

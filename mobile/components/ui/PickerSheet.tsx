@@ -48,8 +48,7 @@ export function PickerSheet<Value>({
             title={item.label}
             detail={item.detail}
             icon={item.icon}
-            chevron={false}
-            pill={
+            mark={
               item.disabled ? (
                 <Icon name="lock" />
               ) : (

@@ -46,5 +46,5 @@ const useStyles = themedStyles((colors) => ({
   },
   target: { flex: 1, minHeight: SIZE.touch, paddingVertical: 4 },
   segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 4, borderRadius: 9 },
-  chosen: { backgroundColor: colors.card, boxShadow: `0 1px 3px ${colors.shadow}` },
+  chosen: { backgroundColor: colors.raised, boxShadow: `0 1px 3px ${colors.shadow}` },
 }));

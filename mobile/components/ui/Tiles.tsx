@@ -16,6 +16,8 @@ export interface Tile {
 /** Two or three tinted figures side by side. */
 export function Tiles({ tiles }: { tiles: Tile[] }) {
   const colors = useColors();
+  const figures = tiles.map(({ figure }) => figure);
+  const minWidth = Math.max(...figures.map(roomFor)) + 2 * SPACE.tight;
   return (
     <View style={styles.row}>
       {tiles.map(({ label, figure, tone, onPress }) => {
@@ -27,15 +29,9 @@ export function Tiles({ tiles }: { tiles: Tile[] }) {
             role={onPress ? 'button' : 'group'}
             aria-label={`${label}: ${figure}`}
             onPress={onPress}
-            style={[
-              styles.tile,
-              {
-                minWidth: roomFor(figure) + 2 * SPACE.tight,
-                backgroundColor: colors[tintOf(tone)],
-              },
-            ]}
+            style={[styles.tile, { minWidth, backgroundColor: colors[tintOf(tone)] }]}
           >
-            <FittedFigure color={tone} center>
+            <FittedFigure color={tone} center peers={figures}>
               {figure}
             </FittedFigure>
             <Text variant="tag" color={tone} center>

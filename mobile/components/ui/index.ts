@@ -20,6 +20,7 @@ export * from './Loaded';
 export * from './Logo';
 export * from './Notice';
 export * from './PagedList';
+export * from './PageTitle';
 export * from './PickerSheet';
 export * from './Pill';
 export * from './ProfileCard';

@@ -1,7 +1,7 @@
 export const handoff = {
   title: 'Hand-off',
   from: 'From {{name}}',
-  statuses: { pending: 'Pending', confirmed: 'Confirmed', cancelled: 'Cancelled' },
+  statuses: { pending: 'To count', confirmed: 'Confirmed', cancelled: 'Cancelled' },
   past: 'Hand-offs',
   pastDetail: 'Past counts and their differences',
   emptyTitle: 'No hand-offs yet',

@@ -88,7 +88,7 @@ export const corrections = {
     amount: 'Amount',
     collectedAmount: 'Amount collected',
     amountToCollect: 'Amount due',
-    courierFee: 'Courier’s fee',
+    courierFee: 'Courier fee',
     counted: 'Counted',
     expected: 'Expected',
     odoStart: 'Odometer at start',

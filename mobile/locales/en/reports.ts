@@ -44,6 +44,6 @@ export const reports = {
     orders: 'With customer, amounts and outcome',
     ledger: 'Income, expenses and earnings',
     handoffs: 'With shortages and overages',
-    debts: "Each customer's balance",
+    debts: 'Each customer’s balance',
   },
 };

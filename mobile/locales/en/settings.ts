@@ -14,15 +14,15 @@ export const company = {
   dailyGoal: 'Daily goal',
   dailyGoalHint: 'The profit that each courier aims for in a day. Leave it blank for none.',
   base: 'Base address',
-  baseHint: "Routes start here when a courier's position is unknown.",
+  baseHint: 'Routes start here when a courier’s position is unknown.',
   baseNeedsPin: 'Choose a suggestion or drop a pin, so that routes can start here.',
   close: 'Close the company',
   closeDetail: 'And delete your account',
   closeWarning:
     'Every order, entry, debt, photo and document is deleted, and so is your account. Your couriers lose access at once.',
   exportFirst: 'Take your records with you',
-  typeName: "Type the company's name to confirm",
-  nameFirst: "Type the company's name",
+  typeName: 'Type the company’s name to confirm',
+  nameFirst: 'Type the company’s name',
   closeAction: 'Delete everything',
 };
 

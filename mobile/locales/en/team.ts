@@ -20,7 +20,7 @@ export const team = {
   offline: 'Offline',
   locationOff: 'location off',
   lastSeen: 'Last seen {{ago}}',
-  left: 'No longer in the team',
+  left: 'No longer on the team',
   stillOwed: '{{amount}} to pay out',
   newcomers:
     'A new courier cannot claim orders or handle cash until you allow it. You get an alert when someone joins.',

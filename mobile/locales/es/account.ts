@@ -1,5 +1,5 @@
 export const signIn = {
-  tagline: 'Cada parada, entregada. Cada moneda, contada.',
+  tagline: 'Cada parada, entregada.\nCada moneda, contada.',
   title: 'Iniciar sesión',
   intro: 'Te enviamos un código. Registrarse es gratis.',
   channel: 'Enviar el código por',

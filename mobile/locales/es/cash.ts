@@ -25,7 +25,7 @@ export const earnings = {
   credited: 'Ganado',
   paid: 'Pagado',
   earned: '{{amount}} ganados',
-  toPay: '{{amount}} por pagarle',
+  toPay: '{{amount}} por pagar',
   payOut: 'Pagar',
   nothingOwed: 'No se debe nada',
   addBonus: 'Dar bono',

@@ -20,7 +20,7 @@ export const command = {
   noCouriers: 'Aún no hay repartidores',
   noCouriersHelp: 'Aquí verás el efectivo que lleva cada uno.',
   former: 'Ya no está en el equipo',
-  offShift: 'Fuera de turno',
+  offShift: 'Sin turno',
   locationOff: 'Ubicación desactivada',
   noPosition: 'Aún sin posición',
   located: 'Posición: {{ago}}',

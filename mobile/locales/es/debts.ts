@@ -18,8 +18,8 @@ export const debts = {
   noHistoryTitle: 'Aún no hay historial',
   noHistory: 'Aquí aparecen las entregas y los pagos.',
   noOwnHistory: 'Aquí aparecen tus entregas a este cliente y lo que te pague.',
-  historyNotSaved: 'Su historial no está en este móvil',
-  olderLater: 'El historial anterior aparece cuando este móvil se sincronice.',
+  historyNotSaved: 'Su historial no está en este teléfono',
+  olderLater: 'El historial anterior aparece cuando este teléfono se sincronice.',
 
   recordPayment: 'Registrar pago',
   locks: {
@@ -40,7 +40,7 @@ export const debts = {
   adjustHint: 'No se mueve dinero y el beneficio no cambia.',
   lower: 'Debe menos',
   raise: 'Debe más',
-  reasonExample: 'Incobrable, descuento, factura antigua…',
+  reasonExample: 'Incobrable, descuento…',
   saveAdjustment: 'Guardar ajuste',
   adjusted: 'Saldo ajustado',
 

@@ -1,7 +1,7 @@
 export const handoff = {
   title: 'Entrega de caja',
   from: 'De {{name}}',
-  statuses: { pending: 'Pendiente', confirmed: 'Confirmada', cancelled: 'Cancelada' },
+  statuses: { pending: 'Por contar', confirmed: 'Confirmada', cancelled: 'Cancelada' },
   past: 'Entregas de caja',
   pastDetail: 'Recuentos anteriores y sus diferencias',
   emptyTitle: 'Aún no hay entregas de caja',
@@ -20,7 +20,7 @@ export const handoff = {
   part: 'Una parte',
   partDetail: 'El resto queda para cambio',
   countUnsynced:
-    'No consta efectivo. Si su móvil no se ha sincronizado, cuéntalo ahora: lo que llegue después se descuenta de este recuento.',
+    'No consta efectivo. Si su teléfono no se ha sincronizado, cuéntalo ahora: lo que llegue después se descuenta de este recuento.',
   start: 'Iniciar entrega de caja',
   waitingLead: 'Da el efectivo al responsable.',
   waiting: 'Sigue en tu efectivo en mano hasta que confirme el recuento.',
@@ -33,7 +33,7 @@ export const handoff = {
   wasCancelled: 'Se canceló antes del recuento, así que no se movió dinero.',
 
   count: 'Contar efectivo',
-  addsUp: 'De dónde sale',
+  addsUp: 'Cómo se calcula',
   lines: {
     carried_over: 'Resto de la entrega anterior',
     float: 'Fondo de cambio',
@@ -47,7 +47,7 @@ export const handoff = {
     kept: 'Queda para cambio',
     spent_since: 'Gastado desde que se inició',
   },
-  linesLater: 'El desglose aparece cuando este móvil se sincronice.',
+  linesLater: 'El desglose aparece cuando este teléfono se sincronice.',
   expected: 'Esperado',
   alsoCheck: 'Comprueba también',
   byCard: 'Cobrado con tarjeta',
@@ -79,7 +79,7 @@ export const handoff = {
   against: 'Se esperaban {{amount}}',
   firstCounted: 'Contado al principio',
   firstExpected: 'Esperado al principio',
-  inTheBooks: 'Ver en las cuentas',
+  inTheBooks: 'Ver en el libro',
 
   queued: {
     start: 'Entrega de caja de {{name}}: {{amount}}',

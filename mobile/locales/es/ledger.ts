@@ -11,7 +11,7 @@ export const ledger = {
   wear: 'desgaste, no mueve efectivo',
   emptyTitle: 'Aún no hay apuntes',
   empty: 'Las entregas aparecen solas. Añade combustible, aparcamiento o una carrera al momento.',
-  needsShiftTitle: 'No estás en turno',
+  needsShiftTitle: 'No estás de turno',
   needsShift: 'Empieza un turno para apuntar ingresos y gastos.',
   noneFoundTitle: 'Aquí no hay apuntes',
   noneFound: 'Las entregas, los gastos y las ganancias aparecen aquí si cumplen los filtros.',
@@ -47,7 +47,7 @@ export const ledger = {
   entry: 'Apunte',
   history: 'Historial',
   waiting: 'Esperando a enviarse',
-  waitingDetail: 'Está a salvo en este móvil.',
+  waitingDetail: 'Está a salvo en este teléfono.',
   late: 'Llegó cuando su turno ya estaba cerrado.',
   deleteTitle: '¿Eliminar este apunte?',
   deleteMessage:

@@ -1,7 +1,7 @@
 export const order = {
   title: 'Pedido',
   stopOf: 'parada {{stop}} de {{stops}}',
-  navigate: 'Cómo llegar',
+  navigate: 'Navegar',
   owesFromEarlier: 'Debe {{amount}} de pedidos anteriores',
   owesInAll: 'Debe {{amount}} en total',
   inCredit: '{{amount}} a su favor',
@@ -73,10 +73,10 @@ export const draft = {
   stays: 'Ningún repartidor ve el pedido hasta que se publique.',
   useSuggestion: 'Sí, publicar',
   fix: 'Corregir dirección',
-  publishPinned: 'Publicar con este punto',
+  publishPinned: 'Publicar con este marcador',
   publishUnpinned: 'Publicar sin ubicar',
   unpinnedHint:
-    'Sin un punto en el mapa, el repartidor se guía por la dirección tal como está escrita.',
+    'Sin un marcador en el mapa, el repartidor se guía por la dirección tal como está escrita.',
 };
 
 export const held = {

@@ -27,7 +27,7 @@ export const proof = {
   signHere: 'Pide a quien lo recibe que firme con el dedo.',
   signFirst: 'Falta la firma',
   position: 'Dónde se entregó',
-  fromThePin: 'Entregado a {{distance}} del punto',
+  fromThePin: 'Entregado a {{distance}} del marcador',
   confirm: 'Confirmar entrega',
   deliveredNext: 'Entregado. Esta es tu próxima parada.',
   deliveredLast: 'Entregado. Era tu última parada.',

@@ -1,9 +1,9 @@
 export const pool = {
   sort: 'Ordenar por',
   sorts: {
-    nearest: 'Más cerca',
-    fee: 'Mejor pagado',
-    oldest: 'Más antiguo',
+    nearest: 'Cercanos',
+    fee: 'Mejor tarifa',
+    oldest: 'Antiguos',
   },
   cashWarning: 'Para entregarlo necesitas permiso de efectivo.',
   emptyTitle: 'La bolsa está vacía',
@@ -35,7 +35,7 @@ export const orderList = {
   everyCourier: 'Solo {{name}}. Ver todos los repartidores',
   next: 'Próxima parada',
   later: 'Después',
-  bringBack: 'Para traer de vuelta',
+  bringBack: 'Por devolver',
   openPool: 'Abrir la bolsa',
   emptyTitle: 'Aún no hay pedidos',
   empty: 'Añade uno, o pega una lista entera como ruta.',

@@ -5,17 +5,19 @@ export const more = {
   vehiclesDetail: 'Kilometraje, seguro y revisiones',
   shifts: 'Turnos',
   shiftsDetail: 'Quién trabajó, cuándo y cuánto recorrió',
-  companyDetail: 'Nombre, meta diaria y base',
+  companyDetail: 'Nombre, objetivo diario y base',
   meDetail: 'Idioma, apariencia y cuenta',
 };
 
 export const company = {
   title: 'Empresa',
-  dailyGoal: 'Meta diaria',
-  dailyGoalHint: 'El beneficio que busca cada repartidor al día. Déjalo vacío si no hay meta.',
+  dailyGoal: 'Objetivo diario',
+  dailyGoalHint:
+    'El beneficio que busca cada repartidor al día. Déjalo en blanco si no hay objetivo.',
   base: 'Dirección de la base',
   baseHint: 'Las rutas salen de aquí si no se sabe dónde está el repartidor.',
-  baseNeedsPin: 'Elige una sugerencia o pon un punto en el mapa para que las rutas salgan de aquí.',
+  baseNeedsPin:
+    'Elige una sugerencia o pon el marcador en el mapa para que las rutas salgan de aquí.',
   close: 'Cerrar la empresa',
   closeDetail: 'Y eliminar tu cuenta',
   closeWarning:
@@ -78,7 +80,7 @@ export const me = {
   settle: {
     cash: 'Entrega tu efectivo',
     goods: 'Devuelve la mercancía',
-    orders: 'Termina o libera tus pedidos',
+    orders: 'Termina o suelta tus pedidos',
     shift: 'Termina tu turno',
   },
 };

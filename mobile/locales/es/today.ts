@@ -2,7 +2,7 @@ export const today = {
   noShift: 'Sin turno abierto',
   onShiftSince: 'desde {{time}}',
   startShift: 'Empezar turno',
-  endShift: 'Cerrar turno',
+  endShift: 'Terminar',
   profit: 'Beneficio de hoy',
   income: 'Ingresos',
   expenses: 'Gastos',

@@ -25,7 +25,7 @@ export const vehicles = {
   dueToday: 'Vence hoy',
   dueIn: 'Vence en {{span}}',
   kmLeft: 'Quedan {{span}}',
-  overdue: 'Venció hace {{span}}',
+  overdue: '{{span}} de retraso',
 
   new: 'Nuevo vehículo',
   edit: { title: 'Editar vehículo' },
@@ -61,7 +61,7 @@ export const vehicles = {
   lastMonths: 'Últimos {{months}} meses',
   totalFor: 'Total de {{km}}',
   noCosts: 'Nada en el último año. Aquí aparecen los turnos, las revisiones y las renovaciones.',
-  gaps: 'Saltos del cuentakilómetros',
+  gaps: 'Saltos de kilometraje',
   gapAbove: '{{km}} fuera de turno',
   gapBelow: '{{km}} menos que la última lectura',
   readBy: 'leído por {{name}}',

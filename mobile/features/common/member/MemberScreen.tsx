@@ -93,7 +93,8 @@ function Contacts({ worker: { name, phone, email } }: { worker: Member }) {
   const buttons = phone !== null && <ContactButtons name={name} phone={phone} />;
   return (
     <RowGroup>
-      <Row icon="user" title={phone ?? t('card.noPhone')} detail={email} control={buttons} />
+      <Row title={phone ?? t('card.noPhone')} detail={t('signIn.phone')} control={buttons} />
+      {email !== null && <Row title={email} detail={t('signIn.email')} />}
     </RowGroup>
   );
 }

@@ -35,7 +35,7 @@ export function RightSwitches({ worker }: { worker: Member }) {
         onChange={(canClaim) => team.update(worker, { canClaim })}
       />
       <SwitchRow
-        icon="dollar-sign"
+        icon="briefcase"
         title={t('card.canHandleCash')}
         detail={t('card.canHandleCashDetail')}
         on={worker.canHandleCash}
@@ -71,11 +71,7 @@ export function OwnRights({ worker }: { worker: Member }) {
   return (
     <RowGroup>
       <Row icon="inbox" title={t('card.canClaim')} pill={pillFor(worker.canClaim)} />
-      <Row
-        icon="dollar-sign"
-        title={t('card.canHandleCash')}
-        pill={pillFor(worker.canHandleCash)}
-      />
+      <Row icon="briefcase" title={t('card.canHandleCash')} pill={pillFor(worker.canHandleCash)} />
       {limitRows(worker, format, t).map((row) => (
         <Row key={row.title} {...row} />
       ))}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LanguageSwitch } from '@/components/LanguageSwitch';
-import { AboveKeyboard, Card, Logo, Text } from '@/components/ui';
+import { AboveKeyboard, Card, Logo, PageTitle, Text } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { themedStyles, useColors, useScheme } from '@/hooks/theme.hooks';
 import { device } from '@/services/device';
@@ -25,6 +25,7 @@ export function SignInScreen() {
 
   return (
     <AboveKeyboard style={styles.page}>
+      <PageTitle title={t('signIn.title')} />
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: bottom }}

@@ -22,8 +22,7 @@ export function ExportRows({ dates }: { dates: Dates }) {
           tone="neutral"
           title={t(`reports.sheets.${sheet}`)}
           detail={t(`reports.sheetDetails.${sheet}`)}
-          pill={<Icon name="download" color="brand" />}
-          chevron={false}
+          mark={<Icon name="download" color="brand" />}
           onPress={() => share(sheet, dates)}
         />
       ))}

@@ -79,6 +79,7 @@ function ReasonForm({ order, outcome }: { order: Order; outcome: Outcome }) {
       <ActionBar
         main={{
           label: t(`undelivered.${outcome}.save`),
+          icon: 'check-circle',
           locked: lockOf(t, order, outcome),
           onPress: save,
         }}

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE, TYPE, type ColorName } from '@/constants/theme';
+import { FILL } from './Inline';
+import { Text } from './Text';
+
+export interface RowWordsProps {
+  title: string;
+  detail?: string | null;
+  value?: string;
+  valueColor?: ColorName;
+  pill?: ReactNode;
+}
+
+// In letters, on a small phone.
+const LINE = 27;
+const PILL = 13;
+
+const NARROWEST_COLUMN = 130;
+
+/** Text keeps a readable column, and what does not fit beside that moves below it. */
+const columnFor = (text: string, { fontSize }: { fontSize: number }) => ({
+  flexGrow: 1,
+  flexShrink: 1,
+  flexBasis: Math.min(text.length * fontSize * 0.5, NARROWEST_COLUMN),
+});
+
+/** Short words stand beside their figure or pill. Long ones get the row's whole width. */
+export function RowWords({ title, detail, value, valueColor = 'strong', pill }: RowWordsProps) {
+  const figure = value !== undefined && (
+    <Text variant="label" color={valueColor} figures>
+      {value}
+    </Text>
+  );
+  const letters = Math.max(title.length, (detail?.length ?? 0) * 0.8) + (value?.length ?? PILL);
+  const ends = [figure, pill].filter(Boolean).length;
+  const crowded = ends > 1 || (ends === 1 && letters > LINE);
+  const name = (
+    <Text variant="label" style={crowded && columnFor(title, TYPE.label)}>
+      {title}
+    </Text>
+  );
+  const more = detail ? (
+    <Text variant="small" color="muted" style={crowded && columnFor(detail, TYPE.small)}>
+      {detail}
+    </Text>
+  ) : null;
+
+  if (!crowded)
+    return (
+      <View style={styles.line}>
+        <View style={FILL}>
+          {name}
+          {more}
+        </View>
+        {figure}
+        {pill}
+      </View>
+    );
+  return (
+    <View style={styles.lines}>
+      <View style={[styles.line, styles.wraps]}>
+        {name}
+        {figure}
+        {!more && pill}
+      </View>
+      {more && (
+        <View style={[styles.line, styles.wraps]}>
+          {more}
+          {pill}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  lines: { gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: SPACE.tight },
+  wraps: { flexWrap: 'wrap', rowGap: 4 },
+});
