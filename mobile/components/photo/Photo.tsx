@@ -1,4 +1,6 @@
 import { Image, type ImageProps } from 'expo-image';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui';
 import { RADIUS } from '@/constants/theme';
 import { usePhotoSource, type PhotoRef } from '@/hooks/media.hooks';
 import { themedStyles } from '@/hooks/theme.hooks';
@@ -12,6 +14,13 @@ interface PhotoProps extends PhotoRef, Pick<ImageProps, 'style' | 'contentFit'> 
 export function Photo({ localFile, fileKey, label, thumbnail, style, contentFit }: PhotoProps) {
   const styles = useStyles();
   const source = usePhotoSource({ localFile, fileKey }, thumbnail ? 'thumbnail' : undefined);
+  const frame = [thumbnail && styles.thumbnail, style];
+  if (!source)
+    return (
+      <View accessible role="img" aria-label={label} style={[frame, styles.absent]}>
+        <Icon name="image" size={thumbnail ? 18 : 32} />
+      </View>
+    );
   return (
     <Image
       source={source}
@@ -20,11 +29,12 @@ export function Photo({ localFile, fileKey, label, thumbnail, style, contentFit 
       // Nothing on disk, where it would outlast signing out.
       cachePolicy="memory"
       contentFit={contentFit}
-      style={[thumbnail && styles.thumbnail, style]}
+      style={frame}
     />
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   thumbnail: { width: 40, height: 40, borderRadius: RADIUS.control, backgroundColor: colors.well },
+  absent: { alignItems: 'center', justifyContent: 'center' },
 }));

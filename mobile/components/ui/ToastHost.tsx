@@ -10,7 +10,8 @@ import { Inline } from './Inline';
 import { Text } from './Text';
 
 const SHOWN_MS = 2800;
-const ABOVE_BARS = 92;
+// Clears an action bar that stands on the tab bar.
+const ABOVE_BARS = 158;
 
 export function ToastHost() {
   const styles = useStyles();

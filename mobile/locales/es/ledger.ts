@@ -46,7 +46,7 @@ export const ledger = {
 
   entry: 'Apunte',
   history: 'Historial',
-  waiting: 'Esperando a enviarse',
+  waiting: 'Por enviar',
   waitingDetail: 'Está a salvo en este teléfono.',
   late: 'Llegó cuando su turno ya estaba cerrado.',
   deleteTitle: '¿Eliminar este apunte?',

@@ -69,7 +69,7 @@ export const orders = {
     cannot_claim: 'Pide permiso',
     cannot_handle_cash: 'Pide permiso',
     suspended: 'Suspendido',
-    no_shift: 'Empieza un turno',
+    no_shift: 'Sin turno',
     order_limit: 'En tu límite',
     offline: 'Sin conexión',
     already_taken: 'Ya lo han tomado',

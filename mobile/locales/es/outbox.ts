@@ -1,5 +1,5 @@
 export const outbox = {
-  states: { attention: 'Necesita atención', blocked: 'Retenido', waiting: 'Por enviar' },
+  states: { attention: 'Requiere atención', blocked: 'Retenido', waiting: 'Por enviar' },
   problem: {
     write: 'No se ha guardado.',
     photo: 'La foto no se ha subido.',

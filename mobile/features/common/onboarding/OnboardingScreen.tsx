@@ -1,6 +1,7 @@
 import { Redirect } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FieldFrame } from '@/components/form';
 import { Button, ChoiceCards, Screen, ScrollBody, TabHeader } from '@/components/ui';
 import { useDepart } from '@/features/common/settings/depart';
 import { useAccountActions, useMe } from '@/hooks/account.hooks';
@@ -36,25 +37,27 @@ export function OnboardingScreen() {
       }
     >
       <Body>
-        <ChoiceCards
-          label={t('onboarding.choose')}
-          options={[
-            {
-              value: 'create',
-              icon: 'briefcase',
-              label: t('onboarding.create'),
-              detail: t('onboarding.createDetail'),
-            },
-            {
-              value: 'join',
-              icon: 'users',
-              label: t('onboarding.join'),
-              detail: t('onboarding.joinDetail'),
-            },
-          ]}
-          value={path}
-          onChange={setPath}
-        />
+        <FieldFrame label={t('onboarding.choose')}>
+          <ChoiceCards
+            label={t('onboarding.choose')}
+            options={[
+              {
+                value: 'create',
+                icon: 'briefcase',
+                label: t('onboarding.create'),
+                detail: t('onboarding.createDetail'),
+              },
+              {
+                value: 'join',
+                icon: 'users',
+                label: t('onboarding.join'),
+                detail: t('onboarding.joinDetail'),
+              },
+            ]}
+            value={path}
+            onChange={setPath}
+          />
+        </FieldFrame>
         {!path && (
           <Button
             compact
