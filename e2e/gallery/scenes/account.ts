@@ -1,0 +1,36 @@
+import { choose, scene, see, tap, type } from '../steps';
+
+export const account = [
+  scene('sign-in', 'nobody', '/sign-in'),
+  scene('sign-in-invalid', 'nobody', null, type('signIn.email', 'ana'), tap('signIn.sendCode')),
+  scene(
+    'sign-in-code',
+    'nobody',
+    null,
+    type('signIn.email', 'maximiliano.fernandez.de.cordoba@example.com'),
+    tap('signIn.sendCode'),
+    see('signIn.codeTitle'),
+  ),
+  scene('onboarding', 'stranger', '/onboarding'),
+  scene(
+    'onboarding-join-invalid',
+    'stranger',
+    null,
+    choose('onboarding.join'),
+    tap('onboarding.joinAction'),
+  ),
+  scene('onboarding-create', 'stranger', null, choose('onboarding.create')),
+  scene('onboarding-currency', 'stranger', null, tap('onboarding.currency')),
+  scene('more', 'owner', '/more'),
+  scene('company', 'owner', '/company'),
+  scene('company-close', 'owner', '/company/close'),
+  scene('profile', 'owner', '/profile'),
+  scene('me', 'max', '/me'),
+  scene('sign-out', 'max', '/me', tap('common.signOut')),
+  scene('contact', 'max', '/profile/contact'),
+  scene('leave-locked', 'max', '/profile/leave'),
+  scene('delete-account', 'newcomer', '/profile/delete'),
+  scene('denied-by-role', 'max', '/reports'),
+  scene('denied-record', 'max', '/order/:missing'),
+  scene('not-found', 'max', '/+not-found'),
+];

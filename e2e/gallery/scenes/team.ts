@@ -1,0 +1,33 @@
+import { choose, scene, tap, type } from '../steps';
+
+export const team = [
+  scene('team', 'owner', '/team'),
+  scene('invite', 'owner', '/invite'),
+  scene('courier-card', 'owner', '/member/:max'),
+  scene('courier-remove', 'owner', '/member/:max', tap('card.remove')),
+  scene('courier-limits', 'owner', '/member/:max/limits'),
+  scene('document-locked', 'owner', '/member/:max/document'),
+  scene('alerts', 'owner', '/alerts'),
+  scene('reports', 'owner', '/reports'),
+  scene('shifts', 'owner', '/shifts'),
+  scene('shift-closed', 'owner', '/shift/:closedShift'),
+  scene('vehicles', 'owner', '/vehicles'),
+  scene('vehicle', 'owner', '/vehicle/:van'),
+  scene('vehicle-edit', 'owner', '/vehicle/:van/edit'),
+  scene('vehicle-service', 'owner', '/vehicle/:van/service'),
+  scene('vehicle-insurance', 'owner', '/vehicle/:car/insurance'),
+  scene('vehicle-delete', 'owner', '/vehicle/:scooter', tap('vehicles.delete.action')),
+  scene('vehicle-new-invalid', 'owner', '/vehicle/new', tap('vehicles.save')),
+  scene('my-card', 'ana', '/member/:ana'),
+  scene('my-alerts', 'ana', '/alerts'),
+  scene('shift-open', 'ana', '/shift/:openShift'),
+  scene(
+    'shift-end-invalid',
+    'ana',
+    '/shift/:openShift/end',
+    type('shifts.odoEnd', '900'),
+    tap('shifts.end'),
+  ),
+  scene('shift-start-locked', 'newcomer', '/shift/start'),
+  scene('shift-start', 'newcomer', '/shift/start', choose('transports.scooter')),
+];
