@@ -52,6 +52,7 @@ export async function addOrders({ owner, ana, max, ben }, proofPhotoKey) {
     shiftId: ben.shift.id,
   });
   await addOrder(owner, LARGE);
+  await ordinary('4 Bridge Road', { draft: true });
   return {
     delivered,
     largeDelivered,
@@ -63,7 +64,7 @@ export async function addOrders({ owner, ana, max, ben }, proofPhotoKey) {
     assigned: await ordinary('2 Station Road', { assigneeId: ana.id }),
     large: await addOrder(owner, { ...LARGE, assigneeId: max.id }),
     pooled: await ordinary('21 High Street', { items: 'Flowers', amountToCollect: 0 }),
-    draft: await addOrder(owner, { address: '12 Hihg Street', draft: true }),
+    draft: await addOrder(owner, { address: '12 Hihg Street' }),
     run: await owner.post('/runs', {
       name: 'Thursday morning, old town and the northern estates',
       text: [...STOPS, 'The blue house behind the station'].join('\n'),

@@ -1,5 +1,6 @@
+import { streetsDrawn } from '../../support/town';
 import { STOPS } from '../sample-orders';
-import { scene, see, tap, type } from '../steps';
+import { scene, tap, type } from '../steps';
 
 const LIST = [
   'Address;Customer;Amount;Shelf',
@@ -14,6 +15,9 @@ const tapMarker =
   ({ page }) =>
     page.locator('.maplibregl-map').getByRole('button', { name }).click();
 
+// A phone loads the map's code when it first shows one.
+const seeStreets = ({ page }) => streetsDrawn(page);
+
 const IMPORT = '/order/new?side=many';
 
 export const maps = [
@@ -24,7 +28,7 @@ export const maps = [
     IMPORT,
     type('importing.list', LIST),
     tap('importing.check'),
-    see(/Hihg/),
+    seeStreets,
   ),
   scene('import-columns', 'owner', null, tap('importing.columns')),
   scene('import-defaults', 'owner', null, tap('importing.defaults')),
@@ -35,5 +39,5 @@ export const maps = [
   scene('run-best-order', 'owner', null, tap('runs.bestOrder')),
   scene('order-draft', 'owner', '/order/:draft'),
   scene('order-address', 'owner', '/order/:draft/address'),
-  scene('order-carried', 'ana', '/order/:carried'),
+  scene('order-carried', 'ana', '/order/:carried', seeStreets),
 ];

@@ -1,5 +1,5 @@
 import { Image, type ImageProps } from 'expo-image';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui';
 import { RADIUS } from '@/constants/theme';
 import { usePhotoSource, type PhotoRef } from '@/hooks/media.hooks';
@@ -14,27 +14,24 @@ interface PhotoProps extends PhotoRef, Pick<ImageProps, 'style' | 'contentFit'> 
 export function Photo({ localFile, fileKey, label, thumbnail, style, contentFit }: PhotoProps) {
   const styles = useStyles();
   const source = usePhotoSource({ localFile, fileKey }, thumbnail ? 'thumbnail' : undefined);
-  const frame = [thumbnail && styles.thumbnail, style];
-  if (!source)
-    return (
-      <View accessible role="img" aria-label={label} style={[frame, styles.absent]}>
-        <Icon name="image" size={thumbnail ? 18 : 32} />
-      </View>
-    );
   return (
-    <Image
-      source={source}
-      accessibilityLabel={label}
-      recyclingKey={localFile ?? fileKey}
-      // Nothing on disk, where it would outlast signing out.
-      cachePolicy="memory"
-      contentFit={contentFit}
-      style={frame}
-    />
+    <View style={[styles.frame, thumbnail && styles.thumbnail, style]}>
+      {/* Shows until the picture covers it, which offline it may not. */}
+      <Icon name="image" size={thumbnail ? 18 : 32} />
+      <Image
+        source={source}
+        accessibilityLabel={label}
+        recyclingKey={localFile ?? fileKey}
+        // Nothing on disk, where it would outlast signing out.
+        cachePolicy="memory"
+        contentFit={contentFit}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   thumbnail: { width: 40, height: 40, borderRadius: RADIUS.control, backgroundColor: colors.well },
-  absent: { alignItems: 'center', justifyContent: 'center' },
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
 }));
