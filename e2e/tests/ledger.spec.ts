@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { picture } from '../../server/test/support/pictures';
 import { addWorker, createCompany, deliverNew, expect, test } from '../support/fixtures';
 import { button, choose, figure, heading, takePhoto, tap, text, type } from '../support/gestures';
 
@@ -7,10 +8,7 @@ async function team(server) {
   return { owner, worker: await addWorker(owner) };
 }
 
-const paper = (width, height) =>
-  sharp({ create: { width, height, channels: 3, background: 'ivory' } })
-    .jpeg()
-    .toBuffer();
+const paper = (width, height) => picture(width, height, 'ivory').jpeg().toBuffer();
 
 const addExpense = (worker, category, amount, receiptKey) =>
   worker.post('/ledger', { type: 'expense', category, amount, receiptKey });

@@ -1,7 +1,6 @@
-import { foldText } from '@tallyrun/contract';
 import { useEffect, useState } from 'react';
 import { keptFiles } from '@/services/kept-files';
-import { mediaApi, shareDownload } from '@/services/media.api';
+import { mediaApi } from '@/services/media.api';
 import { keepPhoto, pickFromGallery } from '@/services/photos';
 import { useSessionStore } from '@/stores/session.store';
 
@@ -15,8 +14,10 @@ export function usePhotoSource({ localFile, fileKey }: PhotoRef, size?: 'thumbna
   const token = useSessionStore(({ session }) => session?.token);
   const [local, setLocal] = useState<{ name: string; uri: string | null }>();
   useEffect(() => {
-    if (localFile)
-      void keptFiles.uriOf(localFile).then((uri) => setLocal({ name: localFile, uri }));
+    if (!localFile) return;
+    const opening = keptFiles.uriOf(localFile);
+    void opening.then((uri) => setLocal({ name: localFile, uri }));
+    return () => void opening.then(keptFiles.releaseUri);
   }, [localFile]);
 
   if (localFile) return local?.name === localFile && local.uri ? { uri: local.uri } : null;
@@ -26,13 +27,7 @@ export function usePhotoSource({ localFile, fileKey }: PhotoRef, size?: 'thumbna
 const photoActions = {
   keep: keepPhoto,
   pickFromGallery,
-  share: (fileKey: string, name: string) =>
-    shareDownload(
-      'getMedia',
-      { params: { fileKey } },
-      `${foldText(name).replaceAll(' ', '-')}.jpg`,
-      'image/jpeg',
-    ),
+  share: mediaApi.sharePhoto,
 };
 
 export const usePhotoActions = () => photoActions;

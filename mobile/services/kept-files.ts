@@ -25,6 +25,9 @@ export const keptFiles = {
 
   uriOf: (name: string): Promise<string | null> => Promise.resolve(fileNamed(name).uri),
 
+  /** Only a browser's addresses hold memory. */
+  releaseUri: (): void => undefined,
+
   open(name: string): Promise<Blob | null> {
     const { exists, uri } = fileNamed(name);
     // React Native's FormData takes a file as this description, where browsers take a Blob.

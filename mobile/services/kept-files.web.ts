@@ -21,6 +21,11 @@ export const keptFiles = {
     return file && URL.createObjectURL(file);
   },
 
+  /** The page holds a file's bytes for as long as an address of it lives. */
+  releaseUri(uri: string | null): void {
+    if (uri) URL.revokeObjectURL(uri);
+  },
+
   open,
 
   remove: (name: string) => del(name, store),

@@ -1,4 +1,4 @@
-import { pathOf, type Payload, type ReadName } from '@tallyrun/contract';
+import { foldText, pathOf, type Payload, type ReadName } from '@tallyrun/contract';
 import { API_URL, send } from './api';
 import { shareFile } from './share-file';
 
@@ -21,4 +21,12 @@ export const mediaApi = {
     uri: `${API_URL}${pathOf('getMedia', { fileKey })}${size ? `?size=${size}` : ''}`,
     headers: { Authorization: `Bearer ${token ?? ''}` },
   }),
+
+  sharePhoto: (fileKey: string, name: string) =>
+    shareDownload(
+      'getMedia',
+      { params: { fileKey } },
+      `${foldText(name).replaceAll(' ', '-')}.jpg`,
+      'image/jpeg',
+    ),
 };

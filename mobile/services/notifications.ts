@@ -3,6 +3,7 @@ import { VEHICLE_NOTICE_DAYS, type Vehicle } from '@tallyrun/contract';
 import dayjs from 'dayjs';
 import { t } from 'i18next';
 import { dotted, type Format } from '@/utils/format';
+import { takeTurns } from '@/utils/take-turns';
 import { device, type Message, type Notifier } from './device';
 
 const REMINDER_HOUR = 9;
@@ -11,12 +12,12 @@ const MOST_REMINDERS = 60;
 const MOST_AT_ONCE = 3;
 const MOST_REMEMBERED = 500;
 
-let turn: Promise<unknown> = Promise.resolve();
+const inTurn = takeTurns();
 
 /** In order, so that nothing is raised twice or scheduled after a sign-out. */
 function withNotifier(act: (notifier: Notifier) => Promise<void>): Promise<unknown> {
   // The device may refuse a notification. The alert is in the app's own list all the same.
-  return (turn = turn.then(() => act(device().notifier)).catch(() => undefined));
+  return inTurn(() => act(device().notifier)).catch(() => undefined);
 }
 
 /** Passes on those of a member's alerts that this device has not passed on before. */

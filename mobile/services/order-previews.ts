@@ -9,9 +9,15 @@ import {
   type OrderView,
   type Query,
 } from '@tallyrun/contract';
-import { queuedSteps } from './order-steps';
 import type { OutboxItem } from './outbox/outbox-item';
-import { previewedList, previewedRows, type RecordChange, type Shown } from './outbox/preview';
+import {
+  previewedList,
+  previewedRows,
+  type RecordChange,
+  type Shown,
+  unmarked,
+} from './outbox/preview';
+import { queuedSteps } from './previews/timeline';
 import { serverNow } from './server-clock';
 
 export type ShownOrder = Shown<OrderDetail>;
@@ -55,11 +61,11 @@ export const freshOrder = () => ({
 });
 
 export function orderChange(
-  { pending: _pending, localFile: _localFile, ...order }: Shown<Order>,
+  order: Shown<Order>,
   patch: Partial<OrderDetail> = {},
 ): RecordChange<'order'> {
   // The details that a screen shows hold earlier queued money, which must not count twice.
-  const record = { ...order, ...BLANK_DETAILS };
+  const record = { ...unmarked(order), ...BLANK_DETAILS };
   return { kind: 'order', id: order.id, record, patch };
 }
 

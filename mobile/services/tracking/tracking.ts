@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { usePositionStore } from '@/stores/position.store';
 import { useSessionStore } from '@/stores/session.store';
+import { takeTurns } from '@/utils/take-turns';
 import { send } from '../api';
 import { failureCodeOf, type FailureCode } from '../api-error';
 import { device, type LocationSource, type TakeReading } from '../device';
@@ -14,12 +15,12 @@ let trail: Trail | null = null;
 let timers: ReturnType<typeof setInterval>[] = [];
 /** Screens know of queued shifts. With none up, the server says whether the shift goes on. */
 let screensAreUp = false;
-let sourceTurn: Promise<unknown> = Promise.resolve();
+const inTurn = takeTurns();
 
 /** In order, so that a stop cannot overtake a start that waits for permission. */
-function withSource(act: (source: LocationSource) => unknown): void {
+function withSource(act: (source: LocationSource) => Promise<void> | void): void {
   // A source that fails is a silent one, and is tried again within a minute.
-  sourceTurn = sourceTurn.then(() => act(device().location)).catch(() => undefined);
+  inTurn(async () => act(device().location)).catch(() => undefined);
 }
 
 /** Tracks a worker who is on shift. Called again, it pings at once. */

@@ -1,5 +1,5 @@
 import type { TimelineAction, TimelineRow, WriteName } from '@tallyrun/contract';
-import type { OutboxItem } from './outbox/outbox-item';
+import type { OutboxItem } from '../outbox/outbox-item';
 
 const ACTIONS: Partial<Record<WriteName, TimelineAction>> = {
   createOrder: 'create',
