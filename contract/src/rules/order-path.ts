@@ -13,6 +13,9 @@ export type OrderStatus = (typeof ORDER_STATUSES)[number];
 export const ACTIVE_STATUSES: readonly OrderStatus[] = ['assigned', 'picked_up'];
 export const UNFINISHED_STATUSES: readonly OrderStatus[] = ['draft', 'open', ...ACTIVE_STATUSES];
 
+export const isUnfinished = ({ status }: { status: OrderStatus }) =>
+  UNFINISHED_STATUSES.includes(status);
+
 /** The statuses that each action starts from. */
 const PATH = {
   edit: UNFINISHED_STATUSES,

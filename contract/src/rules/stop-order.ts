@@ -1,13 +1,10 @@
-import { UNFINISHED_STATUSES, type OrderStatus } from './order-path';
+import { isUnfinished, type OrderStatus } from './order-path';
 
 interface Stop {
   id: string;
   stop: number | null;
   status: OrderStatus;
 }
-
-export const isUnfinished = ({ status }: Pick<Stop, 'status'>) =>
-  UNFINISHED_STATUSES.includes(status);
 
 /**
  * The numbers that change when a run's unfinished stops are put in the order of `ids`.

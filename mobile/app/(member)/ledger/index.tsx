@@ -1,4 +1,4 @@
 import { onlyFor } from '@/components/navigation/only-for';
-import { CompanyLedgerScreen } from '@/features/common/ledger/CompanyLedgerScreen';
+import { CompanyLedgerScreen } from '@/features/owner/ledger/CompanyLedgerScreen';
 
 export default onlyFor('owner', CompanyLedgerScreen);

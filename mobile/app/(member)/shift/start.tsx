@@ -1,4 +1,4 @@
 import { onlyFor } from '@/components/navigation/only-for';
-import { ShiftStartScreen } from '@/features/common/shifts/ShiftStartScreen';
+import { ShiftStartScreen } from '@/features/worker/shifts/ShiftStartScreen';
 
 export default onlyFor('worker', ShiftStartScreen);

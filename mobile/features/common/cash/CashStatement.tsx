@@ -1,4 +1,4 @@
-import type { Membership } from '@tallyrun/contract';
+import type { CashHandoff, Membership } from '@tallyrun/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StatementList } from '@/components/money/StatementList';
@@ -17,7 +17,7 @@ export function CashStatement({ worker: { id, cashLimit } }: { worker: Membershi
   const earnings = useEarnings(id).data;
   const handoff = usePendingHandoffOf(id);
   const cash = statement.data?.balance;
-  const ownAction = handoff ? 'handoff.view' : 'handoff.handOff';
+  const Actions = isOwner ? OwnerActions : OwnActions;
   return (
     <>
       <StatementList
@@ -47,23 +47,45 @@ export function CashStatement({ worker: { id, cashLimit } }: { worker: Membershi
         )}
         empty={{ icon: 'briefcase', title: t('cash.emptyTitle'), message: t('cash.empty') }}
       />
-      {cash !== undefined && (
-        <ActionBar
-          main={{
-            label: t(isOwner ? 'handoff.count' : ownAction),
-            icon: 'briefcase',
-            locked: !isOwner && !handoff && cash <= 0 && t('handoff.noCash'),
-            onPress: () =>
-              router.push(handoff ? `/handoff/${handoff.id}` : `/handoff/new?memberId=${id}`),
-          }}
-          other={
-            isOwner && {
-              label: t(cash < 0 ? 'cash.repay' : 'cash.giveFloat'),
-              onPress: () => router.push(`/transfer?kind=float&memberId=${id}`),
-            }
-          }
-        />
-      )}
+      {cash !== undefined && <Actions workerId={id} cash={cash} handoff={handoff} />}
     </>
+  );
+}
+
+interface ActionsProps {
+  workerId: string;
+  cash: number;
+  /** The one that waits to be counted. */
+  handoff: CashHandoff | undefined;
+}
+
+const openHandoff = ({ workerId, handoff }: ActionsProps) =>
+  router.push(handoff ? `/handoff/${handoff.id}` : `/handoff/new?memberId=${workerId}`);
+
+function OwnerActions(props: ActionsProps) {
+  const { t } = useTranslation();
+  return (
+    <ActionBar
+      main={{ label: t('handoff.count'), icon: 'briefcase', onPress: () => openHandoff(props) }}
+      other={{
+        label: t(props.cash < 0 ? 'cash.repay' : 'cash.giveFloat'),
+        onPress: () => router.push(`/transfer?kind=float&memberId=${props.workerId}`),
+      }}
+    />
+  );
+}
+
+function OwnActions(props: ActionsProps) {
+  const { t } = useTranslation();
+  const { cash, handoff } = props;
+  return (
+    <ActionBar
+      main={{
+        label: t(handoff ? 'handoff.view' : 'handoff.handOff'),
+        icon: 'briefcase',
+        locked: !handoff && cash <= 0 && t('handoff.noCash'),
+        onPress: () => openHandoff(props),
+      }}
+    />
   );
 }

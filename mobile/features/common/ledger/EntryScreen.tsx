@@ -2,7 +2,6 @@ import type { LedgerEntry } from '@tallyrun/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { categoryName } from '@/components/money/describe-row';
-import { ZoomablePhoto } from '@/components/photo/ZoomablePhoto';
 import {
   ActionBar,
   DetailHeader,
@@ -12,19 +11,16 @@ import {
   PendingPill,
   Screen,
   ScrollBody,
-  SectionTitle,
   Text,
 } from '@/components/ui';
-import { RADIUS } from '@/constants/theme';
 import { useFormat, useWorkplace } from '@/hooks/account.hooks';
 import { useDeleteEntry, useEntry } from '@/hooks/ledger.hooks';
-import { themedStyles } from '@/hooks/theme.hooks';
 import type { Shown } from '@/services/outbox/preview';
 import { confirm, toast } from '@/stores/feedback.store';
 import { dotted } from '@/utils/format';
 import { goBack } from '@/utils/go-back';
 import { EntryLinks } from './EntryLinks';
-import { receiptOf } from './receipt';
+import { ReceiptSection } from './ReceiptSection';
 
 interface EntryProps {
   entry: Shown<LedgerEntry>;
@@ -51,8 +47,6 @@ export function EntryScreen() {
 function EntryDetails({ entry }: EntryProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const styles = useStyles();
-  const receipt = receiptOf(entry);
   return (
     <ScrollBody>
       <HeroCard label={t(`ledger.types.${entry.type}`)} figure={format.money(entry.amount)}>
@@ -69,12 +63,7 @@ function EntryDetails({ entry }: EntryProps) {
         <Notice tone="neutral" icon="lock" message={t(`ledger.locks.${entry.lock}`)} />
       )}
       <EntryLinks entry={entry} />
-      {receipt && (
-        <>
-          <SectionTitle>{t('ledger.receipt')}</SectionTitle>
-          <ZoomablePhoto {...receipt} label={t('ledger.receipt')} style={styles.receipt} />
-        </>
-      )}
+      <ReceiptSection row={entry} />
     </ScrollBody>
   );
 }
@@ -130,7 +119,3 @@ function LockedBar({ entry: { eventKind, eventId } }: EntryProps) {
     />
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  receipt: { height: 240, borderRadius: RADIUS.card, backgroundColor: colors.well },
-}));

@@ -1,10 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { describeRow } from '@/components/money/describe-row';
 import { EffectLines } from '@/components/money/EffectLines';
-import { ZoomablePhoto } from '@/components/photo/ZoomablePhoto';
 import {
   ActionBar,
   DetailHeader,
@@ -14,7 +12,7 @@ import {
   ScrollBody,
   SectionTitle,
 } from '@/components/ui';
-import { RADIUS } from '@/constants/theme';
+import { ReceiptSection } from '@/features/common/ledger/ReceiptSection';
 import { useWorkplace } from '@/hooks/account.hooks';
 import { useMoneyEvent, type ShownEvent } from '@/hooks/corrections.hooks';
 import { EventHistory } from './EventHistory';
@@ -45,7 +43,7 @@ export function MoneyEventScreen() {
             <EventHistory rows={event.rows} />
             <SectionTitle>{t('moneyEvent.effect')}</SectionTitle>
             <EffectLines lines={event.rows} otherwise={t('moneyEvent.noEffect')} />
-            <Receipt row={event.latest} />
+            {event.latest.eventKind === 'entry' && <ReceiptSection row={event.latest} />}
             <EventLinks event={event} />
           </ScrollBody>
         )}
@@ -62,21 +60,3 @@ export function MoneyEventScreen() {
     </Screen>
   );
 }
-
-function Receipt({ row: { eventKind, localFile, receiptKey } }: { row: ShownEvent['latest'] }) {
-  const { t } = useTranslation();
-  if (eventKind !== 'entry' || !(localFile ?? receiptKey)) return null;
-  return (
-    <>
-      <SectionTitle>{t('moneyEvent.receipt')}</SectionTitle>
-      <ZoomablePhoto
-        label={t('moneyEvent.receipt')}
-        localFile={localFile}
-        fileKey={receiptKey}
-        style={styles.receipt}
-      />
-    </>
-  );
-}
-
-const styles = StyleSheet.create({ receipt: { height: 200, borderRadius: RADIUS.card } });

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AmountField, TextField } from '@/components/form';
+import { TextField } from '@/components/form';
 import { AddressField } from '@/components/map';
-import { FILL, Inline, ScrollBody } from '@/components/ui';
-import { SPACE } from '@/constants/theme';
+import { PriceFields } from '@/components/orders/PriceFields';
+import { ScrollBody } from '@/components/ui';
 import { CustomerFields } from './CustomerFields';
 import type { OrderValues } from './order-form';
 
@@ -26,25 +25,12 @@ export function OrderFields({ control, children }: OrderFieldsProps) {
         pinName="pin"
         label={t('orderEditor.address')}
       />
-      <Inline gap={SPACE.gap} style={styles.amounts}>
-        <View style={FILL}>
-          <AmountField
-            control={control}
-            name="amountToCollect"
-            label={t('order.toCollect')}
-            hint={t('orderEditor.prepaidHint')}
-            placeholder=""
-          />
-        </View>
-        <View style={FILL}>
-          <AmountField
-            control={control}
-            name="courierFee"
-            label={t('order.courierFee')}
-            placeholder=""
-          />
-        </View>
-      </Inline>
+      <PriceFields
+        control={control}
+        toCollect="amountToCollect"
+        fee="courierFee"
+        hint={t('orderEditor.prepaidHint')}
+      />
       <TextField
         control={control}
         name="items"
@@ -69,5 +55,3 @@ export function OrderFields({ control, children }: OrderFieldsProps) {
     </ScrollBody>
   );
 }
-
-const styles = StyleSheet.create({ amounts: { alignItems: 'flex-start' } });

@@ -1,8 +1,9 @@
 import { amountOrZero, lineFix, pinOf, type PreviewRow } from '@tallyrun/contract';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { AmountField, TextField } from '@/components/form';
+import { ScrollView, StyleSheet } from 'react-native';
+import { TextField } from '@/components/form';
 import { AddressField } from '@/components/map';
+import { PriceFields } from '@/components/orders/PriceFields';
 import { Button, FILL, Inline, Notice, Sheet } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/account.hooks';
@@ -70,26 +71,7 @@ export function LineSheet({ row, importing, onClose }: LineSheetProps) {
 
   // What is wrong comes first, because the address's map can fill a small screen.
   const moneyAtFault = row.amountToCollect === null || row.courierFee === null;
-  const money = (
-    <Inline gap={SPACE.gap} style={styles.amounts}>
-      <View style={FILL}>
-        <AmountField
-          control={control}
-          name="amountToCollect"
-          label={t('runs.toCollect')}
-          placeholder=""
-        />
-      </View>
-      <View style={FILL}>
-        <AmountField
-          control={control}
-          name="courierFee"
-          label={t('importing.meanings.fee')}
-          placeholder=""
-        />
-      </View>
-    </Inline>
-  );
+  const money = <PriceFields control={control} toCollect="amountToCollect" fee="courierFee" />;
 
   return (
     <Sheet title={t('importing.line', { line })} onClose={onClose}>
@@ -145,5 +127,4 @@ export function LineSheet({ row, importing, onClose }: LineSheetProps) {
 
 const styles = StyleSheet.create({
   fields: { gap: SPACE.gap, padding: 1 },
-  amounts: { alignItems: 'flex-start' },
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { DetailHeader, Screen } from '@/components/ui';
-import { FilteredLedger } from './FilteredLedger';
-import { LedgerFilters } from './LedgerFilters';
+import { FilteredLedger } from '@/features/common/ledger/FilteredLedger';
+import { LedgerFilters } from '@/features/common/ledger/LedgerFilters';
 
 /** The rows behind a figure on a detail screen. Unlike the Money tab, it leads back there. */
 export function CompanyLedgerScreen() {
