@@ -6,6 +6,7 @@ import { LIMITS } from '@tallyrun/contract';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { AppModule } from './app.module';
 import { Database } from './database/database';
+import { SERVER_PATIENCE } from './database/patience';
 import { invalid } from './http/refusal';
 import { webApp } from './http/web-app';
 import { QuietWsAdapter } from './live/quiet-ws.adapter';
@@ -25,11 +26,30 @@ function acceptJson(fastify: FastifyInstance): void {
   );
 }
 
+/** No browser or proxy may keep an answer of the API, unless its route says otherwise. */
+function keepAnswersPrivate(fastify: FastifyInstance): void {
+  fastify.addHook('onRequest', (request, reply, done) => {
+    if (request.url.startsWith('/api/')) {
+      void reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+    }
+    done();
+  });
+}
+
+/** A connection that was busy when the server began to stop would be kept alive for a minute more. */
+function hangUpWhenStopping(fastify: FastifyInstance): void {
+  fastify.addHook('preClose', (done) => {
+    fastify.server.keepAliveTimeout = 1;
+    done();
+  });
+}
+
 /** Migrates the database and builds the server. The caller makes it listen. */
 export async function createApp(surroundings: Surroundings): Promise<NestFastifyApplication> {
   const { DATABASE_URL, MAP_STYLE_URL, TRUST_PROXY = 'false' } = surroundings.settings;
   const adapter = new FastifyAdapter({
     bodyLimit: LIMITS.jsonBytes,
+    return503OnClosing: false,
     trustProxy: { true: true, false: false }[TRUST_PROXY] ?? TRUST_PROXY,
     logger: {
       level: 'warn',
@@ -43,8 +63,10 @@ export async function createApp(surroundings: Surroundings): Promise<NestFastify
   });
   const fastify = adapter.getInstance<FastifyInstance>();
   acceptJson(fastify);
+  keepAnswersPrivate(fastify);
+  hangUpWhenStopping(fastify);
 
-  const module = AppModule.within(surroundings, await Database.open(DATABASE_URL));
+  const module = AppModule.within(surroundings, await Database.open(DATABASE_URL, SERVER_PATIENCE));
   const app = await NestFactory.create<NestFastifyApplication>(module, adapter, {
     logger: nestLogger(fastify.log),
     bodyParser: false,

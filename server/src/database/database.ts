@@ -26,12 +26,15 @@ export class Database {
     this.pool = this.openPool(POOL_SIZE);
   }
 
-  static async open(databaseUrl: string): Promise<Database> {
+  static async open(databaseUrl: string, patience: pg.ClientConfig = {}): Promise<Database> {
     const { role } = await migrateDatabase(databaseUrl);
     const database = new Database({
+      ...patience,
       connectionString: databaseUrl,
       connectionTimeoutMillis: 10_000,
       keepAlive: true,
+      // A connection can be idle for hours, and must still notice that its database has gone.
+      keepAliveInitialDelayMillis: 10_000,
       options: `-c timezone=UTC -c jit=off${role ? ` -c role=${role}` : ''}`,
     });
     const { rowCount } = await database.pool.query(`select where row_security_active('orders')`);

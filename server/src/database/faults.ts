@@ -23,3 +23,10 @@ export function sqlStateOf(error: unknown): string | undefined {
   const cause = withoutParameters(error);
   return cause instanceof pg.DatabaseError ? cause.code : undefined;
 }
+
+// Out of disk or memory, stopped or timed out, or read-only after a failover.
+const PASSING_STATES = /^(53|57|25006)/;
+
+/** Whether the same request may succeed later, so that a phone must keep its write. */
+export const isDatabaseAway = (error: unknown): boolean =>
+  error instanceof DatabaseAway || PASSING_STATES.test(sqlStateOf(error) ?? '');

@@ -7,13 +7,13 @@ import {
 } from '@nestjs/common';
 import type { FastifyError, FastifyReply } from 'fastify';
 import { errors as storageErrors } from 'flydrive';
-import { DatabaseAway, SQL_STATE, sqlStateOf } from '../database/faults';
+import { isDatabaseAway, SQL_STATE, sqlStateOf } from '../database/faults';
 import { describeFault } from '../platform/logging';
 import { invalid, Refusal } from './refusal';
 
 function asRefusal(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
-  if (error instanceof DatabaseAway) return new Refusal('unavailable');
+  if (isDatabaseAway(error)) return new Refusal('unavailable');
   // As a 503, so that phones keep the photo and go on trying.
   if (error instanceof storageErrors.E_CANNOT_WRITE_FILE) {
     return new Refusal('unavailable', 'The file store is away. Try again shortly.');

@@ -36,7 +36,10 @@ export class Audience {
     relay.batches.subscribe((changes) => this.spread(changes));
     relay.gaps.subscribe(() => void this.checkEveryone(TOPICS));
     // A sign-in that runs out announces nothing.
-    sweeps.forTheServer(() => this.checkEveryone([]));
+    sweeps.forTheServer((tx) => {
+      tx.afterCommit.push(() => this.checkEveryone([]));
+      return Promise.resolve();
+    });
   }
 
   async admit(socket: WebSocket, token: string): Promise<void> {

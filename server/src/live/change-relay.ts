@@ -85,8 +85,6 @@ export class ChangeRelay implements OnModuleInit, OnApplicationShutdown {
       ...this.database.clientConfig,
       application_name: CHANNEL,
       pipeline: true,
-      // A listener can be idle for hours, and must still notice that its database has gone.
-      keepAliveInitialDelayMillis: 10_000,
     }));
     client.on('error', () => this.lose(client));
     client.on('notification', ({ payload }) => {

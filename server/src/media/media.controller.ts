@@ -1,4 +1,4 @@
-import { Controller, Header } from '@nestjs/common';
+import { Controller } from '@nestjs/common';
 import { Input, Serves, type Asked } from '../http/serves';
 import { MediaService } from './media.service';
 
@@ -12,8 +12,6 @@ export class MediaController {
   }
 
   @Serves('getMedia')
-  @Header('Cache-Control', 'private, no-store')
-  @Header('X-Content-Type-Options', 'nosniff')
   download(@Input() { caller, params, query }: Asked<'getMedia'>) {
     return this.media.download(caller, params.fileKey, query.size);
   }

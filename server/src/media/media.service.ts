@@ -39,8 +39,8 @@ export class MediaService {
 
   async download(caller: Caller, fileKey: string, size?: 'thumbnail'): Promise<StreamableFile> {
     const { contentType: type } = visible(await findFile(caller.db, fileKey));
-    const bytes = await this.storage.getBytes(
-      pathOf(caller, fileKey, type === JPEG ? size : undefined),
+    const bytes = await caller.tx.offConnection('download', () =>
+      this.storage.getBytes(pathOf(caller, fileKey, type === JPEG ? size : undefined)),
     );
     return new StreamableFile(bytes, { type, disposition: type === PDF ? 'attachment' : 'inline' });
   }
