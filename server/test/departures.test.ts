@@ -140,6 +140,36 @@ test('removing a worker pools their orders and writes their cash off as a shorta
   expect(await server.bookMismatches()).toEqual([]);
 });
 
+test("a removed worker's account keeps none of the answers to their writes", async () => {
+  const owner = await createCompany(server);
+  const ana = await addWorker(owner);
+  const order = await addOrder(owner, { assigneeId: ana.id });
+  await ana.post(`/orders/${order.id}/pickup`, {}, { 'idempotency-key': order.id });
+  const kept = () => server.sql('select from idempotency_keys where key = $1', [order.id]);
+  expect(await kept()).toHaveLength(1);
+
+  await owner.delete(`/members/${ana.id}`);
+
+  expect(await kept()).toEqual([]);
+});
+
+test('documents that are deleted during a sweep leave no alert', async () => {
+  const owner = await createCompany(server);
+  const ana = await addWorker(owner);
+  const documents = [];
+  while (documents.length < 8) documents.push(await addDocument(ana, ana, '2020-01-01'));
+
+  const deleting = async () => {
+    while (documents.length > 0) await owner.delete(`/documents/${documents.pop().id}`);
+  };
+  const sweeping = async () => {
+    while (documents.length > 0) await server.sweep();
+  };
+  await Promise.all([deleting(), sweeping()]);
+
+  expect(await alertKinds(owner)).not.toContain('document_expiring');
+});
+
 test("closing a company deletes its every row and file, and nobody else's", async () => {
   const [owner, neighbour] = [await createCompany(server), await createCompany(server)];
   await deliverNew(neighbour, await addWorker(neighbour));

@@ -50,6 +50,11 @@ export async function endMembership(
   ]);
 }
 
+/** The answers that are kept for a user's repeated writes hold the company's records. */
+export async function dropKeptAnswers(db: Db, userId: string): Promise<void> {
+  await db.delete(idempotencyKeys).where(eq(idempotencyKeys.userId, userId));
+}
+
 export async function forgetName(db: Db, userId: string): Promise<void> {
   await db.update(members).set({ name: FORMER_MEMBER }).where(eq(members.userId, userId));
 }

@@ -12,7 +12,7 @@ import { DispatchService } from '../orders/dispatch.service';
 import { applyStep } from '../orders/order-steps';
 import type { Caller } from '../platform/actor';
 import { ShiftEndService } from '../shifts/shift-end.service';
-import { endMembership, lockOrdersInHand } from './departures.repository';
+import { dropKeptAnswers, endMembership, lockOrdersInHand } from './departures.repository';
 
 /** How a worker stops being one of a company. What the company owes them stays on the books. */
 @Injectable()
@@ -69,7 +69,12 @@ export class LeavingService {
     const pending = await findPendingHandoff(caller.db, id);
     if (pending) await this.handoffs.cancel(caller, pending.id);
     for (const document of documents) await this.documents.delete(caller, document.id);
-    if (userId) await endMembership(caller.db, { id, userId });
+    if (userId) {
+      await endMembership(caller.db, { id, userId });
+      caller.tx.setScope('directory');
+      await dropKeptAnswers(caller.db, userId);
+      caller.tx.setScope('company');
+    }
     caller.announce('members', id);
     caller.announce('alerts');
   }

@@ -29,13 +29,14 @@ export class DocumentsService {
       throw new Refusal('worker_unavailable');
     await this.media.attach(caller, document.fileKey, memberId, 'document');
     await insertDocument(caller.db, { ...document, id, memberId, createdAt: caller.now });
-    await this.alertOfExpiry(caller);
+    await this.alertOfExpiry(caller, id);
     caller.announce('members', memberId);
     return visible(await findDocument(caller.db, id));
   }
 
   async delete(caller: Caller, id: string): Promise<DocumentRef> {
     const document = visible(await findDocument(caller.db, id));
+    await lockWorker(caller, document.memberId);
     // The document's row goes with its file's.
     await this.media.erase(caller, document.fileKey);
     await this.alerts.clear(caller, 'document_expiring', id);
@@ -43,13 +44,14 @@ export class DocumentsService {
     return document;
   }
 
-  private async alertOfExpiry(actor: Actor): Promise<void> {
-    for (const { id, memberId, kind, expiresAt } of await listExpiring(
-      actor.db,
-      actor.today.date,
-      DOCUMENT_NOTICE_DAYS,
-    )) {
-      const values = { documentKind: kind, date: expiresAt ?? actor.today.date };
+  private async alertOfExpiry(actor: Actor, only?: string): Promise<void> {
+    const { db, today } = actor;
+    const expiring = await listExpiring(db, today.date, DOCUMENT_NOTICE_DAYS, only);
+    for (const { id, memberId, kind, expiresAt } of expiring) {
+      // Read again under its worker's lock, or one deleted meanwhile would keep its alert for ever.
+      await lockWorker(actor, memberId);
+      if (!(await findDocument(db, id))) continue;
+      const values = { documentKind: kind, date: expiresAt ?? today.date };
       await this.alerts.raise(actor, {
         kind: 'document_expiring',
         subjectId: id,
