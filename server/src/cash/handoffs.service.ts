@@ -48,6 +48,7 @@ export class HandoffsService {
     const memberId = caller.subjectOf(body.memberId);
     if (!memberId) throw invalid({ memberId: 'required' });
     await lockWorker(caller, memberId);
+    await mustSee(caller, { shiftId: body.shiftId });
     if (await findPendingHandoff(caller.db, memberId)) throw new Refusal('handoff_pending');
 
     const cashAtStart = await getBalance(caller.db, 'cash', memberId);

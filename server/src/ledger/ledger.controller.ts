@@ -33,6 +33,6 @@ export class LedgerController {
 
   @Serves('deleteEntry')
   delete(@Input() { caller, params, query, body }: Asked<'deleteEntry'>) {
-    return this.ledger.delete(caller, params.id, body.occurredAt ?? query.occurredAt);
+    return this.ledger.delete(caller, params.id, { ...query, ...body });
   }
 }

@@ -22,6 +22,7 @@ import {
   refuseIfSuspended,
   requireShift,
   wasClosedUnawares,
+  type WorkClaim,
 } from '../shifts/field-work';
 import { findShift } from '../shifts/shifts.repository';
 import { toLedgerEntry } from './ledger-entry';
@@ -113,9 +114,9 @@ export class LedgerService {
   async edit(
     caller: Caller,
     id: string,
-    { occurredAt, ...changes }: Body<'editEntry'>,
+    { occurredAt, shiftId, ...changes }: Body<'editEntry'>,
   ): Promise<LedgerEntry> {
-    const { entry, event } = await this.unlocked(caller, id, occurredAt);
+    const { entry, event } = await this.unlocked(caller, id, { occurredAt, shiftId });
     const line = lineOf({ ...entry, ...changes });
     checkRights(caller, line, entry);
     // An earning is a worker's and other office entries are the owner's, so neither becomes the other.
@@ -128,8 +129,8 @@ export class LedgerService {
     return this.get(caller, id);
   }
 
-  async delete(caller: Caller, id: string, occurredAt: string | undefined): Promise<LedgerEntry> {
-    const { entry, event } = await this.unlocked(caller, id, occurredAt);
+  async delete(caller: Caller, id: string, claim: WorkClaim): Promise<LedgerEntry> {
+    const { entry, event } = await this.unlocked(caller, id, claim);
     await this.books.edit(caller, event, []);
     return entry;
   }
@@ -151,13 +152,15 @@ export class LedgerService {
     return caller.member.id;
   }
 
-  private async unlocked(caller: Caller, id: string, queuedAt: string | undefined) {
+  private async unlocked(caller: Caller, id: string, claim: WorkClaim) {
+    await mustSee(caller, { shiftId: claim.shiftId });
     if (caller.isOwner) caller.tx.lock((await this.get(caller, id)).memberId);
     const entry = await this.get(caller, id);
     const { eventId, memberId, shiftId, occurredAt, lock } = entry;
     const late = lock === 'shift_closed';
     if (late) {
-      const shift = shiftId && queuedAt && !caller.isOwner && (await findShift(caller.db, shiftId));
+      const shift =
+        shiftId && claim.occurredAt && !caller.isOwner && (await findShift(caller.db, shiftId));
       if (!shift || !wasClosedUnawares(shift)) throw new Refusal('shift_closed');
     } else if (lock) {
       throw new Refusal('entry_locked');

@@ -2,6 +2,7 @@ import type { Shift } from '@tallyrun/contract';
 import { Refusal, visible } from '../http/refusal';
 import type { Caller } from '../platform/actor';
 import { laterOf } from '../platform/durations';
+import { mustSee } from '../platform/must-see';
 import { findOpenShift, findShift, findShiftStartedBy } from './shifts.repository';
 
 /** What a phone says about a piece of work. Only queued work has `occurredAt`. */
@@ -32,7 +33,10 @@ export async function shiftOfWork(
   caller: Caller,
   { occurredAt, shiftId }: WorkClaim,
 ): Promise<Shift | undefined> {
-  if (caller.isOwner) return undefined;
+  if (caller.isOwner) {
+    await mustSee(caller, { shiftId });
+    return undefined;
+  }
   const { db, member } = caller;
   if (shiftId !== undefined) {
     const named = visible(await findShift(db, shiftId));
