@@ -1,19 +1,11 @@
-import { execFile } from 'node:child_process';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { readSettings, SETTINGS } from '../src/platform/settings';
-import { builtFile, startBuiltServer } from './support/built-server';
+import { runBuilt, startBuiltServer } from './support/built-server';
 import { addWorker, createCompany, deliverNew } from './support/company';
 
 let server;
 beforeAll(async () => void (server = await startBuiltServer()));
 afterAll(() => server.stop());
-
-const run = (command, env) =>
-  new Promise((done) => {
-    execFile(process.execPath, [builtFile(command)], { env }, (error, stdout, stderr) =>
-      done({ exitCode: error?.code ?? 0, stdout, stderr }),
-    );
-  });
 
 test.each([
   ['DATABASE_URL', 'mysql://127.0.0.1/tallyrun'],
@@ -37,7 +29,7 @@ test.each([
   ['DATABASE_URL', 'names no database', ({ DATABASE_URL }) => `${DATABASE_URL}_gone`],
   ['PORT', 'is taken', () => new URL(server.url).port],
 ])('the built server stops with one line when %s %s', async (name, _, valueOf) => {
-  const { exitCode, stderr } = await run('main', {
+  const { exitCode, stderr } = await runBuilt('main', {
     ...server.settings,
     [name]: valueOf(server.settings),
   });
@@ -48,7 +40,7 @@ test('books:check passes, and fails on a balance that was tampered with', async 
   const owner = await createCompany(server);
   const worker = await addWorker(owner);
   await deliverNew(owner, worker);
-  const check = () => run('books-check', { DATABASE_URL: server.settings.DATABASE_URL });
+  const check = () => runBuilt('books-check', { DATABASE_URL: server.settings.DATABASE_URL });
   expect(await check()).toMatchObject({
     exitCode: 0,
     stdout: 'Companies checked: 1. Mismatches: 0.\n',

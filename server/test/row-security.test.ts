@@ -7,21 +7,11 @@ import { Database } from '../src/database/database';
 import { sqlStateOf } from '../src/database/faults';
 import { refused } from './support/client';
 import { addOrder, addVehicle, addWorker, createCompany, deliverNew } from './support/company';
-import { administer, createDatabase } from './support/databases';
+import { plainlyOwnedDatabase } from './support/databases';
 import { picture } from './support/pictures';
 import { startServer } from './support/server';
 
 const POLICY_VIOLATION = '42501';
-
-async function plainlyOwnedDatabase() {
-  const { name, url, drop } = await createDatabase();
-  await administer(`create role ${name} login password '${name}'`);
-  await administer(`alter database ${name} owner to ${name}`);
-  return {
-    url: Object.assign(new URL(url), { username: name, password: name }).href,
-    drop: () => drop().then(() => administer(`drop role ${name}`)),
-  };
-}
 
 async function busyWorker(owner, name) {
   const worker = await addWorker(owner, { name });

@@ -2,7 +2,7 @@ import iconv from 'iconv-lite';
 import { expect, test } from 'vitest';
 import { textOfFile } from '../src/runs/reading/file-text';
 import { readList } from '../src/runs/reading/read-list';
-import { workbook } from './support/workbook';
+import { swollenWorkbook, workbook } from './support/workbook';
 
 const ordersIn = async (file) =>
   readList({ text: await textOfFile(file), amountToCollect: 9 }, 'EUR').orders;
@@ -61,6 +61,7 @@ test('an export too wide for a request loses only the columns that are not read'
 
 test.each([
   ['unpacks past the limit', () => workbook(' '.repeat(41 * 1024 * 1024)), 'sheet_too_large'],
+  ['declares 4 MB and unpacks to 4 GB', () => swollenWorkbook(4096), 'sheet_too_large'],
   [
     'has a cell in its farthest corner',
     () => workbook('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>'),

@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -9,6 +9,14 @@ import { SMTPServer } from 'smtp-server';
 import { createDatabase, runSql } from './databases';
 
 export const builtFile = (name) => fileURLToPath(new URL(`../../dist/${name}.js`, import.meta.url));
+
+/** Runs one of the built commands to its end. */
+export const runBuilt = (command, env) =>
+  new Promise((done) => {
+    execFile(process.execPath, [builtFile(command)], { env }, (error, stdout, stderr) =>
+      done({ exitCode: error?.code ?? 0, stdout, stderr }),
+    );
+  });
 
 /** A real SMTP server on loopback that keeps the newest code sent to each address. */
 export async function startMailbox() {
@@ -33,13 +41,14 @@ export async function startMailbox() {
 }
 
 /** One process of the production build, as `npm start` runs it. */
-export async function spawnServer(settings) {
+export async function spawnServer(settings, { quiet = false } = {}) {
   const child = spawn(process.execPath, [builtFile('main')], {
     env: settings,
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   const logged = [];
-  child.stderr.on('data', (line) => logged.push(String(line))).pipe(process.stderr, { end: false });
+  child.stderr.on('data', (line) => logged.push(String(line)));
+  if (!quiet) child.stderr.pipe(process.stderr, { end: false });
   const exited = once(child, 'exit');
   const [greeting] = await Promise.race([once(child.stdout, 'data'), exited]);
   const url = /http:\S+/.exec(String(greeting))?.[0];
@@ -47,36 +56,39 @@ export async function spawnServer(settings) {
   return { url, child, logged, end: (signal = 'SIGTERM') => (child.kill(signal), exited) };
 }
 
-/** The production build with real SMTP, on a database and a folder of its own. */
-export async function startBuiltServer(moreSettings = {}) {
+/** What an operator sets up for a server: a database, a folder and SMTP. */
+export async function prepareSite(makeDatabase = createDatabase) {
   const [database, mailbox, DATA_DIR] = await Promise.all([
-    createDatabase(),
+    makeDatabase(),
     startMailbox(),
     mkdtemp(join(tmpdir(), 'tallyrun-')),
   ]);
-  const settings = {
-    DATABASE_URL: database.url,
-    HOST: '127.0.0.1',
-    PORT: '0',
-    DATA_DIR,
-    SMTP_URL: mailbox.url,
-    MAIL_FROM: 'Tallyrun <codes@example.com>',
-    TRUST_PROXY: 'loopback',
-    ...moreSettings,
-  };
-  const running = await spawnServer(settings);
   return {
-    ...running,
-    settings,
+    database,
+    settings: {
+      DATABASE_URL: database.url,
+      HOST: '127.0.0.1',
+      PORT: '0',
+      DATA_DIR,
+      SMTP_URL: mailbox.url,
+      MAIL_FROM: 'Tallyrun <codes@example.com>',
+      TRUST_PROXY: 'loopback',
+    },
     codeFor: mailbox.codeFor,
     sql: (statement, values) => runSql(database.url, statement, values),
-    async stop() {
-      await running.end();
-      await Promise.all([
+    clear: () =>
+      Promise.all([
         database.drop(),
         mailbox.stop(),
         rm(DATA_DIR, { recursive: true, force: true }),
-      ]);
-    },
+      ]),
   };
+}
+
+/** The production build with real SMTP, on a database and a folder of its own. */
+export async function startBuiltServer(moreSettings = {}) {
+  const site = await prepareSite();
+  const settings = { ...site.settings, ...moreSettings };
+  const running = await spawnServer(settings);
+  return { ...site, ...running, settings, stop: () => running.end().then(site.clear) };
 }

@@ -1,4 +1,5 @@
-import { strToU8, zipSync } from 'fflate';
+import { constants, deflateRawSync } from 'node:zlib';
+import { strToU8, Zip, ZipPassThrough, zipSync } from 'fflate';
 
 const MAIN = 'xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main"';
 const LINKS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
@@ -27,4 +28,18 @@ export function workbook(...sheets) {
   }
   const files = Object.entries(parts).map(([name, xml]) => [name, strToU8(xml)]);
   return Buffer.from(zipSync(Object.fromEntries(files), { level: 1 }));
+}
+
+/** An archive whose one sheet is that many megabytes of spaces, and declares only its packed size. */
+export function swollenWorkbook(megabytes) {
+  const megabyte = deflateRawSync(Buffer.alloc(2 ** 20, ' '), {
+    finishFlush: constants.Z_FULL_FLUSH,
+  });
+  const sheet = Object.assign(new ZipPassThrough('xl/worksheets/sheet1.xml'), { compression: 8 });
+  const chunks = [];
+  const archive = new Zip((_, chunk) => chunks.push(chunk));
+  archive.add(sheet);
+  sheet.push(Buffer.concat([...Array(megabytes).fill(megabyte), deflateRawSync('')]), true);
+  archive.end();
+  return Buffer.concat(chunks);
 }
