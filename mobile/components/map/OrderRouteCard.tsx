@@ -26,7 +26,7 @@ function RouteMap({ order, pin }: { order: Order; pin: Point }) {
     point: pointOf(origin),
     ...(route?.from === 'base'
       ? { name: t('map.base'), icon: 'home', tone: 'neutral' }
-      : { name: order.assigneeName ?? t('map.courier'), icon: 'user', tone: 'info' }),
+      : { name: order.assigneeName ?? t('common.courier'), icon: 'user', tone: 'info' }),
   };
 
   return (

@@ -14,7 +14,7 @@ export function BlockNotice({ block }: { block: keyof typeof en.orders.locks }) 
           compact
           kind="secondary"
           icon="play"
-          label={t('orders.startShift')}
+          label={t('shifts.start')}
           onPress={() => router.push('/shift/start')}
         />
       )}

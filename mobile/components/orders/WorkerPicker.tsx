@@ -31,11 +31,11 @@ const optionFor = (t: TFunction, worker: Member): Option<string> => ({
   detail:
     worker.status === 'active'
       ? dotted(
-          t(worker.shift ? 'assigning.onShift' : 'assigning.offShift'),
+          t(worker.shift ? 'team.sections.onShift' : 'team.sections.offShift'),
           t('orders.load', { active: worker.activeOrders, limit: worker.maxActiveOrders }),
           !worker.canHandleCash && t('assigning.noCash'),
         )
-      : t('assigning.suspended'),
+      : t('team.sections.suspended'),
 });
 
 function warningsFor(t: TFunction, worker: Member, load: Load): string {

@@ -18,7 +18,7 @@ export function AccessDenied() {
       icon="lock"
       tone="danger"
       title={t('states.deniedTitle')}
-      message={t('states.denied')}
+      message={t('failures.access_denied')}
       action={action}
     />
   );

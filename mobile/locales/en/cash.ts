@@ -11,7 +11,6 @@ export const cash = {
   emptyDesk: 'Start with a deposit of the cash that is in the desk now.',
   waiting: 'Waiting to be counted',
   held: 'Cash held',
-  noWorkersTitle: 'No couriers yet',
   noWorkers: 'Once a courier joins, the cash that they hold shows up here.',
   invite: 'Invite a courier',
 };
@@ -65,7 +64,6 @@ export const transfer = {
     cannot_handle_cash: 'They may not handle cash. Allow it on their card first.',
     worker_unavailable: 'This courier is suspended or has left.',
   },
-  courier: 'Courier',
   holds: '{{amount}} in hand',
   afterwards: 'Afterwards',
   overdrawTitle: 'The desk would go below 0',

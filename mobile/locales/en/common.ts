@@ -1,12 +1,15 @@
 export const common = {
   appName: 'Tallyrun',
   add: 'Add',
+  address: 'Address',
   amount: 'Amount',
   back: 'Back',
   call: 'Call {{name}}',
   choose: 'Choose',
   clear: 'Clear',
   close: 'Close',
+  courier: 'Courier',
+  customer: 'Customer',
   delete: 'Delete',
   didNotWork: 'That did not work',
   done: 'Done',
@@ -21,6 +24,7 @@ export const common = {
   ok: 'OK',
   optional: 'Optional',
   pending: 'Pending',
+  phone: 'Phone',
   save: 'Save',
   saved: 'Saved',
   search: 'Search',
@@ -41,7 +45,6 @@ export const tabs = {
 
 export const states = {
   deniedTitle: 'Access denied',
-  denied: 'This belongs to someone else, or it no longer exists.',
   offlineTitle: 'Not saved on this phone',
   offline: 'It will load by itself once you are back online.',
   failedTitle: 'This could not be loaded',
@@ -62,6 +65,7 @@ export const banner = {
 
 export const units = {
   km: '{{value}} km',
+  lastDays: 'Last {{days}} days',
   meters: '{{value}} m',
   minutes: '{{minutes}} min',
   hours: '{{hours}} h {{minutes}} min',
@@ -75,6 +79,7 @@ export const units = {
 
 export const photo = {
   photo: 'Photo',
+  add: 'Add photo',
   take: 'Take photo',
   retake: 'Retake',
   use: 'Use photo',

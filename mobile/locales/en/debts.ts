@@ -47,8 +47,6 @@ export const debts = {
   newCustomer: 'New customer',
   editContact: 'Edit contact details',
   name: 'Name',
-  phone: 'Phone',
-  address: 'Address',
   openingBalance: 'Opening balance',
   openingHint: 'What is still open from before. Leave it blank if nothing is.',
   openingSide: 'That amount is',

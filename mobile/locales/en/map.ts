@@ -3,7 +3,6 @@ export const map = {
   streets: 'Streets',
   you: 'Your position',
   base: 'Base',
-  courier: 'Courier',
   pin: 'Pin',
   cluster: '{{count}} close together. Zoom in',
   recentre: 'Show everything',

@@ -76,7 +76,6 @@ export const moneyEvent = {
   takenBack: 'Taken back',
   effect: 'What it did in all',
   noEffect: 'Its rows cancel out, so it changes no balance.',
-  receipt: 'Receipt',
   belongsTo: 'Belongs to',
   entry: 'Ledger entry',
   shift: 'Shift',

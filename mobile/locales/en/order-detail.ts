@@ -20,7 +20,6 @@ export const order = {
   courierFee: 'Courier fee',
   youEarned: 'You earned',
   inTheBooks: 'In the books',
-  correct: 'Correct',
   correctHint: 'For a wrong amount, method or fee',
   corrected: 'Corrected by the owner:',
   returnedTitle: 'Are the goods back?',

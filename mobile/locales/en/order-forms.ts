@@ -11,7 +11,6 @@ export const proof = {
   over: '{{amount}} more than due.',
   overHint: 'Next you choose whether it goes back or counts as a payment.',
   willOwe: '{{name}} will owe {{amount}} in all.',
-  willHaveCredit: '{{name}} will have {{amount}} in credit.',
   surplusTitle: 'Change or payment?',
   overpaidTitle: 'Did they pay more?',
   surplus:
@@ -19,7 +18,6 @@ export const proof = {
   giveChange: 'Give {{amount}} change',
   recordDue: 'Record only {{due}}',
   keepAsPayment: 'Keep {{amount}} as a payment',
-  addPhoto: 'Add photo',
   photo: 'Delivery photo',
   addSignature: 'Add signature',
   removeSignature: 'Remove signature',
@@ -34,7 +32,6 @@ export const proof = {
 };
 
 export const undelivered = {
-  reason: 'Reason',
   sayWhat: 'Say what happened',
   refuse: {
     title: 'Refusal',
@@ -57,12 +54,8 @@ export const orderEditor = {
     one: 'One',
     many: 'Many',
   },
-  customer: 'Customer',
   customerHint: 'Name, new or known',
   otherCustomer: 'Choose another customer',
-  owes: 'Owes {{amount}}',
-  phone: 'Phone',
-  address: 'Address',
   prepaidHint: '0 if it is prepaid',
   items: 'Items',
   itemsHint: 'What is being delivered',

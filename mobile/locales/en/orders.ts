@@ -32,7 +32,6 @@ export const orders = {
     other: 'Something else',
   },
   youEarn: 'You earn',
-  startShift: 'Start shift',
   noCashRight: 'There is money to collect, and you may not handle cash. Ask the owner.',
   actions: {
     claim: 'Claim',
@@ -100,10 +99,7 @@ export const assigning = {
   title: 'Assign to',
   pool: 'The pool',
   poolHint: 'The first courier to claim takes it',
-  onShift: 'On shift',
-  offShift: 'Off shift',
   noCash: 'may not handle cash',
-  suspended: 'Suspended',
   confirmTitle: 'Assign to {{name}}?',
   pastLimit_one: '{{name}} would have {{count}} active order, past their limit of {{limit}}.',
   pastLimit_other: '{{name}} would have {{count}} active orders, past their limit of {{limit}}.',

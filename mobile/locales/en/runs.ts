@@ -9,7 +9,6 @@ export const runs = {
   underWay: 'Under way',
   finished: 'Finished',
   cancelled: 'Cancelled',
-  toCollect: 'To collect',
   deliveredOf: '{{done}} of {{all}} delivered',
   collectedOf: '{{collected}} of {{due}}',
   map: 'Map of the stops',

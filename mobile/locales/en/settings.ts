@@ -35,7 +35,6 @@ export const me = {
   cardDetail: 'Reliability, rights and documents',
   shifts: 'Past shifts',
   outbox: 'Outbox',
-  allSent: 'Everything is sent',
   unsent_one: '{{count}} change is not sent yet',
   unsent_other: '{{count}} changes are not sent yet',
   contact: 'Name and phone',

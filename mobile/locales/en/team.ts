@@ -21,7 +21,6 @@ export const team = {
   locationOff: 'location off',
   lastSeen: 'Last seen {{ago}}',
   left: 'No longer on the team',
-  stillOwed: '{{amount}} to pay out',
   newcomers:
     'A new courier cannot claim orders or handle cash until you allow it. You get an alert when someone joins.',
   replaceCode: 'Replace the code',
@@ -59,7 +58,6 @@ export const card = {
   cashLimit: 'Cash limit',
   cashLimitHint: 'You are alerted when they hold more. Leave it blank for no limit.',
   noLimit: 'No limit',
-  lastDays: 'Last {{days}} days',
   delivered: 'Delivered',
   atFault: 'Late, damaged or lost',
   dropped: 'Claimed, then released',
@@ -94,7 +92,6 @@ export const documents = {
     contract: 'Contract',
     other: 'Other document',
   },
-  addPhoto: 'Add photo',
   photoHint: 'Camera or gallery',
   addPdf: 'Add PDF',
   pdfHint: 'Up to 10 MB',

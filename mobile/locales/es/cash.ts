@@ -11,7 +11,6 @@ export const cash = {
   emptyDesk: 'Empieza con un depósito del efectivo que hay ahora en la caja.',
   waiting: 'Pendiente de contar',
   held: 'Efectivo en mano',
-  noWorkersTitle: 'Aún no hay repartidores',
   noWorkers: 'Cuando se una un repartidor, aquí verás el efectivo que lleva.',
   invite: 'Invitar a un repartidor',
 };
@@ -65,7 +64,6 @@ export const transfer = {
     cannot_handle_cash: 'No puede manejar efectivo. Permíteselo antes en su ficha.',
     worker_unavailable: 'Este repartidor está suspendido o se ha ido.',
   },
-  courier: 'Repartidor',
   holds: '{{amount}} en mano',
   afterwards: 'Después',
   overdrawTitle: 'La caja quedaría en negativo',

@@ -1,12 +1,15 @@
 export const common = {
   appName: 'Tallyrun',
   add: 'Añadir',
+  address: 'Dirección',
   amount: 'Importe',
   back: 'Atrás',
   call: 'Llamar a {{name}}',
   choose: 'Elegir',
   clear: 'Borrar',
   close: 'Cerrar',
+  courier: 'Repartidor',
+  customer: 'Cliente',
   delete: 'Eliminar',
   didNotWork: 'No se pudo hacer',
   done: 'Listo',
@@ -21,6 +24,7 @@ export const common = {
   ok: 'Entendido',
   optional: 'Opcional',
   pending: 'Pendiente',
+  phone: 'Teléfono',
   save: 'Guardar',
   saved: 'Guardado',
   search: 'Buscar',
@@ -41,7 +45,6 @@ export const tabs = {
 
 export const states = {
   deniedTitle: 'Acceso denegado',
-  denied: 'Esto es de otra persona o ya no existe.',
   offlineTitle: 'No está guardado en este teléfono',
   offline: 'Se cargará solo cuando vuelva la conexión.',
   failedTitle: 'No se pudo cargar',
@@ -62,6 +65,7 @@ export const banner = {
 
 export const units = {
   km: '{{value}} km',
+  lastDays: 'Últimos {{days}} días',
   meters: '{{value}} m',
   minutes: '{{minutes}} min',
   hours: '{{hours}} h {{minutes}} min',
@@ -75,6 +79,7 @@ export const units = {
 
 export const photo = {
   photo: 'Foto',
+  add: 'Añadir foto',
   take: 'Hacer foto',
   retake: 'Repetir',
   use: 'Usar foto',

@@ -47,8 +47,6 @@ export const debts = {
   newCustomer: 'Nuevo cliente',
   editContact: 'Editar datos de contacto',
   name: 'Nombre',
-  phone: 'Teléfono',
-  address: 'Dirección',
   openingBalance: 'Saldo inicial',
   openingHint: 'Lo que queda pendiente de antes. Déjalo en blanco si no hay nada.',
   openingSide: 'Ese importe es',

@@ -3,7 +3,6 @@ export const map = {
   streets: 'Calles',
   you: 'Tu posición',
   base: 'Base',
-  courier: 'Repartidor',
   pin: 'Marcador',
   cluster: '{{count}} muy juntos. Acercar',
   recentre: 'Mostrar todo',

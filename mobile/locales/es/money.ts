@@ -76,7 +76,6 @@ export const moneyEvent = {
   takenBack: 'Anulado',
   effect: 'Su efecto total',
   noEffect: 'Sus líneas se compensan, así que no cambia ningún saldo.',
-  receipt: 'Recibo',
   belongsTo: 'Pertenece a',
   entry: 'Apunte del libro',
   shift: 'Turno',

@@ -20,7 +20,6 @@ export const order = {
   courierFee: 'Tarifa',
   youEarned: 'Has ganado',
   inTheBooks: 'En el libro',
-  correct: 'Corregir',
   correctHint: 'Si el importe, el pago o la tarifa están mal',
   corrected: 'Corregido por el responsable:',
   returnedTitle: '¿Ya está la mercancía de vuelta?',

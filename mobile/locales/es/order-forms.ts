@@ -11,7 +11,6 @@ export const proof = {
   over: '{{amount}} de más.',
   overHint: 'Ahora eliges si se devuelve o cuenta como pago.',
   willOwe: '{{name}} deberá {{amount}} en total.',
-  willHaveCredit: '{{name}} tendrá {{amount}} a su favor.',
   surplusTitle: '¿Cambio o pago?',
   overpaidTitle: '¿Ha pagado de más?',
   surplus:
@@ -19,7 +18,6 @@ export const proof = {
   giveChange: 'Dar {{amount}} de cambio',
   recordDue: 'Registrar solo {{due}}',
   keepAsPayment: 'Guardar {{amount}} como pago',
-  addPhoto: 'Añadir foto',
   photo: 'Foto de la entrega',
   addSignature: 'Añadir firma',
   removeSignature: 'Quitar firma',
@@ -34,7 +32,6 @@ export const proof = {
 };
 
 export const undelivered = {
-  reason: 'Motivo',
   sayWhat: 'Cuenta qué pasó',
   refuse: {
     title: 'Rechazo',
@@ -57,12 +54,8 @@ export const orderEditor = {
     one: 'Uno',
     many: 'Varios',
   },
-  customer: 'Cliente',
   customerHint: 'Nombre, nuevo o conocido',
   otherCustomer: 'Elegir otro cliente',
-  owes: 'Debe {{amount}}',
-  phone: 'Teléfono',
-  address: 'Dirección',
   prepaidHint: '0 si ya está pagado',
   items: 'Artículos',
   itemsHint: 'Qué se entrega',

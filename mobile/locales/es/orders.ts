@@ -32,7 +32,6 @@ export const orders = {
     other: 'Otro motivo',
   },
   youEarn: 'Ganas',
-  startShift: 'Empezar turno',
   noCashRight: 'Hay que cobrar y no puedes manejar efectivo. Habla con tu responsable.',
   actions: {
     claim: 'Tomar',
@@ -100,10 +99,7 @@ export const assigning = {
   title: 'Asignar a',
   pool: 'La bolsa',
   poolHint: 'Se lo lleva el primero que lo tome',
-  onShift: 'De turno',
-  offShift: 'Sin turno',
   noCash: 'no puede manejar efectivo',
-  suspended: 'Suspendido',
   confirmTitle: '¿Asignar a {{name}}?',
   pastLimit_one: '{{name}} tendría {{count}} pedido activo, y su límite es {{limit}}.',
   pastLimit_other: '{{name}} tendría {{count}} pedidos activos, y su límite es {{limit}}.',

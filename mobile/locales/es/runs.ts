@@ -9,7 +9,6 @@ export const runs = {
   underWay: 'En marcha',
   finished: 'Terminada',
   cancelled: 'Cancelada',
-  toCollect: 'A cobrar',
   deliveredOf: '{{done}} de {{all}} entregados',
   collectedOf: '{{collected}} de {{due}}',
   map: 'Mapa de las paradas',

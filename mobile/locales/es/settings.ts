@@ -37,7 +37,6 @@ export const me = {
   cardDetail: 'Fiabilidad, permisos y documentos',
   shifts: 'Turnos anteriores',
   outbox: 'Bandeja de salida',
-  allSent: 'Todo está enviado',
   unsent_one: '{{count}} cambio sin enviar',
   unsent_other: '{{count}} cambios sin enviar',
   contact: 'Nombre y teléfono',

@@ -21,7 +21,6 @@ export const team = {
   locationOff: 'ubicación desactivada',
   lastSeen: 'Última señal {{ago}}',
   left: 'Ya no está en el equipo',
-  stillOwed: '{{amount}} por pagar',
   newcomers:
     'Quien se une no puede tomar pedidos ni manejar efectivo hasta que lo permitas. Recibirás un aviso cuando alguien se una.',
   replaceCode: 'Cambiar el código',
@@ -59,7 +58,6 @@ export const card = {
   cashLimit: 'Límite de efectivo',
   cashLimitHint: 'Te avisamos si lleva más. Déjalo en blanco para no poner límite.',
   noLimit: 'Sin límite',
-  lastDays: 'Últimos {{days}} días',
   delivered: 'Entregados',
   atFault: 'Con retraso, dañados o perdidos',
   dropped: 'Tomados y luego soltados',
@@ -94,7 +92,6 @@ export const documents = {
     contract: 'Contrato',
     other: 'Otro documento',
   },
-  addPhoto: 'Añadir foto',
   photoHint: 'Cámara o galería',
   addPdf: 'Añadir PDF',
   pdfHint: 'Hasta 10 MB',

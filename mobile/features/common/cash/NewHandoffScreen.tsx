@@ -65,7 +65,7 @@ function WhoseCash() {
             onPress={() => router.setParams({ memberId: worker.id })}
           />
         )}
-        empty={{ icon: 'users', title: t('cash.noWorkersTitle'), message: t('cash.noWorkers') }}
+        empty={{ icon: 'users', title: t('team.emptyTitle'), message: t('cash.noWorkers') }}
       />
     </Screen>
   );

@@ -24,7 +24,7 @@ export function CustomerCard({ customer }: { customer: Debtor }) {
       {phone ? (
         <Row
           title={phone}
-          detail={t('debts.phone')}
+          detail={t('common.phone')}
           control={<ContactButtons name={name} phone={phone} />}
         />
       ) : null}

@@ -24,7 +24,7 @@ export function EntryLinks({ entry }: { entry: Shown<LedgerEntry> }) {
       {orderId && orderNumber !== null ? (
         <Row
           icon="package"
-          title={t('ledger.order', { number: orderNumber })}
+          title={t('orders.order', { number: orderNumber })}
           detail={entry.customerName}
           onPress={() => router.push(`/order/${orderId}`)}
         />

@@ -32,7 +32,7 @@ export function LedgerRow({ line }: { line: LedgerLine }) {
       )}
       picture={receipt && <Photo thumbnail label={t('ledger.receipt')} {...receipt} />}
       {...(type === 'income' &&
-        orderNumber && { title: t('ledger.order', { number: orderNumber }) })}
+        orderNumber && { title: t('orders.order', { number: orderNumber }) })}
       {...(type === 'earning' && { value: format.money(amount), valueColor: 'brand' })}
       {...(opens && { onPress: () => router.push(`/entry/${line.id}`) })}
     />

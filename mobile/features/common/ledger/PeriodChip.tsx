@@ -12,7 +12,7 @@ import { firstOfLast, RECENT_DAYS, useLedgerFilter } from './ledger-filter';
 const recentPeriods = (t: TFunction, today: string) =>
   RECENT_DAYS.map((days) => ({
     value: firstOfLast(days, today),
-    label: days === 1 ? t('units.today') : t('ledger.lastDays', { days }),
+    label: days === 1 ? t('units.today') : t('units.lastDays', { days }),
   }));
 
 export function PeriodChip() {

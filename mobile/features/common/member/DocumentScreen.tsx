@@ -80,7 +80,7 @@ function DocumentForm({ worker }: { worker: Member }) {
               <PhotoField
                 control={control}
                 name="photo"
-                label={t('documents.addPhoto')}
+                label={t('photo.add')}
                 hint={t('documents.photoHint')}
               />
             </View>

@@ -8,7 +8,7 @@ export function ReliabilityCard({ worker: { reliability, reliabilityParts } }: {
   const format = useFormat();
   return (
     <>
-      <SectionTitle>{t('card.lastDays', { days: RELIABILITY_DAYS })}</SectionTitle>
+      <SectionTitle>{t('units.lastDays', { days: RELIABILITY_DAYS })}</SectionTitle>
       <RowGroup>
         {(['delivered', 'atFault', 'dropped'] as const).map((part) => (
           <SumLine

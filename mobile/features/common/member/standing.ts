@@ -20,7 +20,7 @@ export function describeStanding(
       online,
       detail: dotted(
         t('team.left'),
-        earningsOwed > 0 && t('team.stillOwed', { amount: format.money(earningsOwed) }),
+        earningsOwed > 0 && t('earnings.toPay', { amount: format.money(earningsOwed) }),
       ),
     };
   if (online)

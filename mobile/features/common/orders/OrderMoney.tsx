@@ -81,7 +81,7 @@ export function OrderMoneyRows({ order }: { order: OrderDetail }) {
           <Row
             icon="edit-3"
             tone="neutral"
-            title={t('order.correct')}
+            title={t('corrections.correct')}
             detail={t('order.correctHint')}
             onPress={() => router.push(`/correction?order=${order.id}`)}
           />

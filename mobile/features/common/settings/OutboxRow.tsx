@@ -11,7 +11,7 @@ export function OutboxRow() {
       icon="upload-cloud"
       tone={count > 0 ? 'warning' : 'brand'}
       title={t('me.outbox')}
-      detail={count > 0 ? t('me.unsent', { count }) : t('me.allSent')}
+      detail={count > 0 ? t('me.unsent', { count }) : t('outbox.emptyTitle')}
       onPress={() => router.push('/outbox')}
     />
   );

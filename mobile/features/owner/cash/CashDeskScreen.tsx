@@ -57,7 +57,7 @@ export function CashDeskScreen() {
         )}
         empty={{
           icon: 'users',
-          title: t('cash.noWorkersTitle'),
+          title: t('team.emptyTitle'),
           message: t('cash.noWorkers'),
           action: {
             label: t('cash.invite'),

@@ -86,7 +86,7 @@ export function TransferForm({ kind, desk, workers, memberId = '' }: TransferFor
             control={control}
             name="memberId"
             as="sheet"
-            label={t('transfer.courier')}
+            label={t('common.courier')}
             options={workers.map(({ id, name, cashInHand, earningsOwed }) => ({
               value: id,
               label: name,

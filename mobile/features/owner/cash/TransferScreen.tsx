@@ -24,7 +24,7 @@ export function TransferScreen() {
           goesToWorker && items.length === 0 ? (
             <EmptyState
               icon="users"
-              title={t('cash.noWorkersTitle')}
+              title={t('team.emptyTitle')}
               message={t('cash.noWorkers')}
               action={{
                 label: t('cash.invite'),

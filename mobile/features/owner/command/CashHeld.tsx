@@ -26,7 +26,7 @@ export function CashHeld({ centre: { workers, now } }: { centre: ShownCentre }) 
           <Row
             icon="users"
             tone="neutral"
-            title={t('command.noCouriers')}
+            title={t('team.emptyTitle')}
             detail={t('command.noCouriersHelp')}
           />
         )}

@@ -7,8 +7,8 @@ export const isPositionOld = (locatedAt: string, now: string) =>
 
 /** How far a worker's place on the map can be trusted. */
 export function whereaboutsOf(worker: Member, now: string, format: Format, t: TFunction): string {
-  if (worker.status === 'former') return t('command.former');
-  if (!worker.shift) return t('command.offShift');
+  if (worker.status === 'former') return t('team.left');
+  if (!worker.shift) return t('team.sections.offShift');
   if (worker.locationOff) return t('command.locationOff');
   if (!worker.lastLocation) return t('command.noPosition');
   return t('command.located', { ago: format.ago(worker.lastLocation.at, now) });

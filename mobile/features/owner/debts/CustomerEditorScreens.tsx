@@ -83,7 +83,7 @@ function CustomerForm({ customer }: { customer?: Debtor }) {
         <TextField
           control={control}
           name="phone"
-          label={t('debts.phone')}
+          label={t('common.phone')}
           icon="phone"
           inputMode="tel"
           placeholder={t('common.optional')}
@@ -91,7 +91,7 @@ function CustomerForm({ customer }: { customer?: Debtor }) {
         <TextField
           control={control}
           name="address"
-          label={t('debts.address')}
+          label={t('common.address')}
           icon="map-pin"
           placeholder={t('common.optional')}
         />

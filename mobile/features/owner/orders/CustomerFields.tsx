@@ -27,7 +27,7 @@ export function CustomerFields({ control }: { control: Control<OrderValues> }) {
 
   if (known) {
     return (
-      <FieldFrame label={t('orderEditor.customer')}>
+      <FieldFrame label={t('common.customer')}>
         <RowGroup>
           <Row
             picture={<Avatar name={known.name} />}
@@ -50,7 +50,7 @@ export function CustomerFields({ control }: { control: Control<OrderValues> }) {
       <TextField
         control={control}
         name="name"
-        label={t('orderEditor.customer')}
+        label={t('common.customer')}
         placeholder={t('orderEditor.customerHint')}
         icon="user"
         autoCapitalize="words"
@@ -62,7 +62,7 @@ export function CustomerFields({ control }: { control: Control<OrderValues> }) {
       <TextField
         control={control}
         name="phone"
-        label={t('orderEditor.phone')}
+        label={t('common.phone')}
         placeholder={t('common.optional')}
         icon="phone"
         inputMode="tel"
@@ -91,7 +91,7 @@ function Suggestions({ typed, onChoose }: { typed: string; onChoose: (customer: 
             customer.balance > 0 && (
               <Pill
                 tone="warning"
-                label={t('orderEditor.owes', { amount: format.money(customer.balance) })}
+                label={t('debts.owesAmount', { amount: format.money(customer.balance) })}
               />
             )
           }

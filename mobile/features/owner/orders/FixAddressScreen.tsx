@@ -42,12 +42,7 @@ function AddressForm({ order }: { order: Order }) {
   return (
     <>
       <ScrollBody>
-        <AddressField
-          control={control}
-          name="address"
-          pinName="pin"
-          label={t('orderEditor.address')}
-        />
+        <AddressField control={control} name="address" pinName="pin" label={t('common.address')} />
         {!pin && <Notice tone="info" message={t('draft.unpinnedHint')} />}
       </ScrollBody>
       <ActionBar

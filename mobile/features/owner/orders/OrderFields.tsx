@@ -19,12 +19,7 @@ export function OrderFields({ control, children }: OrderFieldsProps) {
   return (
     <ScrollBody>
       <CustomerFields control={control} />
-      <AddressField
-        control={control}
-        name="address"
-        pinName="pin"
-        label={t('orderEditor.address')}
-      />
+      <AddressField control={control} name="address" pinName="pin" label={t('common.address')} />
       <PriceFields
         control={control}
         toCollect="amountToCollect"

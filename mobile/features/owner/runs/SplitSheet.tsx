@@ -50,7 +50,7 @@ export function SplitSheet({ stops, workers, firstId, onSplit, onClose }: SplitS
             icon="user"
             title={name}
             detail={dotted(
-              t(shift ? 'assigning.onShift' : 'assigning.offShift'),
+              t(shift ? 'team.sections.onShift' : 'team.sections.offShift'),
               t('orders.load', { active: activeOrders, limit: maxActiveOrders }),
             )}
             on={ids.includes(id)}

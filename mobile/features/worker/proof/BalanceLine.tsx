@@ -21,7 +21,7 @@ export function BalanceLine({ order, typed }: { order: OrderDetail; typed: strin
   const message =
     balance === 0
       ? undefined
-      : t(balance > 0 ? 'proof.willOwe' : 'proof.willHaveCredit', {
+      : t(balance > 0 ? 'proof.willOwe' : 'debts.willHaveCredit', {
           name: customer?.name,
           amount: format.money(Math.abs(balance)),
         });

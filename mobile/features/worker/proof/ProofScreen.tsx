@@ -101,7 +101,7 @@ function ProofForm({ order }: { order: OrderDetail }) {
         <BalanceLine order={order} typed={typed} />
         <Inline gap={SPACE.gap}>
           <View style={FILL}>
-            <PhotoField control={control} name="photo" label={t('proof.addPhoto')} />
+            <PhotoField control={control} name="photo" label={t('photo.add')} />
           </View>
           <View style={FILL}>
             <SignatureField control={control} name="signature" label={t('proof.addSignature')} />

@@ -59,7 +59,7 @@ function ReasonForm({ order, outcome }: { order: Order; outcome: Outcome }) {
         <ChoiceField
           control={control}
           name="reasonCode"
-          label={t('undelivered.reason')}
+          label={t('money.reason')}
           as="chips"
           options={REASON_CODES.map((value) => ({
             value,

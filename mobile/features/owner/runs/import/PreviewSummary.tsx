@@ -55,7 +55,7 @@ export function PreviewSummary({
       <Tiles
         tiles={[
           { label: t('tabs.orders'), figure: format.number(orderCount), tone: 'brand' },
-          { label: t('runs.toCollect'), figure: format.money(totalToCollect), tone: 'success' },
+          { label: t('order.toCollect'), figure: format.money(totalToCollect), tone: 'success' },
           {
             label: t('importing.needALook'),
             figure: format.number(doubtful),
