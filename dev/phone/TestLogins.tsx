@@ -7,8 +7,8 @@ import { TEST_LOGINS } from '../server/test-logins';
 
 const devServer = create({ baseURL: API_URL.replace(/api$/, 'dev') });
 
-async function signInAs(identity: string) {
-  const { data } = await devServer.post<{ token: string }>('/login', { identity });
+async function signInAs(handle: string) {
+  const { data } = await devServer.post<{ token: string }>('/login', { handle });
   await accountApi.adoptToken(data.token);
 }
 
@@ -38,13 +38,13 @@ export function TestLogins({ codeSentTo }: { codeSentTo: string | null }) {
     <>
       <SectionTitle>Demo company</SectionTitle>
       <RowGroup>
-        {TEST_LOGINS.map(({ identity, name, role }) => (
+        {TEST_LOGINS.map(({ handle, name, role, scene }) => (
           <Row
-            key={identity}
+            key={handle}
             picture={<Avatar name={name} />}
             title={name}
-            detail={role}
-            onPress={() => signInAs(identity)}
+            detail={`${role} · ${scene}`}
+            onPress={() => signInAs(handle)}
           />
         ))}
       </RowGroup>

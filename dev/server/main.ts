@@ -1,60 +1,34 @@
-import { fileURLToPath } from 'node:url';
-import { parseArgs } from 'node:util';
-import { createApp } from '@tallyrun/server/create-app';
-import { readSettings, SETTINGS } from '@tallyrun/server/platform/settings';
-import { blame, runCommand } from '@tallyrun/server/platform/startup';
-import { openStorage } from '@tallyrun/server/platform/storage';
-import { systemClock } from '@tallyrun/server/platform/surroundings';
+import { runCommand } from '@tallyrun/server/platform/startup';
+import { startBundler } from './bundler';
 import { createDatabaseIfMissing } from './database';
-import { seedDemo } from './demo/seed';
-import { addDevRoutes } from './dev-routes';
-import { lanAddress, startBundler } from './expo';
-import { Mailbox } from './mailbox';
-import { provideMap } from './map';
+import { requireFreePort } from './network';
+import { readOptions } from './options';
+import { showProgress, showWelcome } from './terminal';
 import { TEST_LOGINS } from './test-logins';
 
-const DEFAULTS = {
-  DATABASE_URL: 'postgres://postgres:postgres@127.0.0.1:5432/tallyrun_dev',
-  DATA_DIR: fileURLToPath(new URL('../.data', import.meta.url)),
-};
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit());
 
 await runCommand(async () => {
-  const { lan } = parseArgs({ options: { lan: { type: 'boolean', default: false } } }).values;
-  const settings = readSettings(SETTINGS.omit(['SMTP_URL', 'MAIL_FROM']), {
-    ...DEFAULTS,
-    ...process.env,
-  });
-  const host = lan ? lanAddress() : 'localhost';
-  const appPort = Number(process.env.APP_PORT ?? 8081);
-  const serverUrl = `http://${host}:${settings.PORT}`;
-
+  const options = readOptions();
+  const { settings } = options;
   await createDatabaseIfMissing(settings.DATABASE_URL);
-  const mailbox = new Mailbox();
-  const app = await createApp({
-    settings,
-    clock: systemClock,
-    mailer: mailbox,
-    sms: mailbox,
-    storage: await openStorage(settings),
-    log: process.stderr,
-  });
-  app.enableCors({
-    origin: [host, 'localhost', '127.0.0.1'].map((name) => `http://${name}:${appPort}`),
-    methods: '*',
-    exposedHeaders: 'Date',
-    maxAge: 3600,
-  });
-  addDevRoutes(app, mailbox);
-  await app.init();
-  await app.listen(settings.PORT, lan ? '0.0.0.0' : 'localhost').catch(blame('PORT'));
-  await provideMap(app, settings.DATA_DIR);
-  await seedDemo(app);
+  await requireFreePort(settings.PORT, 'PORT');
+  await requireFreePort(settings.APP_PORT, 'APP_PORT');
 
-  console.log(`\nTallyrun is at http://${host}:${appPort} and its API at ${serverUrl}/api`);
-  for (const { role, identity } of TEST_LOGINS)
-    console.log(`  ${role}: ${identity} (one tap on Sign in)`);
+  const bundler = startBundler(options);
+  showProgress('Starting the server');
+  // The server takes seconds to load, which the bundler can use.
+  const { startApi } = await import('./api');
+  const demo = await startApi(options);
+  const logins = await Promise.all(
+    TEST_LOGINS.map(async ({ role, handle }) => ({
+      role,
+      identity: (await demo.signIn(handle)).identity,
+    })),
+  );
 
-  const bundler = startBundler({ host, port: appPort, serverUrl, lan });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => bundler.kill());
-  bundler.once('exit', () => void app.close());
+  showProgress('Bundling the app');
+  await bundler.ready;
+  showWelcome(options, logins);
+  bundler.showLog();
 });

@@ -1,4 +1,15 @@
-export const OWNER_LOGIN = { identity: 'owner@example.com', name: 'Olga Brandt', role: 'Owner' };
-export const WORKER_LOGIN = { identity: 'courier@example.com', name: 'Ana Ruiz', role: 'Courier' };
+export const OWNER_LOGIN = {
+  handle: 'owner',
+  name: 'Olga Brandt',
+  role: 'Owner',
+  scene: 'the whole team, live',
+};
 
-export const TEST_LOGINS = [OWNER_LOGIN, WORKER_LOGIN];
+export const COURIER_LOGIN = {
+  handle: 'courier',
+  name: 'Ana Ruiz',
+  role: 'Courier',
+  scene: 'halfway through a run',
+};
+
+export const TEST_LOGINS = [OWNER_LOGIN, COURIER_LOGIN];
