@@ -27,6 +27,8 @@ export function startBundler({ host, serverUrl, lan, settings: { APP_PORT } }: O
       REACT_NATIVE_PACKAGER_HOSTNAME: host,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
+      // One bundle, so that warming it covers the map too.
+      EXPO_NO_METRO_LAZY: '1',
       // Keeps it from fetching its debugger.
       EXPO_UNSTABLE_HEADLESS: '1',
     },

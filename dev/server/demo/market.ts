@@ -81,3 +81,20 @@ export function nextOrder({ base, clients }: Market, chance: Chance) {
     courierFee: times(0.5, 7 + Math.round(metersBetween(base, client) / 200)),
   };
 }
+
+export type OrderTest = (order: ReturnType<typeof nextOrder>) => boolean;
+
+/** Several orders, each from another customer. */
+export function nextOrders(
+  market: Market,
+  chance: Chance,
+  count: number,
+  fits: OrderTest = () => true,
+) {
+  const orders = new Map<string, ReturnType<typeof nextOrder>>();
+  while (orders.size < count) {
+    const order = nextOrder(market, chance);
+    if (fits(order)) orders.set(order.customer.name, order);
+  }
+  return [...orders.values()];
+}

@@ -106,7 +106,7 @@ export class Driver {
     const { stage, tickSeconds } = this.scene;
     const { line } = await stage.app.get(Roads).route([this.position, goal], this.transport);
     const steps = stepsAlong(line, METERS_A_SECOND[this.transport] * tickSeconds);
-    const stay = Array<Point>(Math.floor(this.chance(10, 40) / tickSeconds)).fill(
+    const stay = Array<Point>(Math.floor(this.chance(20, 90) / tickSeconds)).fill(
       steps.at(-1) ?? goal,
     );
     for (const { lat, lng } of [...steps, ...stay]) {

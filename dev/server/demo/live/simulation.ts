@@ -9,8 +9,13 @@ import { Refused, type Person, type Stage } from '../person';
 import { Driver, type Errand, type Scene } from './driver';
 
 async function restockPool({ owner, market }: Scene, chance: Chance): Promise<void> {
-  const { open } = await owner.call('countOrders', {});
-  if (open < POOL_SIZE) await owner.call('createOrder', { body: nextOrder(market, chance) });
+  const { items: pool } = await owner.call('listOrders', {
+    query: { status: 'open', limit: POOL_SIZE },
+  });
+  const body = nextOrder(market, chance);
+  if (pool.length < POOL_SIZE && pool.every(({ address }) => address !== body.address)) {
+    await owner.call('createOrder', { body });
+  }
 }
 
 /** The test courier does nothing unasked, but stays online while nobody is signed in as her. */

@@ -2,7 +2,7 @@ import type { Order } from '@tallyrun/contract';
 import { MINUTE } from '@tallyrun/server/platform/durations';
 import { DateTime } from 'luxon';
 import { fork, type Chance } from '../../town/chance';
-import { nextOrder } from '../market';
+import { nextOrder, nextOrders, type OrderTest } from '../market';
 import type { Firm, Worker } from './founding';
 
 /** One worker's shift, as it is planned. */
@@ -33,19 +33,20 @@ export function planDuty(
 }
 
 /** Imports a run as an owner does who pastes it from a spreadsheet. */
-export async function importRun({ owner, market, now }: Firm, duty: Duty, stops: number) {
+export async function importRun(
+  { owner, market, now }: Firm,
+  duty: Duty,
+  stops: number,
+  fits?: OrderTest,
+) {
   const { worker, chance, from } = duty;
-  const rows = new Map<string, (string | number)[]>();
-  while (rows.size < stops) {
-    const { customer, address, lat, lng, items, note, amountToCollect, courierFee } = nextOrder(
-      market,
-      chance,
-    );
+  const rows = nextOrders(market, chance, stops, fits).map((order) => {
+    const { customer, address, lat, lng, items, note, amountToCollect, courierFee } = order;
     const { name, phone } = customer;
-    rows.set(name, [name, phone, address, lat, lng, items, note, amountToCollect, courierFee]);
-  }
+    return [name, phone, address, lat, lng, items, note, amountToCollect, courierFee];
+  });
   const header = ['Customer', 'Phone', 'Address', 'Lat', 'Lng', 'Items', 'Note', 'Amount', 'Fee'];
-  const text = [header, ...rows.values()].map((row) => row.join('\t')).join('\n');
+  const text = [header, ...rows].map((row) => row.join('\t')).join('\n');
   const day = DateTime.fromMillis(from, { zone: now.zone, locale: 'en' }).toFormat('d MMM');
   const body = { name: [worker.run, day].join(', '), assigneeId: worker.id, text };
   return owner.call('createRun', { body }, from - 10 * MINUTE);

@@ -109,7 +109,7 @@ export async function foundFirm(
   const owner = await accountOf(stage, OWNER_LOGIN.handle);
   const body = { ...COMPANY, timezone: now.zone.name, ownerName: OWNER_LOGIN.name };
   const { company } = await owner.call('createCompany', { body }, at);
-  await owner.call('updateCompany', { body: { base: market.base, dailyGoal: 200 } }, at);
+  await owner.call('updateCompany', { body: { base: market.base, dailyGoal: 250 } }, at);
   await owner.call('updateProfile', { body: { phone: fictionalPhone(10) } }, at);
   await owner.call(
     'transferCash',

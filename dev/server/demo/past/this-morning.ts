@@ -1,10 +1,10 @@
 import { LIMITS, pinOf, subtract } from '@tallyrun/contract';
-import { HOUR, MINUTE } from '@tallyrun/server/platform/durations';
+import { DAY, HOUR, MINUTE } from '@tallyrun/server/platform/durations';
 import { COURIER_LOGIN } from '../../test-logins';
 import { pick, seededChance, type Chance } from '../../town/chance';
 import { accountOf } from '../accounts';
 import { NEWCOMER, PLOT, POOL_SIZE } from '../cast';
-import { nextOrder } from '../market';
+import { nextOrder, nextOrders, type OrderTest } from '../market';
 import type { Person, Stage } from '../person';
 import { importRun, planDuty, takeOrders, type Duty } from './dispatch';
 import { FLOAT, type Firm } from './founding';
@@ -20,8 +20,11 @@ async function clearOldAlerts(person: Person): Promise<void> {
     await person.call('dismissAlerts', { body: { ids: items.map(({ id }) => id) } });
 }
 
+const hasMuchToShow: OrderTest = ({ amountToCollect, note }) => amountToCollect > 24 && note !== '';
+
 async function planRun(firm: Firm, duty: Duty) {
-  const { id } = await importRun(firm, duty, duty.jobTimes.length + STOPS_LEFT);
+  const fits = duty.worker.handle === COURIER_LOGIN.handle ? hasMuchToShow : undefined;
+  const { id } = await importRun(firm, duty, duty.jobTimes.length + STOPS_LEFT, fits);
   return firm.owner.call('optimiseRun', { params: { id } }, duty.from - 8 * MINUTE);
 }
 
@@ -33,6 +36,11 @@ async function workSoFar(firm: Firm, duty: Duty): Promise<void> {
     await person.call('pickUpOrder', { params: { id: order.id } }, duty.from + 9 * MINUTE);
   }
   if (isTestCourier || transport === 'van') await buy(firm, duty, 'fuel');
+  const customerId = duty.orders[visited.length]?.customerId;
+  if (isTestCourier && customerId) {
+    const body = { amount: 8, reason: 'Deposit for a crate that was not returned' };
+    await firm.owner.call('adjustDebt', { params: { customerId }, body }, duty.from - 9 * DAY);
+  }
   if (handle === PLOT.handsOff) {
     const { cashInHand } = await person.call('getToday', {});
     const body = { amount: subtract(cashInHand, FLOAT) };
@@ -60,12 +68,8 @@ async function stockPool(firm: Firm, chance: Chance): Promise<void> {
   const address = order.address.replace(/(\p{L}{2})(\p{L})(?!\2)(\p{L})/u, '$1$3$2');
   const misspelt = { ...order, address, lat: null, lng: null };
   await owner.call('createOrder', { body: misspelt }, minutesAgo(firm, 24));
-  for (let left = POOL_SIZE; left > 0; left--) {
-    await owner.call(
-      'createOrder',
-      { body: nextOrder(market, chance) },
-      minutesAgo(firm, left * 3),
-    );
+  for (const [index, body] of nextOrders(market, chance, POOL_SIZE).entries()) {
+    await owner.call('createOrder', { body }, minutesAgo(firm, (POOL_SIZE - index) * 3));
   }
 }
 
@@ -77,7 +81,7 @@ export async function playThisMorning(stage: Stage, firm: Firm): Promise<void> {
   const duties = firm.workers.map((worker) => {
     const from = firm.now.toMillis() - chance(3.5, 4.5) * HOUR;
     const isAhead = [COURIER_LOGIN.handle, PLOT.handsOff].includes(worker.handle);
-    const jobs = isAhead ? worker.jobs - 1 : Math.round(worker.jobs / 2);
+    const jobs = isAhead ? worker.jobs - 1 : Math.round(worker.jobs * 0.4);
     return planDuty(worker, from, minutesAgo(firm, 6), jobs, chance);
   });
   await takeOrders(firm, duties, (duty) => planRun(firm, duty));
