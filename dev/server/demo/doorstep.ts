@@ -14,14 +14,17 @@ const USUAL_METHODS: Method[] = [
   'transfer',
 ];
 
+/** In degrees: about ten metres. */
+const GPS_ERROR = 0.0001;
+
 /** What happens at a door that opens. Now and then a shop pays half and owes the rest. */
 export function proofFor(order: Order, chance: Chance): Body<'deliverOrder'> {
   const name = order.customer?.name ?? pick(chance, FIRST_NAMES);
   const isShop = SHOPS.includes(name);
   const paysHalf = isShop && chance() < 0.05;
   return {
-    lat: order.lat,
-    lng: order.lng,
+    lat: order.lat && order.lat + chance(-GPS_ERROR, GPS_ERROR),
+    lng: order.lng && order.lng + chance(-GPS_ERROR, GPS_ERROR),
     recipientName: isShop ? pick(chance, FIRST_NAMES) : name,
     collectedAmount: paysHalf ? Math.floor(order.amountToCollect / 2) : order.amountToCollect,
     method: pick(chance, USUAL_METHODS),

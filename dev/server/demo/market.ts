@@ -30,7 +30,7 @@ const DOOR_NOTES = [
 ];
 
 const GOODS = [
-  { name: 'water, 19 l', price: 10, most: 6 },
+  { name: 'water, 19 L', price: 10, most: 6 },
   { name: 'coffee beans, 1 kg', price: 22, most: 3 },
   { name: 'veg box', price: 18.5, most: 2 },
   { name: 'firewood, 10 kg', price: 8, most: 5 },

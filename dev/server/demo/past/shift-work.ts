@@ -26,7 +26,7 @@ function purchaseOf({ worker, chance }: Duty, category: 'fuel' | 'parking') {
   const litres = worker.transport === 'scooter' ? whole(chance, 4, 6) : whole(chance, 14, 26);
   return {
     seller: 'Bridge Road Fuels',
-    item: `Unleaded, ${litres} l`,
+    item: `Unleaded, ${litres} litres`,
     amount: times(FUEL_PRICE, litres),
   };
 }

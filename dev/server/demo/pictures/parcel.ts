@@ -31,8 +31,8 @@ function door(paint: string): string {
     <circle cx="521" cy="202" r="13" fill="#0005"/><circle cx="518" cy="198" r="13" fill="${BRASS}"/>`;
 }
 
-const STEP = `${box(0, 470, 800, 130, '#a9a59c')}
-  <path d="M0 560H800M110 470L40 600M690 470L760 600" stroke="#0002" stroke-width="3"/>
+const STEP = `${box(0, 470, 800, 270, '#a9a59c')}
+  <path d="M0 560H800M0 660H800M110 470L-30 730M690 470L830 730M300 560L262 730M500 560L538 730" stroke="#0002" stroke-width="3"/>
   <path d="M214 442H586L630 520H170Z" fill="#ddd8cd"/>${box(170, 520, 460, 36, '#bdb7aa')}
   ${box(170, 556, 468, 9, '#0003')}<path d="M290 452H510L532 508H268Z" fill="#7b5d3c"/>`;
 
@@ -66,5 +66,6 @@ export function drawParcel(chance: Chance): Promise<Buffer> {
     parcel(left, 500, 1),
     chance() < 0.5 ? parcel(left + 36, 374, 0.62) : '',
   ];
-  return photograph(800, 600, shapes.join(''));
+  // Lifted, so that the parcel stays in view where a screen shows only the middle.
+  return photograph(800, 600, `<g transform="translate(0 -110)">${shapes.join('')}</g>`);
 }
