@@ -396,7 +396,7 @@ ALTER TABLE "shifts" ADD CONSTRAINT "shifts_vehicle" FOREIGN KEY ("company_id","
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "alerts_by_recipient" ON "alerts" USING btree ("company_id","recipient_id","seq");--> statement-breakpoint
-CREATE INDEX "balances_of_debt" ON "balances" USING btree ("company_id","amount") WHERE account = 'debt' and amount <> 0;--> statement-breakpoint
+CREATE INDEX "balances_of_debt" ON "balances" USING btree ("company_id","amount" DESC NULLS FIRST,"holder_id") WHERE account = 'debt' and amount <> 0;--> statement-breakpoint
 CREATE UNIQUE INDEX "journal_reversed_once" ON "journal" USING btree ("company_id","reverses_id") WHERE reverses_id is not null;--> statement-breakpoint
 CREATE INDEX "journal_by_event" ON "journal" USING btree ("company_id","event_id");--> statement-breakpoint
 CREATE INDEX "journal_by_time" ON "journal" USING btree ("company_id","occurred_at","seq");--> statement-breakpoint
@@ -404,7 +404,7 @@ CREATE INDEX "journal_by_member" ON "journal" USING btree ("company_id","member_
 CREATE INDEX "journal_by_shift" ON "journal" USING btree ("company_id","shift_id") WHERE shift_id is not null;--> statement-breakpoint
 CREATE INDEX "journal_by_order" ON "journal" USING btree ("company_id","order_id") WHERE order_id is not null;--> statement-breakpoint
 CREATE INDEX "journal_by_vehicle" ON "journal" USING btree ("company_id","vehicle_id","occurred_at") WHERE vehicle_id is not null;--> statement-breakpoint
-CREATE INDEX "journal_by_customer" ON "journal" USING btree ("company_id","customer_id","seq") WHERE customer_id is not null;--> statement-breakpoint
+CREATE INDEX "journal_by_customer" ON "journal" USING btree ("company_id","customer_id","occurred_at","seq") WHERE customer_id is not null;--> statement-breakpoint
 CREATE INDEX "journal_by_missed_handoff" ON "journal" USING btree ("company_id","missed_handoff_id") WHERE missed_handoff_id is not null;--> statement-breakpoint
 CREATE INDEX "journal_of_cash" ON "journal" USING btree ("company_id","member_id","seq") WHERE cash <> 0;--> statement-breakpoint
 CREATE INDEX "journal_of_desk" ON "journal" USING btree ("company_id","occurred_at","seq") WHERE desk <> 0;--> statement-breakpoint
@@ -423,17 +423,18 @@ CREATE INDEX "members_by_user" ON "members" USING btree ("user_id");--> statemen
 CREATE UNIQUE INDEX "orders_by_number" ON "orders" USING btree ("company_id","number");--> statement-breakpoint
 CREATE INDEX "orders_by_status" ON "orders" USING btree ("company_id","status","number");--> statement-breakpoint
 CREATE INDEX "orders_by_assignee" ON "orders" USING btree ("company_id","assignee_id","number") WHERE assignee_id is not null;--> statement-breakpoint
+CREATE INDEX "orders_by_assignee_and_status" ON "orders" USING btree ("company_id","assignee_id","status","number") WHERE assignee_id is not null;--> statement-breakpoint
 CREATE INDEX "orders_by_customer" ON "orders" USING btree ("company_id","customer_id","assignee_id");--> statement-breakpoint
 CREATE INDEX "orders_by_run" ON "orders" USING btree ("company_id","run_id","stop") WHERE run_id is not null;--> statement-breakpoint
-CREATE INDEX "orders_active" ON "orders" USING btree ("company_id","assignee_id") WHERE orders.status in ('assigned', 'picked_up');--> statement-breakpoint
 CREATE INDEX "orders_goods_in_hand" ON "orders" USING btree ("company_id","assignee_id") WHERE orders.goods_in_hand;--> statement-breakpoint
 CREATE INDEX "timeline_by_shift" ON "timeline" USING btree ("company_id","shift_id") WHERE shift_id is not null;--> statement-breakpoint
 CREATE INDEX "timeline_creations" ON "timeline" USING btree ("company_id","occurred_at") WHERE action = 'create';--> statement-breakpoint
 CREATE INDEX "timeline_refusals" ON "timeline" USING btree ("company_id","occurred_at") WHERE status = 'refused';--> statement-breakpoint
-CREATE INDEX "timeline_tally_by_time" ON "timeline" USING btree ("company_id","occurred_at","tally") WHERE tally is not null;--> statement-breakpoint
-CREATE INDEX "timeline_tally_by_worker" ON "timeline" USING btree ("company_id","worker_id","occurred_at","tally") WHERE tally is not null;--> statement-breakpoint
+CREATE INDEX "timeline_tally_by_time" ON "timeline" USING btree ("company_id","occurred_at","tally","worker_id","order_id") WHERE tally is not null;--> statement-breakpoint
+CREATE INDEX "timeline_tally_by_worker" ON "timeline" USING btree ("company_id","worker_id","occurred_at","tally","order_id") WHERE tally is not null;--> statement-breakpoint
 CREATE INDEX "idempotency_keys_by_age" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "runs_by_age" ON "runs" USING btree ("company_id","seq");--> statement-breakpoint
+CREATE INDEX "runs_by_assignee" ON "runs" USING btree ("company_id","assignee_id") WHERE assignee_id is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "shifts_one_open" ON "shifts" USING btree ("company_id","member_id") WHERE shifts.status = 'open';--> statement-breakpoint
 CREATE INDEX "shifts_open_by_vehicle" ON "shifts" USING btree ("company_id","vehicle_id") WHERE shifts.status = 'open';--> statement-breakpoint
 CREATE INDEX "shifts_by_time" ON "shifts" USING btree ("company_id","started_at","seq");--> statement-breakpoint

@@ -86,7 +86,7 @@ export const journal = pgTable(
       .on(t.companyId, t.vehicleId, t.occurredAt)
       .where(sql`vehicle_id is not null`),
     index('journal_by_customer')
-      .on(t.companyId, t.customerId, t.seq)
+      .on(t.companyId, t.customerId, t.occurredAt, t.seq)
       .where(sql`customer_id is not null`),
     index('journal_by_missed_handoff')
       .on(t.companyId, t.missedHandoffId)
@@ -129,7 +129,7 @@ export const balances = pgTable(
     primaryKey({ columns: [t.companyId, t.account, t.holderId] }),
     belongsToCompany(t),
     index('balances_of_debt')
-      .on(t.companyId, t.amount)
+      .on(t.companyId, t.amount.desc().nullsFirst(), t.holderId)
       .where(sql`account = 'debt' and amount <> 0`),
     ...companyPolicies({
       select: ownerOr(sql`holder_id = ${THIS_MEMBER}`),

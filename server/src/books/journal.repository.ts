@@ -3,6 +3,7 @@ import { and, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
 import type { SelectedFields } from 'drizzle-orm/pg-core';
 import { prepared, type Db } from '../database/connection';
 import { mapPage, pageByTime, type PageQuery } from '../database/paging';
+import { asRecord, recordsOf } from '../database/records';
 import { eqIfGiven, insertAll, isAnyOf, theRow, total } from '../database/statements';
 import type { Period } from '../platform/company-day';
 import { HOLDERS, journal, type BookAccount } from './books.tables';
@@ -10,7 +11,7 @@ import { HOLDERS, journal, type BookAccount } from './books.tables';
 export type JournalRow = typeof journal.$inferSelect;
 export type NewJournalRow = typeof journal.$inferInsert;
 
-const moneyRow = {
+const moneyRow = asRecord({
   id: journal.id,
   eventId: journal.eventId,
   eventKind: journal.eventKind,
@@ -35,7 +36,7 @@ const moneyRow = {
   late: journal.late,
   occurredAt: journal.occurredAt,
   recordedAt: journal.recordedAt,
-};
+});
 
 /** Rows in the shape that the API gives, as `row`, beside any other columns. */
 export const selectMoneyRows = <More extends SelectedFields>(db: Db, more: More) =>
@@ -54,7 +55,9 @@ const ofEvent = prepared((db) =>
 export const storedRowsOfEvent = (db: Db, eventId: string) => ofEvent(db).execute({ eventId });
 
 const oldestFirst = (db: Db, where: SQL): Promise<MoneyRow[]> =>
-  db.select(moneyRow).from(journal).where(where).orderBy(journal.seq).execute();
+  recordsOf(
+    db.select({ record: moneyRow }).from(journal).where(where).orderBy(journal.seq).execute(),
+  );
 
 export const rowsOfEvent = (db: Db, eventId: string) =>
   oldestFirst(db, eq(journal.eventId, eventId));

@@ -29,7 +29,22 @@ export class Connection {
   }
 
   query(config: pg.QueryConfig, values?: unknown[]): Promise<pg.QueryResult> {
+    this.gatherThisTick();
     return this.client.query({ ...config, name: nameOf(config.text) }, values);
+  }
+
+  /** For statements that have nothing to plan, like `commit`. */
+  command(text: string): Promise<pg.QueryResult> {
+    this.gatherThisTick();
+    return this.client.query(text);
+  }
+
+  /** Statements of one tick leave in one packet. A write to the socket costs more than most of them. */
+  private gatherThisTick(): void {
+    const { stream } = this.client.connection;
+    if (stream.writableCorked > 0) return;
+    stream.cork();
+    process.nextTick(() => stream.uncork());
   }
 }
 

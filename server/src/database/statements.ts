@@ -22,6 +22,20 @@ export function theRow<Row>([row]: Row[]): Row {
   return row;
 }
 
+const layouts = new WeakMap<PgTable, { key: string; name: string; type: string }[]>();
+
+function layoutOf(table: PgTable) {
+  const layout =
+    layouts.get(table) ??
+    Object.entries<Column>(getTableColumns(table)).map(([key, column]) => ({
+      key,
+      name: `"${toSnakeCase(key)}"`,
+      type: `"${key}" ${column.getSQLType()}`,
+    }));
+  layouts.set(table, layout);
+  return layout;
+}
+
 /** Inserts any number of rows with one parameter. A key that only some rows have is null in the rest. */
 export async function insertAll<Table extends PgTable>(
   db: Db,
@@ -30,14 +44,14 @@ export async function insertAll<Table extends PgTable>(
 ): Promise<void> {
   if (rows.length === 0) return;
   const given: readonly Record<string, unknown>[] = rows;
-  const columns = Object.entries<Column>(getTableColumns(table)).filter(([key]) =>
-    given.some((row) => row[key] !== undefined),
-  );
-  const names = sql.raw(columns.map(([key]) => `"${toSnakeCase(key)}"`).join());
-  const types = sql.raw(columns.map(([key, column]) => `"${key}" ${column.getSQLType()}`).join());
-  await db.execute(sql`
+  const columns = layoutOf(table).filter(({ key }) => given.some((row) => row[key] !== undefined));
+  const names = sql.raw(columns.map(({ name }) => name).join());
+  const types = sql.raw(columns.map(({ type }) => type).join());
+  const insertion = db.execute(sql`
     insert into ${table} (${names})
     select * from json_to_recordset(${JSON.stringify(rows)}) as given (${types})`);
+  // Sent now, and not when awaited, so that it keeps its place among statements that follow.
+  await insertion.execute();
 }
 
 /** Blank optional text is stored as null. Text that was left out stays left out. */

@@ -34,12 +34,14 @@ export class Transaction {
 
   constructor(
     private readonly connection: Connection,
-    readOnly: boolean,
+    private readonly readOnly: boolean,
     private readonly fetched: Map<string, unknown>,
   ) {
     this.db = connection.db;
     // One snapshot for a whole read keeps a balance in step with its rows.
-    this.send(readOnly ? 'begin isolation level repeatable read read only' : 'begin');
+    this.unawaited(
+      connection.command(readOnly ? 'begin isolation level repeatable read read only' : 'begin'),
+    );
   }
 
   enterCompany(companyId: string): void {
@@ -65,19 +67,28 @@ export class Transaction {
     return Promise.reject(new Detour(async () => this.fetched.set(key, await work())));
   }
 
-  async commit(): Promise<void> {
-    const { command } = await this.connection.query({ text: 'commit' });
-    if (command !== 'COMMIT') throw new Error('The transaction was rolled back.');
-  }
-
-  async rollback(): Promise<void> {
-    await this.connection.query({ text: 'rollback' });
-  }
-
-  private send(text: string, values?: unknown[]): void {
-    this.connection.query({ text }, values).catch((error: unknown) => {
+  /** Goes on without the answer to a statement that has been sent. */
+  unawaited(statement: Promise<unknown>): void {
+    statement.catch((error: unknown) => {
       // After any failure the rest only echo it, and must not hide its cause.
       if (sqlStateOf(error) !== SQL_STATE.alreadyFailed) this.failure ??= error as Error;
     });
+  }
+
+  async commit(): Promise<void> {
+    if (this.failure) throw this.failure;
+    const committing = this.connection.command('commit');
+    // A read has its answer already, and nothing to lose.
+    if (this.readOnly) return this.unawaited(committing);
+    if ((await committing).command !== 'COMMIT')
+      throw new Error('The transaction was rolled back.');
+  }
+
+  async rollback(): Promise<void> {
+    await this.connection.command('rollback');
+  }
+
+  private send(text: string, values?: unknown[]): void {
+    this.unawaited(this.connection.query({ text }, values));
   }
 }

@@ -37,7 +37,7 @@ export class Idempotency {
     const requestHash = digest(JSON.stringify(content, withSortedKeys));
     if (await reserveKey(db, owner, requestHash, account.now)) {
       const outcome = await write();
-      await saveAnswer(db, owner, outcome.status, outcome.answer);
+      account.tx.unawaited(saveAnswer(db, owner, outcome.status, outcome.answer));
       return outcome;
     }
     const first = await findFirstUse(db, owner);

@@ -45,15 +45,15 @@ export class CourierWorkService {
     const { shiftId, activeOrders } = await workloadOf(db, member.id);
     refuseIf(claimBlock(member, { onShift: shiftId !== null, activeOrders }));
     const claim = { id, version: body.version, memberId: member.id, now };
-    if (!(await caller.asCompany(() => takeFromPool(db, claim))))
-      throw new Refusal('already_taken');
-    await recordStep(caller, [{ id, status: 'open' }], {
+    const order = await caller.asCompany(() => takeFromPool(db, claim));
+    if (!order) throw new Refusal('already_taken');
+    recordStep(caller, [{ id, status: 'open' }], {
       action: 'claim',
       status: 'assigned',
       workerId: member.id,
       ...pinOf(body),
     });
-    return this.orders.get(caller, id);
+    return order;
   }
 
   release(caller: Caller, id: string, body: Body<'releaseOrder'>): Promise<Order> {
@@ -80,7 +80,7 @@ export class CourierWorkService {
 
   refuse(caller: Caller, id: string, body: Body<'refuseOrder'>): Promise<Order> {
     return this.work(caller, id, 'refuse', body, async (order, step) => {
-      const pickedUpAt = await implyPickUp(caller, order, step);
+      const pickedUpAt = implyPickUp(caller, order, step);
       const changes = {
         ...reasonOf(body),
         status: 'refused',
@@ -135,7 +135,7 @@ export class CourierWorkService {
         // Goods that were fetched for an order cancelled meanwhile still have to come back.
         if (stillTheirs && (action === 'pickup' || action === 'refuse'))
           await applyStep(caller, [order], { goodsInHand: true }, late);
-        else await recordStep(caller, [order], late);
+        else recordStep(caller, [order], late);
         return this.orders.get(caller, id);
       });
     }

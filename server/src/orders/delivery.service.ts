@@ -64,7 +64,7 @@ export class DeliveryService {
       );
     }
 
-    const pickedUpAt = await implyPickUp(caller, order, door);
+    const pickedUpAt = implyPickUp(caller, order, door);
     await applyStep(
       caller,
       [order],

@@ -98,7 +98,7 @@ export class IntakeService {
       },
     );
     await insertOrders(db, rows);
-    await recordStep(caller, rows, ({ status }) => ({ action: 'create', status }));
+    recordStep(caller, rows, ({ status }) => ({ action: 'create', status }));
     await this.dispatch.tellAssignees(caller, 'orders_assigned', rows);
     return rows;
   }

@@ -7,12 +7,13 @@ import {
   type Page,
   type Query,
 } from '@tallyrun/contract';
-import { and, desc, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, or, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../database/connection';
 import { pageByNumber, pageByOffset } from '../database/paging';
+import { recordsOf } from '../database/records';
 import { eqIfGiven, theRow } from '../database/statements';
-import { holdsWords } from '../database/text-search';
-import { orderRecord } from './orders.repository';
+import { matchesSearch } from './order-search.repository';
+import { selectOrders } from './orders.repository';
 import { HAS_GOODS_IN_HAND, IN_THE_POOL, IS_ACTIVE, orders } from './orders.tables';
 
 export type OrderFilter = Omit<Query<'listOrders'>, 'status'> & {
@@ -29,15 +30,13 @@ function inView(view: OrderFilter['status']): SQL | undefined {
   return eqIfGiven(orders.status, view);
 }
 
-function matching({ q, workerId }: OrderFilter): SQL | undefined {
-  if (!q) return undefined;
-  const number = /^#(\d{1,9})$/.exec(q)?.[1];
-  if (number) return eqIfGiven(orders.number, number);
-  const readable = and(sql`id = orders.customer_id`, eqIfGiven(orders.assigneeId, workerId));
-  return holdsWords(
-    sql`concat_ws(' ', ${orders.searchText}, (select search_text from customers where ${readable}))`,
-    q,
-  );
+/** Row security alone would sift the company's whole history for the little that a worker sees. */
+function withinReach({ workerId, assigneeId, status }: OrderFilter): SQL | undefined {
+  if (!workerId || assigneeId || status === 'open') return undefined;
+  const theirs = eq(orders.assigneeId, workerId);
+  if (status) return theirs;
+  return sql`${orders.number} = any(array(
+    select number from orders where ${theirs} union all select number from orders where status = 'open'))`;
 }
 
 /** Goods on board that are on no run come first, then runs and single orders as they were given. */
@@ -65,27 +64,24 @@ export async function listOrders(db: Db, filter: OrderFilter): Promise<Page<Orde
     eqIfGiven(orders.runId, filter.runId),
     eqIfGiven(orders.assigneeId, filter.assigneeId),
     eqIfGiven(orders.customerId, filter.customerId),
-    matching(filter),
+    filter.q ? matchesSearch(filter.q, filter.workerId) : undefined,
+    withinReach(filter),
   );
-  const found = db.select(orderRecord).from(orders);
   if (sort === 'newest') {
     const { where, order, take, page } = pageByNumber(filter, orders.number);
-    return page(
-      await found
-        .where(and(wanted, where))
-        .orderBy(...order)
-        .limit(take),
-      (last) => last.number,
-    );
+    const found = selectOrders(db)
+      .where(and(wanted, where))
+      .orderBy(...order)
+      .limit(take);
+    return page(await recordsOf(found), (last) => last.number);
   }
   const { offset, take, page } = pageByOffset(filter);
-  return page(
-    await found
-      .where(wanted)
-      .orderBy(...ranking(sort, filter), orders.number)
-      .offset(offset)
-      .limit(take),
-  );
+  const found = selectOrders(db)
+    .where(wanted)
+    .orderBy(...ranking(sort, filter), orders.number)
+    .offset(offset)
+    .limit(take);
+  return page(await recordsOf(found));
 }
 
 /** The company's counts, or one worker's beside the pool. */

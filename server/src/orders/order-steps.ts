@@ -9,11 +9,11 @@ type Subject = Pick<OrderRow, 'id' | 'status'> & { assigneeId?: string | null };
 export type Step = Pick<NewTimelineRow, 'action'> & Partial<Omit<NewTimelineRow, 'orderId'>>;
 
 /** Puts a step on the timelines of orders, and tells those who could see them. */
-export async function recordStep(
+export function recordStep(
   actor: Actor,
   orders: Subject[],
   step: Step | ((order: Subject) => Step),
-): Promise<void> {
+): void {
   const rows = orders.map((order): NewTimelineRow => ({
     orderId: order.id,
     actorId: actor instanceof Caller ? actor.member.id : null,
@@ -22,7 +22,7 @@ export async function recordStep(
     recordedAt: actor.now,
     ...(typeof step === 'function' ? step(order) : step),
   }));
-  await insertTimeline(actor.db, rows);
+  actor.tx.unawaited(insertTimeline(actor.db, rows));
 
   const concerned = [
     ...orders.map((order) => order.assigneeId),
@@ -42,7 +42,7 @@ export async function applyStep(
   if (orders.length === 0) return;
   const ids = orders.map((order) => order.id);
   await actor.asCompany(() => updateOrders(actor.db, ids, changes, actor.now));
-  await recordStep(actor, orders, { status: changes.status, ...step });
+  recordStep(actor, orders, { status: changes.status, ...step });
 }
 
 /** Locks an order that the caller can see, if the action is open to it. */
@@ -86,13 +86,13 @@ export function atTheDoor(
 export type DoorStep = ReturnType<typeof atTheDoor>;
 
 /** Delivering or refusing an assigned order records the pick-up with it. Gives the time of pick-up. */
-export async function implyPickUp(
+export function implyPickUp(
   caller: Caller,
   order: OrderRow,
   { occurredAt, shiftId, lat, lng }: DoorStep,
-): Promise<string> {
+): string {
   if (order.status === 'assigned') {
-    await recordStep(caller, [order], {
+    recordStep(caller, [order], {
       action: 'pickup',
       status: 'picked_up',
       occurredAt,

@@ -2,6 +2,7 @@ import { foldText, type Order } from '@tallyrun/contract';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { prepared, type Db } from '../database/connection';
+import { asRecord } from '../database/records';
 import { insertAll, isAnyOf, theRow } from '../database/statements';
 import { IS_OPEN_SHIFT } from '../shifts/shifts.tables';
 import { IN_THE_POOL, IS_ACTIVE, orders } from './orders.tables';
@@ -22,14 +23,20 @@ const {
   ...listed
 } = getTableColumns(orders);
 
+export const assigneeName = sql<
+  string | null
+>`(select name from members where id = orders.assignee_id)`;
+
 /** An order as the API gives it, before anything is withheld. */
-export const orderRecord = {
+const record = asRecord({
   ...listed,
   customer: sql<Order['customer']>`(
     select json_build_object('id', id, 'name', name, 'phone', phone) from customers where id = orders.customer_id)`,
-  assigneeName: sql<string | null>`(select name from members where id = orders.assignee_id)`,
+  assigneeName,
   runName: sql<string | null>`(select name from runs where id = orders.run_id)`,
-};
+});
+
+export const selectOrders = (db: Db) => db.select({ record }).from(orders);
 
 export const searchTextOf = ({
   number,
@@ -41,10 +48,10 @@ export const searchTextOf = ({
 
 const thatOrder = eq(orders.id, placeholder('id'));
 
-const byId = prepared((db) => db.select(orderRecord).from(orders).where(thatOrder));
+const byId = prepared((db) => selectOrders(db).where(thatOrder));
 
 export async function findOrder(db: Db, id: string): Promise<Order | undefined> {
-  return (await byId(db).execute({ id }))[0];
+  return (await byId(db).execute({ id }))[0]?.record;
 }
 
 const lockingOne = prepared((db) => db.select().from(orders).where(thatOrder).for('no key update'));
@@ -115,13 +122,14 @@ const taking = prepared((db) => {
       updatedAt: now,
       version: nextVersion,
     })
-    .where(and(thatOrder, eq(orders.version, placeholder('version')), IN_THE_POOL));
+    .where(and(thatOrder, eq(orders.version, placeholder('version')), IN_THE_POOL))
+    .returning({ record });
 });
 
-/** True for the one claim that finds the order still in the pool at that version. */
+/** Gives the order to the one claim that finds it still in the pool at that version. */
 export async function takeFromPool(
   db: Db,
   claim: { id: string; version: number; memberId: string; now: string },
-): Promise<boolean> {
-  return (await taking(db).execute(claim)).rowCount === 1;
+): Promise<Order | undefined> {
+  return (await taking(db).execute(claim))[0]?.record;
 }

@@ -68,7 +68,7 @@ export class RedeliveryService {
         updatedAt: now,
       };
       await insertOrders(db, [copy]);
-      await recordStep(caller, [copy], { ...door, action: 'create', status: copy.status });
+      recordStep(caller, [copy], { ...door, action: 'create', status: copy.status });
       if (caller.isOwner) await this.dispatch.tellAssignees(caller, 'orders_assigned', [copy]);
     });
     return this.orders.get(caller, copyId);
@@ -90,7 +90,7 @@ export class RedeliveryService {
     const goodsInHand = order.goodsInHand && order.assigneeId === assigneeId;
     const late = { ...step, workerId: assigneeId };
     if (goodsInHand) await applyStep(caller, [order], { goodsInHand: false }, late);
-    else await recordStep(caller, [order], late);
+    else recordStep(caller, [order], late);
     return { status: 'cancelled', assigneeId, goodsInHand } as const;
   }
 }

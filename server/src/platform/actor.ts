@@ -12,6 +12,7 @@ export class Actor {
   readonly db: Db;
   /** How many reasons there are to see the whole company. The server and the owner always have one. */
   protected widened = 1;
+  private day: CompanyDay | undefined;
 
   constructor(
     readonly tx: Transaction,
@@ -22,7 +23,7 @@ export class Actor {
   }
 
   get today(): CompanyDay {
-    return companyDay(this.now, this.company.timezone);
+    return (this.day ??= companyDay(this.now, this.company.timezone));
   }
 
   /** When something happened: the sender's time, unless that lies in the future. */

@@ -3,8 +3,9 @@ import { balances, journal } from '../books/books.tables';
 import { during } from '../books/journal.repository';
 import { customers } from '../customers/customers.tables';
 import type { Db } from '../database/connection';
+import { recordsOf } from '../database/records';
 import { isAnyOf, total } from '../database/statements';
-import { orderRecord } from '../orders/orders.repository';
+import { selectOrders } from '../orders/orders.repository';
 import { orders } from '../orders/orders.tables';
 import type { Period } from '../platform/company-day';
 
@@ -20,12 +21,7 @@ export async function numbersOfOrders(db: Db, { startsAt, endsAt }: Period): Pro
 }
 
 export const ordersNumbered = (db: Db, numbers: number[]) =>
-  db
-    .select(orderRecord)
-    .from(orders)
-    .where(isAnyOf(orders.number, numbers))
-    .orderBy(orders.number)
-    .execute();
+  recordsOf(selectOrders(db).where(isAnyOf(orders.number, numbers)).orderBy(orders.number));
 
 /** From the journal, so that the differences add up to those of the report. */
 export const handoffMovements = (db: Db, period: Period) =>

@@ -9,8 +9,9 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import { sqlList } from '../database/columns';
 import type { Db } from '../database/connection';
 import { mapPage, pageByNumber, type PageQuery } from '../database/paging';
+import { recordsOf } from '../database/records';
 import { countWhere, total } from '../database/statements';
-import { lockOrdersWhere, orderRecord } from '../orders/orders.repository';
+import { assigneeName, lockOrdersWhere, selectOrders } from '../orders/orders.repository';
 import { orders } from '../orders/orders.tables';
 import { runs } from './runs.tables';
 
@@ -89,11 +90,7 @@ export async function setRunAssignee(db: Db, id: string, assigneeId: string | nu
 }
 
 export const ordersOfRun = (db: Db, runId: string): Promise<Order[]> =>
-  db
-    .select(orderRecord)
-    .from(orders)
-    .where(eq(orders.runId, runId))
-    .orderBy(orders.stop, orders.number);
+  recordsOf(selectOrders(db).where(eq(orders.runId, runId)).orderBy(orders.stop, orders.number));
 
 /** A stop that is delivered again appears once, as its latest try. */
 export const stopsOfRun = (db: Db, runId: string): Promise<RunStop[]> =>
@@ -112,7 +109,7 @@ export const stopsOfRun = (db: Db, runId: string): Promise<RunStop[]> =>
       collectedAmount: orders.collectedAmount,
       correction: orders.correction,
       assigneeId: orders.assigneeId,
-      assigneeName: orderRecord.assigneeName,
+      assigneeName,
       customerName: sql<string>`(select name from customers where id = orders.customer_id)`,
     })
     .from(orders)

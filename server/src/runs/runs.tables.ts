@@ -22,6 +22,9 @@ export const runs = pgTable(
     belongsToCompany(t),
     belongsTo('runs_assignee', [t.companyId, t.assigneeId], members),
     index('runs_by_age').on(t.companyId, t.seq),
+    index('runs_by_assignee')
+      .on(t.companyId, t.assigneeId)
+      .where(sql`assignee_id is not null`),
     ...companyPolicies({ select: ownerOr(WITH_A_STOP_IN_VIEW), insert: OWNER, update: OWNER }),
   ],
 );

@@ -1,0 +1,88 @@
+import { sql } from 'drizzle-orm';
+import { expect, test } from 'vitest';
+import { users } from '../src/accounts/accounts.tables';
+import { Database } from '../src/database/database';
+import { SQL_STATE, sqlStateOf } from '../src/database/faults';
+import { asRecord } from '../src/database/records';
+import { insertAll } from '../src/database/statements';
+import { orders } from '../src/orders/orders.tables';
+import { addOrder, createCompany, newEmail } from './support/company';
+import { useServer } from './support/server';
+
+const server = useServer();
+const database = () => server.app.get(Database);
+const newUser = () => ({ identity: newEmail(), createdAt: '2027-01-01T00:00:00.000Z' });
+const isStored = async ({ identity }) =>
+  (await server.sql('select from users where identity = $1', [identity])).length === 1;
+
+test('a statement that nobody waits for runs before the next one', async () => {
+  const user = newUser();
+  const { rowCount } = await database().write((tx) => {
+    tx.unawaited(insertAll(tx.db, users, [user]));
+    return tx.db.execute(sql`select from users where identity = ${user.identity}`).execute();
+  });
+  expect(rowCount).toBe(1);
+  expect(await isStored(user)).toBe(true);
+});
+
+test('when a statement that nobody waits for fails, the write fails with its cause', async () => {
+  const user = newUser();
+  const writing = database().write(async (tx) => {
+    await insertAll(tx.db, users, [user]);
+    tx.unawaited(insertAll(tx.db, users, [user]));
+  });
+  expect(await writing.catch(sqlStateOf)).toBe(SQL_STATE.uniqueViolation);
+  expect(await isStored(user)).toBe(false);
+});
+
+test('a statement that could not even be sent fails the write too', async () => {
+  const user = newUser();
+  const writing = database().write(async (tx) => {
+    await insertAll(tx.db, users, [user]);
+    tx.unawaited(insertAll(tx.db, users, [{ ...newUser(), identity: 1n }]));
+  });
+  await expect(writing).rejects.toThrow(TypeError);
+  expect(await isStored(user)).toBe(false);
+});
+
+test('a read leaves nothing of its company to the next user of its connection', async () => {
+  const { company } = await createCompany(server);
+  const companiesSeen = (entering) =>
+    database().read(async (tx) => {
+      if (entering) tx.enterCompany(company.id);
+      return (await tx.db.execute(sql`select from companies`)).rowCount;
+    });
+  const turns = Array.from({ length: 61 }, (_, turn) => Number(turn % 3 === 0));
+  expect(await Promise.all(turns.map(companiesSeen))).toEqual(turns);
+});
+
+test('a record holds the same values as its columns selected one by one', async () => {
+  const owner = await createCompany(server);
+  const address = '"Größe" \\ 🚚\n2';
+  await addOrder(owner, {
+    address,
+    amountToCollect: 999_999_999_999.99,
+    lat: 1e-7,
+    lng: -6.123456789,
+  });
+  const { id, amountToCollect, lat, lng, held, createdAt, deliveredAt } = orders;
+  const columns = {
+    id,
+    address: orders.address,
+    amountToCollect,
+    lat,
+    lng,
+    held,
+    createdAt,
+    deliveredAt,
+  };
+  const [row] = await database().read((tx) => {
+    tx.enterCompany(owner.company.id);
+    return tx.db
+      .select({ columns, record: asRecord(columns) })
+      .from(orders)
+      .execute();
+  });
+  expect(row.record).toEqual(row.columns);
+  expect(row.record).toMatchObject({ address, amountToCollect: 999_999_999_999.99 });
+});
