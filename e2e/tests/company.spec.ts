@@ -14,7 +14,10 @@ test('a report adds up, and its ledger downloads with a formula kept as text', a
 
   await tap(page, /Reports/);
   await expect(figure(page, 'Profit')).toContainText('€32.50');
-  await expect(button(page, /Fuel.*€12.50/)).toBeVisible();
+  await tap(page, /Fuel.*€12.50/);
+  await expect(button(page, /=1\+1/)).toContainText('−€12.50');
+  await expect(figure(page, 'Income')).toHaveCount(0);
+  await tap(page, 'Back');
 
   const [download] = await Promise.all([page.waitForEvent('download'), tap(page, /^Ledger/)]);
   expect(await readFile(await download.path(), 'utf8')).toContain(

@@ -39,7 +39,10 @@ test('500 typed for 50 is corrected from its row, with a preview, and shows besi
   expect(await worker.get('/today')).toMatchObject({ cashInHand: 50, income: 50, earnings: 5 });
 });
 
-test('the same form corrects a count, a reading and a write-off', async ({ server, open }) => {
+test('the same form corrects a count, a reading, a write-off and a payout', async ({
+  server,
+  open,
+}) => {
   const owner = await createCompany(server);
   const worker = await addWorker(owner, { onShift: false });
   const vehicleId = (await addVehicle(owner)).id;
@@ -51,6 +54,11 @@ test('the same form corrects a count, a reading and a write-off', async ({ serve
   const writeOff = await owner.post(`/debts/${customerId}/adjustments`, {
     amount: -20,
     reason: 'Goodwill',
+  });
+  const payout = await owner.post('/desk/transfers', {
+    kind: 'payout',
+    memberId: worker.id,
+    amount: 3,
   });
 
   const page = await open(owner, `/correction?handoff=${handoff.id}`);
@@ -68,6 +76,16 @@ test('the same form corrects a count, a reading and a write-off', async ({ serve
   await expect(figure(page, 'Customer’s debt')).toContainText('+€18.00');
   await saveBecause(page, 'Only 2 was promised');
 
+  await page.goto(`/correction?event=${payout.eventId}`);
+  await type(page, 'Amount', '5.01');
+  await expect(text(page, 'No balance changes so far.')).toBeVisible();
+  await type(page, 'Reason', 'It was all of it');
+  await tap(page, 'Save correction');
+  await expect(page.getByRole('alert')).toHaveText('That is more than the earnings owed.');
+  await type(page, 'Amount', '5');
+  await saveBecause(page, 'It was all of it');
+
+  await expect.poll(() => owner.get(`/members/${worker.id}`)).toMatchObject({ earningsOwed: 0 });
   await expect.poll(() => owner.get(`/debts/${customerId}`)).toMatchObject({ balance: 18 });
   expect(await worker.get('/today')).toMatchObject({ expenses: 10, differences: 0 });
 });

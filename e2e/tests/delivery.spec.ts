@@ -156,6 +156,11 @@ test('field case 22: refused, then delivered after all with no signal, earns one
   await tap(page, 'Refused');
   await choose(page, 'Nobody home');
   await tap(page, 'Record refusal');
+  await tap(page, 'Next stop');
+  await expect(heading(page, `Order ${next.number}`)).toBeVisible();
+  await tap(page, 'Back');
+  await choose(page, 'Goods in hand · 1');
+  await tap(page, /21 Mill Lane/);
   await tap(page, 'Deliver again');
   await deliver(page);
   await expect(heading(page, `Order ${next.number}`)).toBeVisible();

@@ -46,6 +46,7 @@ test('acceptance check 2, join: a worker sees Today with no shift, and gets righ
   await choose(phone, /Join a team/);
   await type(phone, 'Invite code', owner.company.inviteCode.toLowerCase());
   await type(phone, 'Your name', 'Ana Ruiz');
+  await type(phone, 'Phone', '+44 7700 900123');
   await tap(phone, 'Join company');
   await expect(heading(phone, 'Today')).toBeVisible();
   await expect(button(phone, 'Start shift').first()).toBeVisible();
@@ -55,12 +56,19 @@ test('acceptance check 2, join: a worker sees Today with no shift, and gets righ
   await expect(text(desk, 'Ana Ruiz joined your team')).toBeHidden();
 
   await tap(phone, 'Alerts, 1 unread');
-  await expect(text(phone, 'You can claim orders and handle cash')).toBeVisible();
-  await tap(phone, 'Back');
+  await tap(phone, /You can claim orders and handle cash/);
+  await expect(heading(phone, 'Today')).toBeVisible();
+  await expect(phone.getByRole('tablist', { includeHidden: true })).toHaveCount(1);
   await tap(phone, 'Alerts');
   await tap(phone, 'Dismiss: Your rights changed');
   await expect(heading(phone, 'All clear')).toBeVisible();
   expect((await owner.get('/command')).workers).toMatchObject([
-    { name: 'Ana Ruiz', canClaim: true, canHandleCash: true, shift: null },
+    {
+      name: 'Ana Ruiz',
+      phone: '+44 7700 900123',
+      canClaim: true,
+      canHandleCash: true,
+      shift: null,
+    },
   ]);
 });

@@ -40,7 +40,7 @@ test('acceptance check 9, mileage cost: 1000 to 1050 at 0.2 books 10 and adds 50
   await tap(page, 'Not now');
   await type(page, 'Odometer at end', '1050');
   await expect(figure(page, 'Driven')).toContainText('50 km');
-  await expect(figure(page, 'Wear at €0.20 a km')).toContainText('€10.00');
+  await expect(figure(page, 'Mileage at €0.20 a km')).toContainText('€10.00');
   await tap(page, 'End shift');
 
   await expect(figure(page, 'Mileage')).toContainText('−€10.00');
@@ -89,6 +89,7 @@ test('a whole shift with no signal has the summary that the server then gives it
   await tap(page, 'Add');
   await type(page, 'Amount', '42');
   await choose(page, 'Income');
+  await choose(page, 'Fare');
   await tap(page, 'Save entry');
   await openTab(page, 'Today');
   await tap(page, 'Deliver');
@@ -124,6 +125,11 @@ test('cash, goods and orders in hand warn at the end of a shift, and do not bloc
     await expect(text(page, warning)).toBeVisible();
   await tap(page, 'End shift');
   await expect(figure(page, 'Shift profit')).toContainText(/€45\.00.*1 delivery · 1 refusal/);
+  await tap(page, 'Hand off €50.00');
+  await tap(page, 'Start hand-off');
+  await expect(text(page, 'Give the cash to the owner.')).toBeVisible();
+  await tap(page, 'Back');
+  await expect(button(page, 'View hand-off')).toBeVisible();
 });
 
 test('the owner closes a forgotten shift without its reading, and can add that later', async ({

@@ -1,4 +1,12 @@
-import { addOrder, addWorker, createCompany, deliverNew, expect, test } from '../support/fixtures';
+import {
+  addOrder,
+  addVehicle,
+  addWorker,
+  createCompany,
+  deliverNew,
+  expect,
+  test,
+} from '../support/fixtures';
 import { button, choose, figure, heading, openTab, tap, text, type } from '../support/gestures';
 import { loseSignalAfter } from '../support/signal';
 
@@ -24,6 +32,27 @@ test('acceptance check 12, earnings split: a fee of 5 is the courier’s, and no
   await expect
     .poll(() => owner.get('/command'))
     .toMatchObject({ totals: { income: 50, earnings: 5 } });
+});
+
+test('a taxi fare takes two taps and the amount, and parking three', async ({ server, open }) => {
+  const owner = await createCompany(server);
+  const worker = await addWorker(owner, { onShift: false });
+  const taxi = await addVehicle(owner, { type: 'taxi' });
+  await worker.post('/shifts', { transport: 'taxi', vehicleId: taxi.id });
+  const page = await open(worker);
+  await tap(page, 'Add fare');
+  await type(page, 'Amount', '23,50');
+  await tap(page, 'Save entry');
+  await tap(page, 'Add expense');
+  await type(page, 'Amount', '2');
+  await choose(page, 'Parking');
+  await tap(page, 'Save entry');
+
+  await tap(page, 'Expenses: €2.00');
+  await expect(button(page, /^Parking/)).toContainText('−€2.00');
+  await tap(page, 'Back');
+  await openTab(page, 'Money');
+  await expect(button(page, /^Fare/)).toContainText('+€23.50');
 });
 
 test('field case 16: today is Auckland’s 25-hour day on a phone in Los Angeles, even offline', async ({

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { device } from '@/services/device';
 import { scheduleReminders } from '@/services/notifications';
@@ -15,14 +14,14 @@ export function useVehicleReminders(): void {
 }
 
 /** Opens what a tapped notification is about, if it was meant for this member. */
-export function useNotificationTaps(): void {
+export function useNotificationTaps(openLink: (link: string) => void): void {
   const memberId = useWorkplace().member.id;
   const tapped = useNotificationStore((state) => state.tapped);
   useEffect(() => {
     if (!tapped) return;
     useNotificationStore.setState({ tapped: null });
-    if (tapped.memberId === memberId) router.navigate(tapped.link);
-  }, [tapped, memberId]);
+    if (tapped.memberId === memberId) openLink(tapped.link);
+  }, [tapped, memberId, openLink]);
 }
 
 /** Asks the device for permission. Undefined once the user has decided. */

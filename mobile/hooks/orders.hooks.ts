@@ -52,6 +52,10 @@ export function useOrdersInHand() {
   return { ...read, data: data && { items: [...active, ...goods], active, goods } };
 }
 
+/** Where the worker goes once they are done with this order. */
+export const useStopAfter = (orderId: string) =>
+  useOrdersInHand().data?.active.find(({ id, held }) => id !== orderId && !held);
+
 /** One order, from the newest copy that the phone has: its own read, those in hand, or the outbox. */
 export function useOrder(id: string) {
   const { isOwner } = useWorkplace();

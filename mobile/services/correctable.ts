@@ -1,4 +1,4 @@
-import { negate, type Correction, type MoneyLine, type Problem } from '@tallyrun/contract';
+import { negate, type Correction, type MoneyLine } from '@tallyrun/contract';
 import type { Schema } from 'yup';
 import { newId } from '@/utils/new-id';
 import type { FormOrigin, WriteDetails } from './outbox/outbox-item';
@@ -14,7 +14,7 @@ export interface Correctable<Values> {
   };
   /** What it says now, after any earlier correction. */
   values: Values;
-  problemWith?(values: Values): [field: string, problem: Problem] | null;
+  problemWith?(values: Values): [field: string, message: string] | null;
   linesFor(values: Values): MoneyLine[];
   event: Parameters<typeof rowsFor>[0];
   recordsFor?(correction: Correction<Values>): Preview['records'];

@@ -13,6 +13,7 @@ import {
   type Order,
   type Shift,
 } from '@tallyrun/contract';
+import { t } from 'i18next';
 import { countLines, handoffEvent, type CountableHandoff } from './cash.api';
 import type { Correctable } from './correctable';
 import { enqueue } from './outbox/enqueue';
@@ -76,7 +77,8 @@ export const correctionsApi = {
     return {
       schema: calls.correctShift.body,
       values: { odoStart, odoEnd: odoEnd ?? odoStart },
-      problemWith: (readings) => (kmDriven(readings) < 0 ? ['odoEnd', 'below_start'] : null),
+      problemWith: (readings) =>
+        kmDriven(readings) < 0 ? ['odoEnd', t('problems.below_start')] : null,
       linesFor: (readings) =>
         mileageLines(mileageCost(kmDriven(readings), costPerKm ?? 0, currency)),
       event: { eventId: id, eventKind: 'mileage', memberId, memberName, shiftId: id, vehicleId },
@@ -91,17 +93,23 @@ export const correctionsApi = {
   line(
     latest: Shown<MoneyRow>,
     takenBack: boolean,
+    earningsOwed = Infinity,
   ): Correctable<{ amount: number; method?: Method }> {
     const { id, ...event } = unmarked(latest);
     const { kind, category, customerId, atDesk } = latest;
     const signed = (amount: number) => (latest.amount < 0 ? negate(amount) : amount);
     const hasMethod = kind === 'income' || kind === 'expense' || kind === 'payout';
+    const standing = takenBack ? 0 : Math.abs(latest.amount);
     return {
       schema: calls.correctMoneyEvent.body.shape({ amount: amountOrZero().required('required') }),
       values: {
-        amount: takenBack ? 0 : Math.abs(latest.amount),
+        amount: standing,
         ...(hasMethod && latest.method && { method: latest.method }),
       },
+      problemWith: ({ amount }) =>
+        kind === 'payout' && subtract(amount, standing) > Math.max(0, earningsOwed)
+          ? ['amount', t('failures.exceeds_earnings')]
+          : null,
       linesFor: ({ amount, method = latest.method }) =>
         withoutZeros([{ kind, category, customerId, atDesk, method, amount: signed(amount) }]),
       event,

@@ -103,6 +103,7 @@ function timeFormats({ locale, timezone: timeZone, t }: FormatSettings) {
     daysUntil,
     time,
     date,
+    dates: (from: string, to: string) => [...new Set([from, to])].map(date).join(' – '),
     day,
     shortDate: calendar({ day: 'numeric', month: 'short' }),
     month: calendar({ month: 'short' }),

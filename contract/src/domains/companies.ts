@@ -1,5 +1,5 @@
 import { gives } from '../api/call';
-import { choice, filledText, id, requiredText, shape } from '../input/fields';
+import { choice, filledText, id, phone, requiredText, shape } from '../input/fields';
 import { amountOrZero, latitude, longitude } from '../input/number-fields';
 import type { Point } from '../rules/geometry';
 import type { Membership } from './members';
@@ -66,6 +66,7 @@ export const companyCalls = {
         return !typed || tidyInviteCode(typed).length === INVITE_CODE_LENGTH;
       }),
       name: requiredText(),
+      phone: phone(),
     }),
     answer: gives<Joined>(),
   },

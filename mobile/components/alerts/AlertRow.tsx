@@ -1,7 +1,7 @@
 import { STANDING_ALERTS, type Alert } from '@tallyrun/contract';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { openLink } from '@/components/navigation/open-link';
 import { Button, IconBadge, IconButton, Row } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/account.hooks';
@@ -35,7 +35,7 @@ export function AlertRow({ alert, unread }: { alert: Alert; unread?: boolean }) 
         }
         title={title}
         detail={detail}
-        onPress={() => router.navigate(link(alert))}
+        onPress={() => openLink(link(alert))}
         chevron={stands}
         control={
           !stands && (

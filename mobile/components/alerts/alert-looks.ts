@@ -9,11 +9,13 @@ interface AlertLook {
   link: (alert: Alert) => string;
 }
 
+const ACTIVE_ORDERS = '/my-orders?view=active';
+
 const subjectAt = (path: string) => (alert: Alert) => `${path}/${alert.subjectId}`;
 const member = ({ memberId }: Alert) => (memberId ? `/member/${memberId}` : '/team');
 const vehicle = ({ vehicleId }: Alert) => (vehicleId ? `/vehicle/${vehicleId}` : '/vehicles');
 const order = ({ orderId, values }: Alert) =>
-  !orderId || ('count' in values && values.count !== 1) ? '/my-orders' : `/order/${orderId}`;
+  !orderId || ('count' in values && values.count !== 1) ? ACTIVE_ORDERS : `/order/${orderId}`;
 
 export const ALERT_LOOKS: Record<AlertKind, AlertLook> = {
   member_joined: { icon: 'user-plus', tone: 'brand', link: member },
@@ -30,7 +32,7 @@ export const ALERT_LOOKS: Record<AlertKind, AlertLook> = {
   document_expiring: { icon: 'file-text', tone: 'warning', link: member },
   orders_assigned: { icon: 'package', tone: 'brand', link: order },
   // The order is no longer theirs to open.
-  orders_taken_back: { icon: 'corner-up-left', tone: 'warning', link: () => '/my-orders' },
+  orders_taken_back: { icon: 'corner-up-left', tone: 'warning', link: () => ACTIVE_ORDERS },
   orders_cancelled: { icon: 'x-circle', tone: 'danger', link: order },
   rights_changed: { icon: 'key', tone: 'info', link: () => '/today' },
   handoff_confirmed: { icon: 'check-circle', tone: 'success', link: subjectAt('/handoff') },

@@ -32,5 +32,6 @@ export const onboarding = {
   createAction: 'Create company',
   inviteCode: 'Invite code',
   inviteHint: 'Six characters. The owner has it.',
+  phoneHint: 'So that the owner can call you. Other couriers do not see it.',
   joinAction: 'Join company',
 };

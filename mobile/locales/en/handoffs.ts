@@ -6,7 +6,7 @@ export const handoff = {
   pastDetail: 'Past counts and their differences',
   emptyTitle: 'No hand-offs yet',
   empty: 'Cash that is brought to the desk shows up here, with any difference.',
-  toCount: 'To count',
+  noDifferences: 'No hand-off was short or over on these dates.',
   wasCorrected: 'corrected',
 
   handOff: 'Hand off cash',

@@ -49,7 +49,7 @@ export const shifts = {
   odoEndUnknown: 'Leave it blank if you do not know it. You can correct it later.',
   startedWith: 'Start {{km}}',
   driven: 'Driven',
-  mileageAt: 'Wear at {{rate}} a km',
+  mileageAt: 'Mileage at {{rate}} a km',
   longTitle: '{{km}} in one shift?',
   long: 'That is unusually far. Check the reading for an extra digit.',
   ordersHeld_one: '{{count}} order is not finished.',

@@ -53,7 +53,7 @@ export const vehicles = {
   byMonth: 'By month',
   measures: { costs: 'Costs', km: 'Distance' },
   parts: {
-    mileage: 'Wear, by the km',
+    mileage: 'Mileage (wear)',
     receipts: 'Receipts from shifts',
     upkeep: 'Service, insurance and other',
   },

@@ -32,5 +32,6 @@ export const onboarding = {
   createAction: 'Crear empresa',
   inviteCode: 'Código de invitación',
   inviteHint: 'Seis caracteres. Pídelo a tu responsable.',
+  phoneHint: 'Para que el responsable pueda llamarte. Los demás repartidores no lo ven.',
   joinAction: 'Unirme',
 };

@@ -6,7 +6,7 @@ export const handoff = {
   pastDetail: 'Recuentos anteriores y sus diferencias',
   emptyTitle: 'Aún no hay entregas de caja',
   empty: 'Aquí aparece el efectivo que llega a la caja, con su diferencia si la hay.',
-  toCount: 'Por contar',
+  noDifferences: 'En estas fechas no faltó ni sobró nada en ninguna entrega de caja.',
   wasCorrected: 'corregida',
 
   handOff: 'Entregar efectivo',

@@ -50,7 +50,7 @@ export const shifts = {
   odoEndUnknown: 'Déjala en blanco si no la sabes. Podrás corregirla después.',
   startedWith: 'Inicio: {{km}}',
   driven: 'Recorrido',
-  mileageAt: 'Desgaste a {{rate}}/km',
+  mileageAt: 'Kilometraje a {{rate}}/km',
   longTitle: '¿{{km}} en un turno?',
   long: 'Es mucho más de lo habitual. Mira si a la lectura le sobra una cifra.',
   ordersHeld_one: 'Queda {{count}} pedido sin terminar.',

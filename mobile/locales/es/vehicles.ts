@@ -53,7 +53,7 @@ export const vehicles = {
   byMonth: 'Por mes',
   measures: { costs: 'Costes', km: 'Distancia' },
   parts: {
-    mileage: 'Desgaste, por km',
+    mileage: 'Kilometraje (desgaste)',
     receipts: 'Recibos de los turnos',
     upkeep: 'Revisiones, seguro y otros',
   },

@@ -36,7 +36,7 @@ export class OnboardingService {
     return this.admit(new Actor(tx, company, now), account.userId, 'owner', ownerName);
   }
 
-  async join(account: Account, { inviteCode, name }: Body<'joinCompany'>): Promise<Joined> {
+  async join(account: Account, { inviteCode, name, phone }: Body<'joinCompany'>): Promise<Joined> {
     if (account.caller) throw new Refusal('already_member');
     const { tx, now, userId } = account;
     await this.wrongCodes.spend(userId);
@@ -46,7 +46,7 @@ export class OnboardingService {
 
     tx.enterCompany(company.id);
     const actor = new Actor(tx, company, now);
-    const joined = await this.admit(actor, userId, 'worker', name);
+    const joined = await this.admit(actor, userId, 'worker', name, phone);
     const memberId = joined.member.id;
     await this.alerts.raise(actor, {
       kind: 'member_joined',
@@ -57,11 +57,17 @@ export class OnboardingService {
     return joined;
   }
 
-  private async admit(actor: Actor, userId: string, role: Role, name: string): Promise<Joined> {
+  private async admit(
+    actor: Actor,
+    userId: string,
+    role: Role,
+    name: string,
+    typedPhone = '',
+  ): Promise<Joined> {
     const { db, company, now } = actor;
     const id = randomUUID();
     if (!(await attachUser(db, userId, company.id, id))) throw new Refusal('already_member');
-    const { phone } = contactsOf((await getUser(db, userId)).identity);
+    const phone = typedPhone || contactsOf((await getUser(db, userId)).identity).phone;
     const member = await insertMember(db, {
       id,
       userId,

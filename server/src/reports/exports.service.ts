@@ -4,6 +4,7 @@ import type { Db } from '../database/connection';
 import { Database } from '../database/database';
 import { listEntries } from '../ledger/ledger.repository';
 import type { ActingCompany, Caller } from '../platform/actor';
+import { periodOf, type Dates } from '../platform/company-day';
 import { DEBT_COLUMNS, HANDOFF_COLUMNS, LEDGER_COLUMNS, ORDER_COLUMNS } from './export-columns';
 import {
   debtMovements,
@@ -11,7 +12,6 @@ import {
   numbersOfOrders,
   ordersNumbered,
 } from './exports.repository';
-import { periodOf, type Dates } from './period';
 import { spreadsheet, type Columns } from './spreadsheet';
 
 const BATCH = 1000;

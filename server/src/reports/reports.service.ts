@@ -9,9 +9,8 @@ import {
 import { invalid } from '../http/refusal';
 import { periodTotals } from '../overview/overview.service';
 import type { Caller } from '../platform/actor';
-import type { Period } from '../platform/company-day';
+import { daysOf, periodOf, type Dates, type Period } from '../platform/company-day';
 import { after, DAY, laterOf } from '../platform/durations';
-import { daysOf, periodOf, type Dates } from './period';
 import {
   countRefusals,
   firstActivity,

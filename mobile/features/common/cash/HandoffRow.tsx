@@ -32,7 +32,7 @@ export function HandoffRow({ handoff, named }: { handoff: Shown<CashHandoff>; na
 function DifferencePill({ difference }: { difference: number | null }) {
   const { t } = useTranslation();
   const format = useFormat();
-  if (difference === null) return <Pill tone="warning" label={t('handoff.toCount')} />;
+  if (difference === null) return <Pill tone="warning" label={t('handoff.statuses.pending')} />;
   const { name, tone } = outcomeOf(difference);
   return (
     <Pill

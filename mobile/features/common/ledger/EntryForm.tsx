@@ -6,13 +6,14 @@ import { AmountField, ChoiceField, MethodField, NoteField } from '@/components/f
 import { categoryIcon, categoryName } from '@/components/money/describe-row';
 import { ActionBar, ScrollBody, Segments, Text } from '@/components/ui';
 import { useWorkplace } from '@/hooks/account.hooks';
+import { useOpenShift } from '@/hooks/author.hooks';
 import { useDraftForm } from '@/hooks/form.hooks';
 import { useAddEntry, useEditEntry } from '@/hooks/ledger.hooks';
 import { useWorkers } from '@/hooks/members.hooks';
 import type { Shown } from '@/services/outbox/preview';
 import { toast } from '@/stores/feedback.store';
 import { goBack } from '@/utils/go-back';
-import { blankEntry, ENTRY_SCHEMA, typesOnOffer, USUAL_CATEGORY, valuesOf } from './entry-values';
+import { blankEntry, ENTRY_SCHEMA, typesOnOffer, usualCategory, valuesOf } from './entry-values';
 import { ReceiptField, VehicleField } from './EntryFields';
 import { receiptOf } from './receipt';
 
@@ -25,6 +26,7 @@ export function EntryForm({ entry }: { entry?: Shown<LedgerEntry> }) {
   const { format, isOwner, member } = useWorkplace();
   const asked = useLocalSearchParams<{ type?: string; memberId?: string }>();
   const workers = useWorkers().data?.items ?? [];
+  const transport = useOpenShift()?.transport;
   const addEntry = useAddEntry();
   const editEntry = useEditEntry();
   const types = typesOnOffer(isOwner, entry);
@@ -32,7 +34,7 @@ export function EntryForm({ entry }: { entry?: Shown<LedgerEntry> }) {
   const { control, setValue, submit } = useDraftForm({
     name: `entry:${entry?.id ?? `${firstType}:${asked.memberId ?? ''}`}`,
     schema: ENTRY_SCHEMA,
-    defaults: entry ? valuesOf(entry, format) : blankEntry(firstType, asked.memberId),
+    defaults: entry ? valuesOf(entry, format) : blankEntry(firstType, asked.memberId, transport),
   });
   const [type, method] = useWatch({ control, name: ['type', 'method'] });
   const categories = new Set<string>(OFFERED_CATEGORIES[type]);
@@ -41,7 +43,8 @@ export function EntryForm({ entry }: { entry?: Shown<LedgerEntry> }) {
   function chooseType(chosen: EntryType) {
     if (chosen === type) return;
     setValue('type', chosen);
-    setValue('category', USUAL_CATEGORY[chosen], { shouldValidate: chosen !== 'expense' });
+    const category = usualCategory(chosen, transport);
+    setValue('category', category, { shouldValidate: category !== '' });
   }
 
   function whyLocked() {

@@ -16,7 +16,7 @@ export function FilteredLedger({ add }: { add?: ButtonProps }) {
     <PagedList
       list={useLedger(filter)}
       as="rows"
-      above={() => <TotalTiles totals={totals} />}
+      above={() => <TotalTiles totals={totals} only={filter.type} />}
       sectionOf={(line) => format.day(line.occurredAt)}
       renderItem={(line) => <LedgerRow line={line} />}
       empty={{

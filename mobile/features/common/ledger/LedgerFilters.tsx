@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { categoryIcon, categoryName } from '@/components/money/describe-row';
 import { Chip, PickerSheet, type Option } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
+import { useWorkplace } from '@/hooks/account.hooks';
 import { useWorkers } from '@/hooks/members.hooks';
 import { useVehicles } from '@/hooks/vehicles.hooks';
 import type { LedgerFilter } from '@/services/previews/ledger';
@@ -65,7 +66,8 @@ export function LedgerFilters({ companyWide }: { companyWide?: boolean }) {
 function WorkerChip() {
   const { t } = useTranslation();
   const workers = useWorkers().data?.items ?? [];
-  const options = workers.map(({ id, name }) => ({ value: id, label: name }));
+  const { member: owner } = useWorkplace();
+  const options = [...workers, owner].map(({ id, name }) => ({ value: id, label: name }));
   return <FilterChip name="memberId" label={t('ledger.courier')} options={options} />;
 }
 

@@ -8,7 +8,6 @@ import { useShift } from '@/hooks/shifts.hooks';
 import { useToday } from '@/hooks/today.hooks';
 import { MoneyHeader } from '../money/MoneyHeader';
 import { FilteredLedger } from './FilteredLedger';
-import { useIsNarrowed } from './ledger-filter';
 import { LedgerFilters } from './LedgerFilters';
 import { LedgerRow } from './LedgerRow';
 import { TotalTiles } from './TotalTiles';
@@ -17,7 +16,6 @@ import { TotalTiles } from './TotalTiles';
 export function LedgerScreen() {
   const { t } = useTranslation();
   const { isOwner } = useWorkplace();
-  const filtered = useIsNarrowed() || isOwner;
   const add: ButtonProps = {
     label: t('ledger.addEntry'),
     icon: 'plus',
@@ -25,12 +23,12 @@ export function LedgerScreen() {
   };
   const header = (
     <MoneyHeader view="ledger" end={<Button compact {...add} label={t('common.add')} />}>
-      {filtered && <LedgerFilters companyWide={isOwner} />}
+      {isOwner && <LedgerFilters companyWide />}
     </MoneyHeader>
   );
   return (
     <Screen header={header}>
-      {filtered ? <FilteredLedger add={add} /> : <OwnLedger add={add} />}
+      {isOwner ? <FilteredLedger add={add} /> : <OwnLedger add={add} />}
     </Screen>
   );
 }

@@ -1,4 +1,11 @@
-import { calls, id, type EntryType, type LedgerEntry, type Method } from '@tallyrun/contract';
+import {
+  calls,
+  id,
+  type EntryType,
+  type LedgerEntry,
+  type Method,
+  type Transport,
+} from '@tallyrun/contract';
 import type { PhotoRef } from '@/hooks/media.hooks';
 import type { Format } from '@/utils/format';
 
@@ -24,12 +31,13 @@ export const ENTRY_SCHEMA = calls.addEntry.body
     vehicleId: chosenId(),
   });
 
-/** An expense has no usual category, and a guessed one would end up in the reports. */
-export const USUAL_CATEGORY = { expense: '', income: 'fare', earning: 'bonus' };
+/** Only a taxi's income has a usual category. A guessed one would end up in the reports. */
+export const usualCategory = (type: EntryType, transport?: Transport) =>
+  ({ expense: '', income: transport === 'taxi' ? 'fare' : '', earning: 'bonus' })[type];
 
-export const blankEntry = (type: EntryType, memberId = ''): EntryValues => ({
+export const blankEntry = (type: EntryType, memberId = '', transport?: Transport): EntryValues => ({
   type,
-  category: USUAL_CATEGORY[type],
+  category: usualCategory(type, transport),
   amount: '',
   method: 'cash',
   note: '',

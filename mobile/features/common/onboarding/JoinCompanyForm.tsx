@@ -12,7 +12,7 @@ export function JoinCompanyForm({ children }: { children: ReactNode }) {
   const { control, submit } = useDraftForm({
     name: 'join-company',
     schema: calls.joinCompany.body,
-    defaults: { inviteCode: '', name: '' },
+    defaults: { inviteCode: '', name: '', phone: '' },
     refusals: { invalid_invite: 'inviteCode', too_often: 'inviteCode' },
   });
   const join = submit((invitation) => account.joinCompany(invitation));
@@ -36,6 +36,15 @@ export function JoinCompanyForm({ children }: { children: ReactNode }) {
           label={t('onboarding.yourName')}
           autoCapitalize="words"
           autoComplete="name"
+        />
+        <TextField
+          control={control}
+          name="phone"
+          label={t('signIn.phone')}
+          hint={t('onboarding.phoneHint')}
+          placeholder={t('common.optional')}
+          inputMode="tel"
+          autoComplete="tel"
           onEnter={join}
         />
       </ScrollBody>

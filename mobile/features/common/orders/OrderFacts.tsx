@@ -108,7 +108,7 @@ function CustomerRow({ order, customer: { id, name, phone } }: CustomerRowProps)
   return (
     <Row
       icon="user"
-      title={name}
+      title={name === order.address ? t('debts.customer') : name}
       detail={standing()}
       onPress={balance === null ? undefined : () => router.push(`/customer/${id}`)}
       chevron={balance !== null && !phone}

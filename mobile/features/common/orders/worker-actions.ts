@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useWorkplace } from '@/hooks/account.hooks';
 import { useClaimBlock, useDeliveryBlock } from '@/hooks/order-rights.hooks';
-import { useClaim, usePickUp, useRelease } from '@/hooks/orders.hooks';
+import { useClaim, usePickUp, useRelease, useStopAfter } from '@/hooks/orders.hooks';
 import { confirm, toast } from '@/stores/feedback.store';
 import { goBack } from '@/utils/go-back';
 import { useGoodsActions } from './goods-actions';
@@ -18,6 +18,7 @@ export function useWorkerActions(order: Order): OrderActions {
   const pickUp = usePickUp();
   const release = useRelease();
   const { markReturned, deliverAgain } = useGoodsActions();
+  const next = useStopAfter(order.id);
   const open = (form: string) => () => router.push(`/order/${order.id}/${form}`);
 
   async function giveBack() {
@@ -61,6 +62,12 @@ export function useWorkerActions(order: Order): OrderActions {
       icon: 'inbox',
       onPress: giveBack,
     },
+    order.goodsInHand &&
+      next !== undefined && {
+        label: t('orderList.next'),
+        icon: 'arrow-right',
+        onPress: () => router.replace(`/order/${next.id}`),
+      },
     allows(order, 'return') &&
       (order.goodsInHand
         ? markReturned(order)

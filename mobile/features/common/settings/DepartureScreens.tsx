@@ -1,6 +1,6 @@
 import { add, leftInHand, type Member } from '@tallyrun/contract';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { openLink } from '@/components/navigation/open-link';
 import {
   ActionBar,
   DetailHeader,
@@ -49,7 +49,11 @@ function Departure({ way, worker }: { way: Way; worker: Member }) {
       value: format.number(worker.goodsInHand),
       href: '/my-orders?view=goods',
     },
-    orders: { icon: 'package', value: format.number(worker.activeOrders), href: '/my-orders' },
+    orders: {
+      icon: 'package',
+      value: format.number(worker.activeOrders),
+      href: '/my-orders?view=active',
+    },
     shift: { icon: 'clock', value: undefined, href: `/shift/${worker.shift?.id ?? ''}/end` },
   } satisfies Record<string, Partial<RowProps> & { href: string }>;
 
@@ -71,7 +75,7 @@ function Departure({ way, worker }: { way: Way; worker: Member }) {
                   tone="warning"
                   title={t(`me.settle.${what}`)}
                   value={rows[what].value}
-                  onPress={() => router.push(rows[what].href)}
+                  onPress={() => openLink(rows[what].href)}
                 />
               ))}
               {unsent > 0 && <OutboxRow />}

@@ -10,6 +10,7 @@ import {
   ScrollBody,
 } from '@/components/ui';
 import { useFormat, useWorkplace } from '@/hooks/account.hooks';
+import { usePendingHandoffOf } from '@/hooks/handoffs.hooks';
 import { useShift } from '@/hooks/shifts.hooks';
 import { useToday } from '@/hooks/today.hooks';
 import type { ShownShift } from '@/services/previews/shifts';
@@ -109,11 +110,11 @@ function ShiftActions({ shift: { id, status, odoStart, pending } }: { shift: Sho
 
 function HandOffBar() {
   const { t } = useTranslation();
-  const format = useFormat();
+  const { format, member } = useWorkplace();
   const cash = useToday().data?.cashInHand ?? 0;
-  if (cash <= 0) return null;
-  const label = t('shifts.handOff', { amount: format.money(cash) });
-  return (
-    <ActionBar main={{ label, icon: 'briefcase', onPress: () => router.push('/handoff/new') }} />
-  );
+  const waiting = usePendingHandoffOf(member.id);
+  if (cash <= 0 && !waiting) return null;
+  const label = waiting ? t('handoff.view') : t('shifts.handOff', { amount: format.money(cash) });
+  const onPress = () => router.push(`/handoff/${waiting?.id ?? 'new'}`);
+  return <ActionBar main={{ label, icon: 'briefcase', onPress }} />;
 }

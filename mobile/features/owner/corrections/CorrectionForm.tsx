@@ -54,7 +54,7 @@ export function CorrectionForm<Values extends CorrectableValues>({
     const corrected = { ...values, ...checked };
     const problem = mistake.problemWith?.(corrected);
     if (problem) {
-      setError(problem[0], { type: problem[1] });
+      setError(problem[0], { type: 'refused', message: problem[1] });
       return false;
     }
     await correct(mistake, corrected, dotted(t('money.correction'), name), origin);

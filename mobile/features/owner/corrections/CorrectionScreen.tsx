@@ -5,7 +5,8 @@ import { orderName } from '@/components/orders/describe-order';
 import { DetailHeader, EmptyState, Loaded, Screen } from '@/components/ui';
 import { NotFoundScreen } from '@/features/common/shell/NotFoundScreen';
 import { useWorkplace } from '@/hooks/account.hooks';
-import { useCorrectables, useMoneyEvent } from '@/hooks/corrections.hooks';
+import { useEarnings } from '@/hooks/cash.hooks';
+import { useCorrectables, useMoneyEvent, type ShownEvent } from '@/hooks/corrections.hooks';
 import { useHandoff } from '@/hooks/handoffs.hooks';
 import { useOrder } from '@/hooks/orders.hooks';
 import type { Loadable } from '@/hooks/read.hooks';
@@ -63,20 +64,29 @@ function OfShift({ id }: { id: string }) {
 
 /** An event that has an order, a hand-off or a shift behind it is corrected through that record. */
 function OfEvent({ id }: { id: string }) {
-  const { t } = useTranslation();
-  const correctables = useCorrectables();
   const read = useMoneyEvent(id);
-  const { eventKind, orderId, shiftId } = read.data?.latest ?? {};
+  const { kind, memberId, eventKind, orderId, shiftId } = read.data?.latest ?? {};
   if (eventKind === 'delivery' && orderId) return <OfDelivery id={orderId} />;
   if (eventKind === 'mileage' && shiftId) return <OfShift id={shiftId} />;
   if (eventKind === 'handoff') return <OfHandoff id={id} />;
+  if (kind === 'payout' && memberId) return <OfPayout read={read} memberId={memberId} />;
+  return <OfLine read={read} />;
+}
+
+function OfPayout({ read, memberId }: { read: Loadable<ShownEvent>; memberId: string }) {
+  return <OfLine read={read} earningsOwed={useEarnings(memberId).data?.balance} />;
+}
+
+function OfLine({ read, earningsOwed }: { read: Loadable<ShownEvent>; earningsOwed?: number }) {
+  const { t } = useTranslation();
+  const correctables = useCorrectables();
   return (
     <Correcting
       read={read}
       nameOf={({ latest }) =>
         dotted(describeRow(t, latest).title, latest.customerName ?? latest.memberName)
       }
-      mistakeOf={({ latest, takenBack }) => correctables.line(latest, takenBack)}
+      mistakeOf={({ latest, takenBack }) => correctables.line(latest, takenBack, earningsOwed)}
     />
   );
 }

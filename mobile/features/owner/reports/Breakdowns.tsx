@@ -58,7 +58,7 @@ function Parts({ totals, differences = 0 }: { totals: Totals; differences?: numb
 
 export const openLedger = (
   filter: Dates & { type?: EntryType; category?: string; memberId?: string },
-) => router.push({ pathname: '/money', params: { view: 'ledger', ...filter } });
+) => router.push({ pathname: '/ledger', params: { ...filter } });
 
 export function Breakdowns({ report, dates }: { report: Report; dates: Dates }) {
   const { t } = useTranslation();

@@ -22,9 +22,7 @@ export function ReportsScreen() {
   const span = typeof choice === 'string' ? choice : 'custom';
   const dates = typeof choice === 'string' ? datesOf(choice, today) : choice;
   const valid = calls.getReport.query.isValidSync({ ...dates });
-  const subtitle = valid
-    ? [...new Set([dates.from, dates.to])].map(format.date).join(' – ')
-    : undefined;
+  const subtitle = valid ? format.dates(dates.from, dates.to) : undefined;
 
   const header = (
     <DetailHeader title={t('more.reports')} subtitle={subtitle}>

@@ -12,9 +12,9 @@ export function DayFigures({ day }: { day: WorkerDay }) {
   const { t } = useTranslation();
   const { format, member } = useWorkplace();
   const openLedger = (type?: EntryType) =>
-    router.navigate({
-      pathname: '/my-money',
-      params: { view: 'ledger', from: day.date, to: day.date, ...(type && { type }) },
+    router.push({
+      pathname: `/ledger/${member.id}`,
+      params: { from: day.date, to: day.date, ...(type && { type }) },
     });
   return (
     <>

@@ -1,11 +1,13 @@
 import { HeldNotices } from '@/components/orders/HeldNotices';
 import { Loaded, Screen, ScrollBody } from '@/components/ui';
+import { useOpenShift } from '@/hooks/author.hooks';
 import { useHeldDeliveries, useOrdersInHand } from '@/hooks/orders.hooks';
 import { useToday } from '@/hooks/today.hooks';
 import { ActiveOrder } from './ActiveOrder';
 import { DayFigures } from './DayFigures';
 import { InHand } from './InHand';
 import { NextStep } from './NextStep';
+import { QuickEntries } from './QuickEntries';
 import { StandingNotice } from './StandingNotice';
 import { TodayHeader } from './TodayHeader';
 
@@ -13,6 +15,8 @@ export function TodayScreen() {
   const today = useToday();
   const orders = useOrdersInHand();
   const held = useHeldDeliveries();
+  const shift = useOpenShift();
+  const taxi = shift?.transport === 'taxi';
   const [next, ...later] = orders.data?.active ?? [];
   return (
     <Screen header={<TodayHeader />}>
@@ -22,9 +26,11 @@ export function TodayScreen() {
             <StandingNotice />
             <HeldNotices deliveries={held} />
             <DayFigures day={day} />
+            {taxi && <QuickEntries taxi />}
             <NextStep idle={orders.data !== undefined && !next} />
             {next && <ActiveOrder order={next} more={later.length} />}
             <InHand cash={day.cashInHand} goods={orders.data?.goods.length} />
+            {shift && !taxi && <QuickEntries />}
           </ScrollBody>
         )}
       </Loaded>
