@@ -36,7 +36,7 @@ export interface CrashReporter {
 }
 
 /** What an entry point hands to the app. */
-export interface Device {
+interface Device {
   location: LocationSource;
   notifier: Notifier;
   crashes: CrashReporter;

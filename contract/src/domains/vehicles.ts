@@ -14,7 +14,7 @@ import { kilometres, positiveAmount, ratePerKm } from '../input/number-fields';
 import { METHODS } from '../rules/money-lines';
 
 export const VEHICLE_TYPES = ['scooter', 'car', 'van', 'taxi'] as const;
-export type VehicleType = (typeof VEHICLE_TYPES)[number];
+type VehicleType = (typeof VEHICLE_TYPES)[number];
 
 export interface Vehicle {
   id: string;

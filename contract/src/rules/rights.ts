@@ -1,5 +1,5 @@
 export const MEMBER_STATUSES = ['active', 'suspended', 'former'] as const;
-export type MemberStatus = (typeof MEMBER_STATUSES)[number];
+type MemberStatus = (typeof MEMBER_STATUSES)[number];
 
 export interface Rights {
   status: MemberStatus;

@@ -4,7 +4,7 @@ import { theRow } from '../database/statements';
 import type { ActingCompany, ActingMember } from '../platform/actor';
 import { sessions, signInCodes, users } from './accounts.tables';
 
-export interface OpenSession {
+interface OpenSession {
   userId: string;
   company: ActingCompany | null;
   member: ActingMember | null;

@@ -15,7 +15,7 @@ import {
   type Recipient,
 } from './alerts.repository';
 
-export type NewAlert = AlertContent & {
+type NewAlert = AlertContent & {
   subjectId: string;
   memberId?: string | null;
   vehicleId?: string | null;

@@ -8,7 +8,7 @@ export type Cell = string | number | Date | null | undefined;
 
 export type Columns<Row> = Record<string, (row: Row) => Cell>;
 
-export interface Dialect {
+interface Dialect {
   timezone: string;
   decimalComma: boolean;
 }

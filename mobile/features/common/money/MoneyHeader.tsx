@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Segments, TabHeader } from '@/components/ui';
 
-export const MONEY_VIEWS = ['ledger', 'cash', 'debts'] as const;
+const MONEY_VIEWS = ['ledger', 'cash', 'debts'] as const;
 export type MoneyView = (typeof MONEY_VIEWS)[number];
 
 interface MoneyHeaderProps {

@@ -29,6 +29,20 @@ export function AccountRows() {
     if (sure) account.signOut();
   }
 
+  const ownerExits = [
+    {
+      href: '/company/close',
+      icon: 'trash-2',
+      tone: 'danger',
+      title: t('company.close'),
+      detail: t('company.closeDetail'),
+    },
+  ] as const;
+  const workerExits = [
+    { href: '/profile/leave', icon: 'user-minus', tone: 'warning', title: t('me.leave.title') },
+    { href: '/profile/delete', icon: 'trash-2', tone: 'danger', title: t('me.delete.title') },
+  ] as const;
+
   return (
     <RowGroup>
       <Row
@@ -38,31 +52,9 @@ export function AccountRows() {
         detail={user.email ?? user.phone}
         onPress={signOut}
       />
-      {isOwner && (
-        <Row
-          icon="trash-2"
-          tone="danger"
-          title={t('company.close')}
-          detail={t('company.closeDetail')}
-          onPress={() => router.push('/company/close')}
-        />
-      )}
-      {!isOwner && (
-        <Row
-          icon="user-minus"
-          tone="warning"
-          title={t('me.leave.title')}
-          onPress={() => router.push('/profile/leave')}
-        />
-      )}
-      {!isOwner && (
-        <Row
-          icon="trash-2"
-          tone="danger"
-          title={t('me.delete.title')}
-          onPress={() => router.push('/profile/delete')}
-        />
-      )}
+      {(isOwner ? ownerExits : workerExits).map(({ href, ...row }) => (
+        <Row key={href} {...row} onPress={() => router.push(href)} />
+      ))}
     </RowGroup>
   );
 }
