@@ -74,7 +74,7 @@ test('a refused entry holds up only its own edit, counts for nothing, and is ret
   await tap(page, /2 changes need attention/);
   await expect(text(page, /^Waits for .*€42\.00/)).toBeVisible();
   await button(page, 'Discard').first().click();
-  await expect(page.getByRole('dialog')).toContainText(/This change waits for it[^]*€45\.00/);
+  await expect(page.getByRole('dialog')).toContainText(/Another change waits for it[^]*€45\.00/);
   await tap(page, 'Not now');
   await button(page, 'Discard').last().click();
   await tap(page, 'Discard it');

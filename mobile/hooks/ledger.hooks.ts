@@ -10,14 +10,19 @@ import {
 import { useFormat, useWorkplace } from './account.hooks';
 import { useWrite } from './author.hooks';
 import { useIsQueued } from './outbox.hooks';
-import { usePages, useRead } from './read.hooks';
+import { useOnline, usePages, useRead } from './read.hooks';
 
 export function useLedger(filter: LedgerFilter = {}) {
   const { company, format } = useWorkplace();
-  const { data, writes, ...list } = usePages(ledgerApi.list(filter));
+  const online = useOnline();
+  const asked = usePages(ledgerApi.list(filter));
+  const saved = usePages({ ...ledgerApi.list({}), enabled: false });
+  // With no signal, a filter that was never read is applied to the saved ledger.
+  const { data, writes, ...list } = online || asked.data ? asked : saved;
   const entries = previewedEntries(writes, data?.items ?? [], company.id);
   const items = withFeesFolded(entries.filter((entry) => isFoundBy(filter, entry, format)));
-  return { ...list, data: data && { items } };
+  const isKnown = data && (asked.data !== undefined || items.length > 0 || !list.loadMore);
+  return { ...list, data: isKnown ? { items } : undefined };
 }
 
 export function useLedgerTotals(filter: LedgerFilter) {

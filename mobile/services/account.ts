@@ -12,10 +12,8 @@ import { sweepStrayFiles } from './stray-files';
 /** Brings up what the phone holds for an account. The function that it gives puts it all away. */
 async function openAccount(session: Session): Promise<() => Promise<void>> {
   claimDrafts(session.userId);
-  const [stopOutbox, wipeReads] = await Promise.all([
-    runOutbox(session),
-    keepReadsSaved(session.userId),
-  ]);
+  const wipeReads = await keepReadsSaved(session.userId);
+  const stopOutbox = await runOutbox(session);
   return async () => {
     dismissFeedback();
     await Promise.allSettled([stopOutbox(), wipeReads()]);

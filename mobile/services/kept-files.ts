@@ -14,14 +14,10 @@ export const keptFiles = {
     return name;
   },
 
-  names: (): Promise<string[]> =>
-    Promise.resolve(
-      folder().exists
-        ? folder()
-            .list()
-            .map(({ name }) => name)
-        : [],
-    ),
+  names(): Promise<string[]> {
+    const files = folder().exists ? folder().list() : [];
+    return Promise.resolve(files.map(({ name }) => name));
+  },
 
   uriOf: (name: string): Promise<string | null> => Promise.resolve(fileNamed(name).uri),
 

@@ -3,6 +3,9 @@ import { newId } from '@/utils/new-id';
 
 const store = createStore('tallyrun', 'outbox-files');
 
+/** An address holds its file in memory, so each file gets one, until it is removed. */
+const addresses = new Map<string, string>();
+
 const open = async (name: string) => (await get<Blob>(name, store)) ?? null;
 
 /** Photos and documents that wait in the browser until they are sent. */
@@ -18,7 +21,8 @@ export const keptFiles = {
 
   async uriOf(name: string): Promise<string | null> {
     const file = await open(name);
-    return file && URL.createObjectURL(file);
+    if (file && !addresses.has(name)) addresses.set(name, URL.createObjectURL(file));
+    return addresses.get(name) ?? null;
   },
 
   /** The page holds a file's bytes for as long as an address of it lives. */
@@ -28,5 +32,9 @@ export const keptFiles = {
 
   open,
 
-  remove: (name: string) => del(name, store),
+  remove(name: string): Promise<void> {
+    URL.revokeObjectURL(addresses.get(name) ?? '');
+    addresses.delete(name);
+    return del(name, store);
+  },
 };

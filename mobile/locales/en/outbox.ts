@@ -24,9 +24,9 @@ export const outbox = {
   discard: 'Discard',
   discardTitle: 'Discard this change?',
   discardMessage: '“{{label}}” will never be sent. This cannot be undone.',
-  discardFrees_one: 'This change waits for it. It is sent next, and may be refused too:',
+  discardFrees_one: 'Another change waits for it. It is sent next, and may be refused too:',
   discardFrees_other:
-    'These {{count}} changes wait for it. They are sent next, and may be refused too:',
+    '{{count}} other changes wait for it. They are sent next, and may be refused too:',
   andMore: 'and {{more}} more',
   discardYes: 'Discard it',
   replaceTitle: 'Replace what you were typing?',

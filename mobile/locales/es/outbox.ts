@@ -25,9 +25,9 @@ export const outbox = {
   discard: 'Descartar',
   discardTitle: '¿Descartar este cambio?',
   discardMessage: '«{{label}}» no se enviará nunca. No se puede deshacer.',
-  discardFrees_one: 'Este cambio lo espera. Se enviará a continuación y quizá también se rechace:',
+  discardFrees_one: 'Otro cambio lo espera. Se enviará a continuación y quizá también se rechace:',
   discardFrees_other:
-    'Estos {{count}} cambios lo esperan. Se enviarán a continuación y quizá también se rechacen:',
+    'Otros {{count}} cambios lo esperan. Se enviarán a continuación y quizá también se rechacen:',
   andMore: 'y {{more}} más',
   discardYes: 'Descartarlo',
   replaceTitle: '¿Sustituir lo que estabas escribiendo?',

@@ -1,4 +1,4 @@
-import { onlineManager, type InfiniteData, type Query } from '@tanstack/react-query';
+import type { InfiniteData, Query } from '@tanstack/react-query';
 import { useOutboxStore } from '@/stores/outbox.store';
 import { queryClient, topicsOf } from '../query-client';
 import type { Snapshot } from '../reads';
@@ -10,7 +10,8 @@ const SENT_CHARACTERS = 400_000;
 /** Options for a read that is only kept on the phone. The server's news keeps it current. */
 export const UNSEEN = { notifyOnChangeProps: [], meta: { unseen: true } };
 
-const isOnScreen = ({ observers }: Query) => observers.some(({ options }) => !options.meta?.unseen);
+const isOnScreen = ({ observers }: Query) =>
+  observers.some(({ options }) => options.enabled !== false && !options.meta?.unseen);
 
 function lacksWritesUpTo(mark: number, query: Query): boolean {
   const data = query.state.data as Snapshot<unknown> | InfiniteData<Snapshot<unknown>> | undefined;
@@ -39,8 +40,9 @@ export async function catchUp(): Promise<void> {
     type: 'active',
     predicate: (query) => canChange(query) && (isOnScreen(query) || isBehind(query)),
   });
-  const stillNeeded = queryClient.getQueryCache().findAll({ type: 'active', predicate: isBehind });
-  if (mark === 0 || stillNeeded.length > 0 || !onlineManager.isOnline()) return;
+  // Until the first screen is up, there is no telling which reads are needed.
+  const inUse = queryClient.getQueryCache().findAll({ type: 'active' });
+  if (inUse.length === 0 || inUse.some(isBehind)) return;
   queryClient.removeQueries({ predicate: isBehind });
   await outbox?.forgetSentUpTo(mark);
 }

@@ -19,12 +19,11 @@ export function OutboxScreen() {
   const waiting = items.filter(({ state }) => state === 'waiting').length;
   useFocusEffect(markShowing);
 
-  const subtitle = count > 0 ? t('me.unsent', { count }) : undefined;
   const reassurance = () => (
     <Notice tone="info" icon="shield" lead={t('outbox.safeLead')} message={t('outbox.safe')} />
   );
   return (
-    <Screen header={<DetailHeader title={t('me.outbox')} subtitle={subtitle} />}>
+    <Screen header={<DetailHeader title={t('me.outbox')} />}>
       <PagedList
         as="cards"
         list={{ data: { items }, error: null, refetch: sendNow }}
