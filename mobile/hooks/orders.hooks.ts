@@ -2,13 +2,13 @@ import type { Order, Query } from '@tallyrun/contract';
 import { keepPreviousData } from '@tanstack/react-query';
 import { courierWorkApi } from '@/services/courier-work.api';
 import { dispatchApi } from '@/services/dispatch.api';
+import { ordersApi } from '@/services/orders.api';
 import {
   isInView,
   previewedCounts,
   previewedDetails,
   previewedOrders,
-} from '@/services/order-previews';
-import { ordersApi } from '@/services/orders.api';
+} from '@/services/previews/orders';
 import { useWorkplace } from './account.hooks';
 import { useWrite } from './author.hooks';
 import { useSettled } from './clock.hooks';

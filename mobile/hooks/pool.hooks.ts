@@ -1,8 +1,8 @@
 import type { Order, OrderSort } from '@tallyrun/contract';
 import { useEffect, useState } from 'react';
 import { failureCodeOf } from '@/services/api-error';
-import { previewedOrders } from '@/services/order-previews';
 import { ordersApi } from '@/services/orders.api';
+import { previewedOrders } from '@/services/previews/orders';
 import { usePositionStore } from '@/stores/position.store';
 import { usePages } from './read.hooks';
 

@@ -52,7 +52,7 @@ export function correct<Values>(
   );
   return mistake.enqueue(right, {
     label,
-    subject: mistake.event.eventId,
+    subject: mistake.event.orderId ?? mistake.event.eventId,
     preview: { rows, records: mistake.recordsFor?.({ ...right, at }) },
     origin,
   });

@@ -3,15 +3,15 @@ import {
   calls,
   deliveryLines,
   kmDriven,
+  type Method,
   mileageCost,
   mileageLines,
+  type MoneyRow,
   negate,
+  type OrderDetail,
+  type Shift,
   subtract,
   withoutZeros,
-  type Method,
-  type MoneyRow,
-  type Order,
-  type Shift,
 } from '@tallyrun/contract';
 import { t } from 'i18next';
 import { countLines, handoffEvent, type CountableHandoff } from './cash.api';
@@ -28,17 +28,20 @@ type DeliveryValues = Record<'collectedAmount' | 'amountToCollect' | 'courierFee
 export const correctionsApi = {
   event: (id: string) => read('getMoneyEvent', { params: { id } }),
 
-  delivery(order: Order): Correctable<DeliveryValues> | null {
+  delivery(order: OrderDetail): Correctable<DeliveryValues> | null {
     const { id, customerId, assigneeId } = order;
     const { collectedAmount, amountToCollect, courierFee, method } = order.correction ?? order;
     if (order.status !== 'delivered' || collectedAmount === null || !assigneeId) return null;
+    // A delivery that was held has an event of its own, apart from the order's id.
+    const booked = order.moneyRows.find((row) => row.eventKind === 'delivery');
     return {
       schema: calls.correctDelivery.body,
       values: { collectedAmount, method: method ?? 'cash', amountToCollect, courierFee },
       linesFor: (money) => deliveryLines({ ...money, customerId }),
       event: {
-        eventId: id,
+        eventId: booked?.eventId ?? id,
         eventKind: 'delivery',
+        shiftId: booked?.shiftId ?? null,
         memberId: assigneeId,
         memberName: order.assigneeName ?? '',
         orderId: id,

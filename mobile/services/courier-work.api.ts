@@ -3,10 +3,10 @@ import { t } from 'i18next';
 import { usePositionStore } from '@/stores/position.store';
 import { newId } from '@/utils/new-id';
 import { fieldWorkOf, type Author } from './author';
-import { freshOrder, orderChange } from './order-previews';
 import { enqueue } from './outbox/enqueue';
 import type { FormOrigin } from './outbox/outbox-item';
 import { rowsFor } from './outbox/preview-rows';
+import { freshOrder, orderChange } from './previews/orders';
 
 type Reason = Pick<Body<'refuseOrder'>, 'reasonCode' | 'reasonNote'>;
 type Step = 'release' | 'pickup' | 'deliver' | 'refuse' | 'return' | 'redeliver';

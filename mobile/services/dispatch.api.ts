@@ -11,10 +11,10 @@ import {
 import { t } from 'i18next';
 import { newId } from '@/utils/new-id';
 import type { Author } from './author';
-import { freshOrder, orderChange } from './order-previews';
 import { enqueue } from './outbox/enqueue';
 import type { FormOrigin } from './outbox/outbox-item';
 import { rowsFor } from './outbox/preview-rows';
+import { freshOrder, orderChange } from './previews/orders';
 
 /** Null is the pool. */
 export type Assignee = Pick<Member, 'id' | 'name'> | null;

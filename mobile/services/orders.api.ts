@@ -2,7 +2,7 @@ import type { Order, Query } from '@tallyrun/contract';
 import { usePositionStore } from '@/stores/position.store';
 import { send } from './api';
 import { listed } from './listed';
-import { withBlankDetails } from './order-previews';
+import { withBlankDetails } from './previews/orders';
 import { refreshTopics } from './query-client';
 import { read, readPages, readWhole } from './reads';
 

@@ -7,6 +7,7 @@ import { ledgerApi, newEntry } from '@/services/ledger.api';
 import { enqueue } from '@/services/outbox/enqueue';
 import { previewedRows } from '@/services/outbox/preview';
 import { previewedRun } from '@/services/previews/runs';
+import { previewedShifts } from '@/services/previews/shifts';
 import { createFormat } from '@/utils/format';
 
 jest.mock('@/services/outbox/enqueue', () => ({ enqueue: jest.fn() }));
@@ -26,6 +27,7 @@ const stop = (id, details) => ({
   collectedAmount: null,
   courierFee: 0,
   correction: null,
+  moneyRows: [],
   ...details,
 });
 
@@ -54,6 +56,23 @@ test("a run's progress and money count what the owner has queued", async () => {
     amountDue: 30.3,
     amountCollected: 15,
   });
+});
+
+test("a queued correction joins its delivery's event, and counts in its shift", async () => {
+  const moneyRows = [{ eventId: 'held', eventKind: 'delivery', shiftId: 'morning' }];
+  const mistake = correctionsApi.delivery(
+    stop('1', { status: 'delivered', collectedAmount: 10.1, moneyRows }),
+  );
+  await correct(
+    mistake,
+    { ...mistake.values, collectedAmount: 4, reason: 'Mistyped' },
+    'Correction',
+  );
+
+  const categories = [{ type: 'income', category: 'delivery', amount: 10.1 }];
+  const [shift] = previewedShifts(queued(), [{ id: 'morning', summary: { categories } }]);
+  expect(shift.summary.income).toBe(4);
+  expect(new Set(previewedRows(queued()).map((row) => row.eventId))).toEqual(new Set(['held']));
 });
 
 test('a queued edit keeps the date of its entry, and is recorded when it was made', async () => {

@@ -65,6 +65,8 @@ export const banner = {
 
 export const units = {
   km: '{{value}} km',
+  deliveries_one: '{{count}} delivery',
+  deliveries_other: '{{count}} deliveries',
   lastDays: 'Last {{days}} days',
   meters: '{{value}} m',
   minutes: '{{minutes}} min',

@@ -11,8 +11,6 @@ export const debts = {
   search: 'Search all customers',
   notFoundTitle: 'No customer found',
   notFound: 'Try a part of their name, phone or address.',
-
-  customer: 'Customer',
   age: 'Age of the debt',
   fromToday: 'New',
   noHistoryTitle: 'No history yet',

@@ -1,7 +1,6 @@
 export const ledger = {
   types: { income: 'Income', expense: 'Expense', earning: 'Earning' },
   totals: { income: 'Income', expense: 'Expenses', earning: 'Earnings' },
-  myEarnings: 'My earnings',
   todaysTotals: 'Today’s totals',
   thisShift: 'This shift',
   ofShift: 'Shift ledger',
@@ -17,7 +16,6 @@ export const ledger = {
 
   type: 'Type',
   category: 'Category',
-  courier: 'Courier',
   noReceipt: 'No receipt',
   any: 'Any',
   dates: 'Dates',

@@ -1,5 +1,6 @@
 export const order = {
   title: 'Order',
+  courier: 'Courier',
   stopOf: 'stop {{stop}} of {{stops}}',
   navigate: 'Navigate',
   owesFromEarlier: 'Owes {{amount}} from earlier orders',
@@ -7,8 +8,6 @@ export const order = {
   inCredit: '{{amount}} in credit',
   pickedUpAt: 'Picked up {{time}}',
   whyNot: 'Why it was not delivered',
-  courier: 'Courier',
-  run: 'Run',
   earlierTry: 'See the earlier try',
   nextTry: 'See the next try',
   goodsWith: '{{name}} still has the goods.',

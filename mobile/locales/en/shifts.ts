@@ -63,12 +63,8 @@ export const shifts = {
 
   summary: 'Shift summary',
   shiftProfit: 'Shift profit',
-  profit: 'Profit',
-  deliveries_one: '{{count}} delivery',
-  deliveries_other: '{{count}} deliveries',
   refusals_one: '{{count}} refusal',
   refusals_other: '{{count}} refusals',
-  sum: 'How it adds up',
   entries: 'See every entry',
   noTotals: 'The totals of this shift are not on this phone yet.',
   closedByOwner: 'The owner closed this shift.',

@@ -65,6 +65,8 @@ export const banner = {
 
 export const units = {
   km: '{{value}} km',
+  deliveries_one: '{{count}} entrega',
+  deliveries_other: '{{count}} entregas',
   lastDays: 'Últimos {{days}} días',
   meters: '{{value}} m',
   minutes: '{{minutes}} min',

@@ -11,8 +11,6 @@ export const debts = {
   search: 'Buscar clientes',
   notFoundTitle: 'Ningún cliente coincide',
   notFound: 'Prueba con parte de su nombre, teléfono o dirección.',
-
-  customer: 'Cliente',
   age: 'Antigüedad',
   fromToday: 'Nueva',
   noHistoryTitle: 'Aún no hay historial',

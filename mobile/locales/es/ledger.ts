@@ -1,7 +1,6 @@
 export const ledger = {
   types: { income: 'Ingreso', expense: 'Gasto', earning: 'Ganancia' },
   totals: { income: 'Ingresos', expense: 'Gastos', earning: 'Ganancias' },
-  myEarnings: 'Mis ganancias',
   todaysTotals: 'Totales de hoy',
   thisShift: 'Este turno',
   ofShift: 'Libro del turno',
@@ -17,7 +16,6 @@ export const ledger = {
 
   type: 'Tipo',
   category: 'Categoría',
-  courier: 'Repartidor',
   noReceipt: 'Sin recibo',
   any: 'Cualquiera',
   dates: 'Fechas',

@@ -1,5 +1,6 @@
 export const order = {
   title: 'Pedido',
+  courier: 'Repartidor',
   stopOf: 'parada {{stop}} de {{stops}}',
   navigate: 'Navegar',
   owesFromEarlier: 'Debe {{amount}} de pedidos anteriores',
@@ -7,8 +8,6 @@ export const order = {
   inCredit: '{{amount}} a su favor',
   pickedUpAt: 'Recogido: {{time}}',
   whyNot: 'Por qué no se entregó',
-  courier: 'Repartidor',
-  run: 'Ruta',
   earlierTry: 'Ver el intento anterior',
   nextTry: 'Ver el siguiente intento',
   goodsWith: '{{name}} aún tiene la mercancía.',

@@ -64,12 +64,8 @@ export const shifts = {
 
   summary: 'Resumen del turno',
   shiftProfit: 'Beneficio del turno',
-  profit: 'Beneficio',
-  deliveries_one: '{{count}} entrega',
-  deliveries_other: '{{count}} entregas',
   refusals_one: '{{count}} rechazo',
   refusals_other: '{{count}} rechazos',
-  sum: 'Cómo se calcula',
   entries: 'Ver todos los apuntes',
   noTotals: 'Los totales de este turno aún no están en este teléfono.',
   closedByOwner: 'El responsable cerró este turno.',

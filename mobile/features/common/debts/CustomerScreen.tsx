@@ -20,7 +20,7 @@ export function CustomerScreen() {
     />
   );
   return (
-    <Screen header={<DetailHeader title={t('debts.customer')} end={edit} />}>
+    <Screen header={<DetailHeader title={t('common.customer')} end={edit} />}>
       <StatementList
         list={debt}
         holderId={id}

@@ -107,7 +107,7 @@ export function EntryForm({ entry }: { entry?: Shown<LedgerEntry> }) {
             as="sheet"
             control={control}
             name="memberId"
-            label={t('ledger.courier')}
+            label={t('common.courier')}
             hint={t('ledger.earningHint')}
             options={workers.map(({ id, name }) => ({ value: id, label: name }))}
           />

@@ -68,7 +68,7 @@ function WorkerChip() {
   const workers = useWorkers().data?.items ?? [];
   const { member: owner } = useWorkplace();
   const options = [...workers, owner].map(({ id, name }) => ({ value: id, label: name }));
-  return <FilterChip name="memberId" label={t('ledger.courier')} options={options} />;
+  return <FilterChip name="memberId" label={t('common.courier')} options={options} />;
 }
 
 function VehicleChip() {

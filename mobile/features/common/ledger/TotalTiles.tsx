@@ -19,7 +19,7 @@ export function TotalTiles({ totals, only }: TotalTilesProps) {
   return (
     <Tiles
       tiles={(only ? [only] : ENTRY_TYPES).map((type) => ({
-        label: t(type === 'earning' && !isOwner ? 'ledger.myEarnings' : `ledger.totals.${type}`),
+        label: t(type === 'earning' && !isOwner ? 'money.myEarnings' : `ledger.totals.${type}`),
         figure: totals ? format.money(totals[TOTAL_OF[type]]) : '—',
         tone: ENTRY_TONES[type],
       }))}

@@ -2,7 +2,7 @@ import { pinOf } from '@tallyrun/contract';
 import { useTranslation } from 'react-i18next';
 import { ActionBar, Row, RowGroup, ScrollBody, SectionTitle } from '@/components/ui';
 import type { Action } from '@/hooks/action.hooks';
-import type { ShownOrder } from '@/services/order-previews';
+import type { ShownOrder } from '@/services/previews/orders';
 import { HeldDeliveries } from './HeldDeliveries';
 import type { OrderActions } from './order-action';
 import { OrderFacts } from './OrderFacts';

@@ -56,7 +56,7 @@ export function OrderFacts({ order }: { order: OrderDetail }) {
         <Row
           icon="truck"
           title={assigneeName}
-          detail={t('order.courier')}
+          detail={t('common.courier')}
           onPress={() => router.push(`/member/${assigneeId}`)}
         />
       )}
@@ -64,7 +64,7 @@ export function OrderFacts({ order }: { order: OrderDetail }) {
         <Row
           icon="map"
           title={runName}
-          detail={t('order.run')}
+          detail={t('runs.run')}
           onPress={() => router.push(`/run/${runId}`)}
         />
       )}
@@ -108,7 +108,7 @@ function CustomerRow({ order, customer: { id, name, phone } }: CustomerRowProps)
   return (
     <Row
       icon="user"
-      title={name === order.address ? t('debts.customer') : name}
+      title={name === order.address ? t('common.customer') : name}
       detail={standing()}
       onPress={balance === null ? undefined : () => router.push(`/customer/${id}`)}
       chevron={balance !== null && !phone}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { orderName } from '@/components/orders/describe-order';
 import { DetailHeader, Loaded, Screen } from '@/components/ui';
 import { useOrder } from '@/hooks/orders.hooks';
-import type { ShownOrder } from '@/services/order-previews';
+import type { ShownOrder } from '@/services/previews/orders';
 import { dotted } from '@/utils/format';
 
 interface OrderFormScreenProps {

@@ -9,7 +9,7 @@ import { DetailHeader, Loaded, PendingPill, Screen } from '@/components/ui';
 import { useWorkplace } from '@/hooks/account.hooks';
 import { useDispatch, useOrder } from '@/hooks/orders.hooks';
 import type { Assignee } from '@/services/dispatch.api';
-import type { ShownOrder } from '@/services/order-previews';
+import type { ShownOrder } from '@/services/previews/orders';
 import { toast } from '@/stores/feedback.store';
 import { dotted } from '@/utils/format';
 import { OrderBody, type OrderViewProps } from './OrderBody';

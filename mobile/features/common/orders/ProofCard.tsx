@@ -7,7 +7,7 @@ import { Inline, Row, RowGroup } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/account.hooks';
 import { themedStyles } from '@/hooks/theme.hooks';
-import type { ShownOrder } from '@/services/order-previews';
+import type { ShownOrder } from '@/services/previews/orders';
 import { navigateTo } from '@/utils/reach';
 
 interface ProofCardProps {

@@ -14,7 +14,7 @@ export function ShiftHeadline({ summary }: { summary: ShiftSummary }) {
       <HeroCard label={t('shifts.shiftProfit')} figure={format.money(summary.profit)}>
         <Text color="onDeep">
           {dotted(
-            t('shifts.deliveries', { count: summary.deliveries }),
+            t('units.deliveries', { count: summary.deliveries }),
             t('shifts.refusals', { count: summary.refusals }),
           )}
         </Text>
@@ -30,7 +30,7 @@ export function ShiftSum({ summary: { categories, profit } }: { summary: ShiftSu
   if (categories.length === 0) return null;
   return (
     <>
-      <SectionTitle>{t('shifts.sum')}</SectionTitle>
+      <SectionTitle>{t('handoff.addsUp')}</SectionTitle>
       <RowGroup>
         {categories.map(({ type, category, amount }) => (
           <SumLine
@@ -43,7 +43,7 @@ export function ShiftSum({ summary: { categories, profit } }: { summary: ShiftSu
             valueColor={type === 'income' ? 'success' : 'strong'}
           />
         ))}
-        <SumLine total label={t('shifts.profit')} value={format.money(profit)} />
+        <SumLine total label={t('money.effects.profit')} value={format.money(profit)} />
       </RowGroup>
     </>
   );

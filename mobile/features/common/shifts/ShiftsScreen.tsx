@@ -64,7 +64,7 @@ function ShiftRow({ shift }: { shift: ShownShift }) {
   const work =
     summary &&
     dotted(
-      summary.deliveries > 0 && t('shifts.deliveries', { count: summary.deliveries }),
+      summary.deliveries > 0 && t('units.deliveries', { count: summary.deliveries }),
       summary.km > 0 && format.km(summary.km),
     );
   const settled = shift.status === 'closed' && !shift.pending && !shift.correction;
@@ -77,7 +77,7 @@ function ShiftRow({ shift }: { shift: ShownShift }) {
       pill={
         settled ? (
           <Text variant="small" color="muted">
-            {t('shifts.profit')}
+            {t('money.effects.profit')}
           </Text>
         ) : (
           <ShiftPill shift={shift} />

@@ -23,14 +23,14 @@ export function ActiveOrder({ order, more }: { order: Shown<Order>; more: number
             compact
             kind="secondary"
             icon="navigation"
-            label={t('today.navigate')}
+            label={t('order.navigate')}
             onPress={() => navigateTo(order)}
             style={FILL}
           />
           <Button
             compact
             icon="check-circle"
-            label={t('today.deliver')}
+            label={t('orders.actions.deliver')}
             locked={block && t(`orders.locks.${block}`)}
             onPress={() => router.push(`/order/${order.id}/proof`)}
             style={FILL}

@@ -29,13 +29,13 @@ export function DayFigures({ day }: { day: WorkerDay }) {
       <Tiles
         tiles={[
           {
-            label: t('today.income'),
+            label: t('ledger.totals.income'),
             figure: format.money(day.income),
             tone: 'success',
             onPress: () => openLedger('income'),
           },
           {
-            label: t('today.expenses'),
+            label: t('ledger.totals.expense'),
             figure: format.money(day.expenses),
             tone: 'warning',
             onPress: () => openLedger('expense'),

@@ -25,8 +25,8 @@ export function InHand({ cash, goods }: { cash: number; goods?: number }) {
         <Row
           icon="rotate-ccw"
           tone={goods > 0 ? 'warning' : 'neutral'}
-          title={t('today.goods')}
-          detail={t(goods > 0 ? 'today.goodsToReturn' : 'today.noGoods')}
+          title={t('card.goodsInHand')}
+          detail={t(goods > 0 ? 'orderList.bringBack' : 'orderList.noGoodsTitle')}
           value={format.number(goods)}
           onPress={() => router.navigate('/my-orders?view=goods')}
         />

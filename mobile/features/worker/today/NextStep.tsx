@@ -19,7 +19,7 @@ export function NextStep({ idle }: { idle: boolean }) {
         title={t('today.readyTitle')}
         message={t('today.ready')}
         action={{
-          label: t('today.startShift'),
+          label: t('shifts.start'),
           icon: 'play',
           onPress: () => router.push('/shift/start'),
         }}
@@ -33,7 +33,10 @@ export function NextStep({ idle }: { idle: boolean }) {
       title={t('today.noOrderTitle')}
       message={t(member.canClaim ? 'today.claimOne' : 'today.awaitOne')}
       action={
-        member.canClaim && { label: t('today.openPool'), onPress: () => router.navigate('/pool') }
+        member.canClaim && {
+          label: t('orderList.openPool'),
+          onPress: () => router.navigate('/pool'),
+        }
       }
     />
   );

@@ -9,16 +9,16 @@ import {
   type OrderView,
   type Query,
 } from '@tallyrun/contract';
-import type { OutboxItem } from './outbox/outbox-item';
+import type { OutboxItem } from '../outbox/outbox-item';
 import {
   previewedList,
   previewedRows,
   type RecordChange,
   type Shown,
   unmarked,
-} from './outbox/preview';
-import { queuedSteps } from './previews/timeline';
-import { serverNow } from './server-clock';
+} from '../outbox/preview';
+import { serverNow } from '../server-clock';
+import { queuedSteps } from './timeline';
 
 export type ShownOrder = Shown<OrderDetail>;
 
