@@ -423,9 +423,10 @@ CREATE INDEX "members_by_user" ON "members" USING btree ("user_id");--> statemen
 CREATE UNIQUE INDEX "orders_by_number" ON "orders" USING btree ("company_id","number");--> statement-breakpoint
 CREATE INDEX "orders_by_status" ON "orders" USING btree ("company_id","status","number");--> statement-breakpoint
 CREATE INDEX "orders_by_assignee" ON "orders" USING btree ("company_id","assignee_id","number") WHERE assignee_id is not null;--> statement-breakpoint
-CREATE INDEX "orders_by_assignee_and_status" ON "orders" USING btree ("company_id","assignee_id","status","number") WHERE assignee_id is not null;--> statement-breakpoint
 CREATE INDEX "orders_by_customer" ON "orders" USING btree ("company_id","customer_id","assignee_id");--> statement-breakpoint
 CREATE INDEX "orders_by_run" ON "orders" USING btree ("company_id","run_id","stop") WHERE run_id is not null;--> statement-breakpoint
+CREATE INDEX "orders_active" ON "orders" USING btree ("company_id","assignee_id") WHERE orders.status in ('assigned', 'picked_up');--> statement-breakpoint
+CREATE INDEX "orders_undelivered" ON "orders" USING btree ("company_id","assignee_id","status","number") WHERE status in ('refused', 'returned', 'cancelled');--> statement-breakpoint
 CREATE INDEX "orders_goods_in_hand" ON "orders" USING btree ("company_id","assignee_id") WHERE orders.goods_in_hand;--> statement-breakpoint
 CREATE INDEX "timeline_by_shift" ON "timeline" USING btree ("company_id","shift_id") WHERE shift_id is not null;--> statement-breakpoint
 CREATE INDEX "timeline_creations" ON "timeline" USING btree ("company_id","occurred_at") WHERE action = 'create';--> statement-breakpoint

@@ -53,3 +53,11 @@ BEGIN
       'canHandleCash', member.can_handle_cash,
       'maxActiveOrders', member.max_active_orders));
 END $$;
+--> statement-breakpoint
+-- A member is in one company. Unless told so, the planner takes a member's whole history for one
+-- row, and may then read all of it in place of a better index.
+CREATE STATISTICS orders_of_member (dependencies) ON company_id, assignee_id FROM orders;
+CREATE STATISTICS timeline_of_member (dependencies) ON company_id, worker_id FROM timeline;
+CREATE STATISTICS journal_of_member (dependencies) ON company_id, member_id FROM journal;
+CREATE STATISTICS shifts_of_member (dependencies) ON company_id, member_id FROM shifts;
+CREATE STATISTICS handoffs_of_member (dependencies) ON company_id, member_id FROM handoffs;

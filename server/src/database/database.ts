@@ -5,6 +5,7 @@ import { StartupError } from '../platform/startup';
 import { Connection } from './connection';
 import { DatabaseAway, SQL_STATE, sqlStateOf } from './faults';
 import { migrateDatabase } from './migrate';
+import { sessionOptions } from './session-options';
 import { Detour, Transaction, type Change } from './transaction';
 
 const POOL_SIZE = 10;
@@ -35,7 +36,7 @@ export class Database {
       keepAlive: true,
       // A connection can be idle for hours, and must still notice that its database has gone.
       keepAliveInitialDelayMillis: 10_000,
-      options: `-c timezone=UTC -c jit=off${role ? ` -c role=${role}` : ''}`,
+      options: sessionOptions(role),
     });
     const { rowCount } = await database.pool.query(`select where row_security_active('orders')`);
     if (rowCount) return database;

@@ -10,6 +10,7 @@ import { and, eq, ne, or, sql, type SQL } from 'drizzle-orm';
 import { contactsOf } from '../accounts/identity';
 import { balanceOf } from '../books/balances.repository';
 import type { Db } from '../database/connection';
+import { asRecord } from '../database/records';
 import { eqIfGiven } from '../database/statements';
 import { documentsOf } from '../documents/documents.repository';
 import { HAS_GOODS_IN_HAND, IS_ACTIVE, orders, timeline } from '../orders/orders.tables';
@@ -37,6 +38,18 @@ const tallySince = (since: string) => sql<ReliabilityParts>`(
   from ${timeline}
   where worker_id = ${members.id} and tally is not null and occurred_at >= ${since})`;
 
+const card = asRecord({
+  ...membershipColumns,
+  identity: sql<string | null>`(
+        select identity from users where id = ${members.userId} and active_member_id = ${members.id})`,
+  documents: documentsOf(members.id),
+  cashInHand: balanceOf('cash', members.id),
+  earningsOwed: balanceOf('owed', members.id),
+  differences: balanceOf('differences', members.id),
+  activeOrders: ordersHeld(IS_ACTIVE),
+  goodsInHand: ordersHeld(HAS_GOODS_IN_HAND),
+});
+
 const ON_THE_BOOKS = or(
   ne(members.status, 'former'),
   ne(balanceOf('cash', members.id), 0),
@@ -47,17 +60,9 @@ const ON_THE_BOOKS = or(
 export async function listMemberCards(db: Db, now: string, filter: CardFilter): Promise<Member[]> {
   const rows = await db
     .select({
-      ...membershipColumns,
-      identity: sql<string | null>`(
-        select identity from users where id = ${members.userId} and active_member_id = ${members.id})`,
-      documents: documentsOf(members.id),
+      card,
       presence: presences,
       shift: { id: shifts.id, transport: shifts.transport, startedAt: shifts.startedAt },
-      cashInHand: balanceOf('cash', members.id),
-      earningsOwed: balanceOf('owed', members.id),
-      differences: balanceOf('differences', members.id),
-      activeOrders: ordersHeld(IS_ACTIVE),
-      goodsInHand: ordersHeld(HAS_GOODS_IN_HAND),
       reliabilityParts: tallySince(before(now, RELIABILITY_DAYS * DAY)),
     })
     .from(members)
@@ -73,7 +78,8 @@ export async function listMemberCards(db: Db, now: string, filter: CardFilter): 
     .offset(filter.offset ?? 0)
     .limit(filter.take ?? Number.MAX_SAFE_INTEGER);
 
-  return rows.map(({ presence, identity, ...member }) => ({
+  return rows.map(({ card: { identity, ...held }, presence, ...member }) => ({
+    ...held,
     ...member,
     ...presenceOf(presence),
     email: identity && contactsOf(identity).email,

@@ -8,6 +8,7 @@ import {
   type Query,
 } from '@tallyrun/contract';
 import { and, desc, eq, or, sql, type SQL } from 'drizzle-orm';
+import { sqlList } from '../database/columns';
 import type { Db } from '../database/connection';
 import { pageByNumber, pageByOffset } from '../database/paging';
 import { recordsOf } from '../database/records';
@@ -27,7 +28,8 @@ function inView(view: OrderFilter['status']): SQL | undefined {
   if (view === 'active') return IS_ACTIVE;
   if (view === 'goods') return HAS_GOODS_IN_HAND;
   if (view === 'in_hand') return or(IS_ACTIVE, HAS_GOODS_IN_HAND);
-  return eqIfGiven(orders.status, view);
+  // Written out, so that the planner knows how rare the status is.
+  return view && sql`${orders.status} in ${sqlList([view])}`;
 }
 
 /** Row security alone would sift the company's whole history for the little that a worker sees. */

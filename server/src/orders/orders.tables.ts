@@ -47,7 +47,7 @@ import {
 import { members } from '../members/members.tables';
 import { runs } from '../runs/runs.tables';
 
-// Written out, not as parameters, so that a statement that is planned once knows how rare they are.
+// Written out, not as parameters, so that a prepared statement can use the partial indexes.
 export const IS_ACTIVE = sql`orders.status in ${sqlList(ACTIVE_STATUSES)}`;
 export const IN_THE_POOL = sql`(orders.status = 'open' and not orders.held)`;
 export const HAS_GOODS_IN_HAND = sql`orders.goods_in_hand`;
@@ -116,13 +116,14 @@ export const orders = pgTable(
     index('orders_by_assignee')
       .on(t.companyId, t.assigneeId, t.number)
       .where(sql`assignee_id is not null`),
-    index('orders_by_assignee_and_status')
-      .on(t.companyId, t.assigneeId, t.status, t.number)
-      .where(sql`assignee_id is not null`),
     index('orders_by_customer').on(t.companyId, t.customerId, t.assigneeId),
     index('orders_by_run')
       .on(t.companyId, t.runId, t.stop)
       .where(sql`run_id is not null`),
+    index('orders_active').on(t.companyId, t.assigneeId).where(IS_ACTIVE),
+    index('orders_undelivered')
+      .on(t.companyId, t.assigneeId, t.status, t.number)
+      .where(sql`status in ('refused', 'returned', 'cancelled')`),
     index('orders_goods_in_hand').on(t.companyId, t.assigneeId).where(HAS_GOODS_IN_HAND),
     ...companyPolicies({ select: THEIRS_OR_OPEN, insert: OWNER }),
     ownerUpdatesOthersLock(THEIRS_OR_OPEN),

@@ -8,6 +8,7 @@ export class HealthController {
 
   @Serves('getHealth')
   check() {
-    return this.database.read(() => Promise.resolve(DONE));
+    // Unlike a read, a write waits for the answer to its commit.
+    return this.database.write(() => Promise.resolve(DONE));
   }
 }

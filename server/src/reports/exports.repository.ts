@@ -1,7 +1,6 @@
 import { and, eq, gte, sql, type SQL } from 'drizzle-orm';
 import { balances, journal } from '../books/books.tables';
 import { during } from '../books/journal.repository';
-import { customers } from '../customers/customers.tables';
 import type { Db } from '../database/connection';
 import { recordsOf } from '../database/records';
 import { isAnyOf, total } from '../database/statements';
@@ -50,26 +49,28 @@ export function debtMovements(db: Db, period: Period) {
   const facts = sql`(
     select customer_id, -sum(debt) as opening, ${inPeriod('charge')} as charged, ${inPeriod('income')} as paid,
       ${inPeriod('adjustment')} as adjusted, -sum(debt) filter (where occurred_at >= ${period.endsAt}) as balance
-    from journal where customer_id is not null and ${gte(journal.occurredAt, period.startsAt)} group by 1
+    from journal where debt <> 0 and ${gte(journal.occurredAt, period.startsAt)} group by 1
     union all
     select holder_id, amount, null, null, null, amount from ${balances} where account = 'debt' and amount <> 0) as facts`;
+  // Not a join, which the planner would feed with every customer that the company ever had.
+  const ofCustomer = <Text>(column: string) =>
+    sql<Text>`(select ${sql.identifier(column)} from customers where id = customer_id)`;
   const balance = total(sql`balance`);
   const opening = total(sql`opening`);
   return db
     .select({
-      customer: customers.name,
-      phone: customers.phone,
-      address: customers.address,
+      customer: ofCustomer<string>('name'),
+      phone: ofCustomer<string | null>('phone'),
+      address: ofCustomer<string>('address'),
       opening,
       charged: total(sql`charged`),
       paid: total(sql`paid`),
       adjusted: total(sql`adjusted`),
       balance,
     })
-    .from(customers)
-    .innerJoin(facts, eq(customers.id, sql`facts.customer_id`))
-    .groupBy(customers.companyId, customers.id)
+    .from(facts)
+    .groupBy(sql`customer_id`)
     .having(sql`${opening} <> 0 or ${balance} <> 0`)
-    .orderBy(sql`${balance} desc`, customers.name)
+    .orderBy(sql`${balance} desc`, ofCustomer('name'))
     .execute();
 }
