@@ -1,12 +1,5 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
 import { defineConfig } from '@playwright/test';
-
-const onPath = (name) => process.env.PATH.split(delimiter).map((folder) => join(folder, name));
-const executablePath =
-  process.env.CHROMIUM_PATH ??
-  ['chromium', 'chromium-browser', 'google-chrome'].flatMap(onPath).find(existsSync);
-if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+import { chromiumPath } from './support/chromium';
 
 export default defineConfig({
   testDir: 'tests',
@@ -24,7 +17,7 @@ export default defineConfig({
     // It stores the whole app, which only the tests that reload offline need.
     serviceWorkers: 'block',
     launchOptions: {
-      executablePath,
+      executablePath: chromiumPath(),
       args: ['--use-fake-device-for-media-stream', '--disable-quic'],
     },
   },
