@@ -78,6 +78,8 @@ const useStyles = themedStyles((colors) => ({
     gap: SPACE.tight,
     padding: 24,
     borderRadius: RADIUS.dialog,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.card,
   },
   words: { alignItems: 'center', gap: SPACE.tight, marginBottom: SPACE.gap },
