@@ -15,8 +15,9 @@ void i18next.use(initReactI18next).init({
   lng: usePreferenceStore.getState().language,
   fallbackLng: 'en',
   initAsync: false,
-  // React Native shows strings as text, never as markup.
-  interpolation: { escapeValue: false },
+  // Strings show as text, so no markup needs escaping. A line could break after the minus of
+  // "−€5.00" and leave a positive amount on the next, so a word joiner holds the two together.
+  interpolation: { escape: (value) => value.replace(/^−/, '−\u2060') },
 });
 
 usePreferenceStore.subscribe(({ language }) => void i18next.changeLanguage(language));

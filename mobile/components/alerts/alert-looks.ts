@@ -28,7 +28,7 @@ export const ALERT_LOOKS: Record<AlertKind, AlertLook> = {
   odometer_gap: { icon: 'activity', tone: 'warning', link: subjectAt('/shift') },
   odometer_dispute: { icon: 'activity', tone: 'warning', link: subjectAt('/shift') },
   insurance_due: { icon: 'shield', tone: 'warning', link: vehicle },
-  service_due: { icon: 'tool', tone: 'warning', link: vehicle },
+  service_due: { icon: 'settings', tone: 'warning', link: vehicle },
   document_expiring: { icon: 'file-text', tone: 'warning', link: member },
   orders_assigned: { icon: 'package', tone: 'brand', link: order },
   // The order is no longer theirs to open.

@@ -1,7 +1,8 @@
 import { useRef } from 'react';
-import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { useWindowDimensions, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/theme.hooks';
+import { ChipStrip } from './ChipStrip';
 import { Icon, type IconName } from './Icon';
 import type { ChooserProps } from './option';
 import { Text } from './Text';
@@ -38,14 +39,14 @@ export function Chips<Value extends string>({
 }: ChooserProps<Value> & { wrap?: boolean }) {
   const styles = useStyles();
   const strip = useRef<ScrollView>(null);
-  const room = Math.min(useWindowDimensions().width, SIZE.readable) - 2 * SPACE.gutter;
+  const room = useWindowDimensions().width - 2 * SPACE.gutter;
   // A link can choose a chip that lies past the edge.
   const reveal = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
     if (layout.x + layout.width > room)
       strip.current?.scrollTo({ x: layout.x - (room - layout.width) / 2, animated: false });
   };
-  const chips = (
-    <View role="radiogroup" aria-label={label} style={[styles.group, wrap && styles.wrap]}>
+  return (
+    <ChipStrip ref={strip} role="radiogroup" aria-label={label} wrap={wrap}>
       {options.map((option) => (
         <Chip
           key={option.value}
@@ -58,28 +59,11 @@ export function Chips<Value extends string>({
           onPress={() => onChange(option.value)}
         />
       ))}
-    </View>
-  );
-  if (wrap) return chips;
-  return (
-    <ScrollView
-      ref={strip}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.stripContent}
-    >
-      {chips}
-    </ScrollView>
+    </ChipStrip>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  strip: { flexGrow: 0, marginHorizontal: -SPACE.gutter },
-  stripContent: { paddingHorizontal: SPACE.gutter },
-  group: { flexDirection: 'row', columnGap: SPACE.tight },
-  wrap: { flexWrap: 'wrap' },
   target: { minHeight: SIZE.touch, justifyContent: 'center' },
   chip: {
     flexDirection: 'row',

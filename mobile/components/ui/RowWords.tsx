@@ -59,7 +59,7 @@ export function RowWords({ title, detail, value, valueColor = 'strong', pill }: 
     );
   return (
     <View style={styles.lines}>
-      <View style={[styles.line, styles.wraps]}>
+      <View style={[styles.line, styles.wraps, more && styles.top]}>
         {name}
         {figure}
         {!more && pill}
@@ -77,5 +77,6 @@ export function RowWords({ title, detail, value, valueColor = 'strong', pill }: 
 const styles = StyleSheet.create({
   lines: { gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', columnGap: SPACE.tight },
+  top: { alignItems: 'flex-start' },
   wraps: { flexWrap: 'wrap', rowGap: 4 },
 });

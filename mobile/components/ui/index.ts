@@ -5,6 +5,7 @@ export * from './BarChart';
 export * from './Button';
 export * from './Card';
 export * from './Chips';
+export * from './ChipStrip';
 export * from './ChoiceCards';
 export * from './DialogHost';
 export * from './EmptyState';

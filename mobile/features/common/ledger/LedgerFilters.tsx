@@ -2,10 +2,8 @@ import { ENTRY_TYPES, OFFERED_CATEGORIES, type EntryType } from '@tallyrun/contr
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { categoryIcon, categoryName } from '@/components/money/describe-row';
-import { Chip, PickerSheet, type Option } from '@/components/ui';
-import { SPACE } from '@/constants/theme';
+import { Chip, ChipStrip, PickerSheet, type Option } from '@/components/ui';
 import { useWorkplace } from '@/hooks/account.hooks';
 import { useWorkers } from '@/hooks/members.hooks';
 import { useVehicles } from '@/hooks/vehicles.hooks';
@@ -25,12 +23,7 @@ export function LedgerFilters({ companyWide }: { companyWide?: boolean }) {
   const narrowed = useIsNarrowed();
   const categories = new Set(type ? CATEGORIES[type] : Object.values(CATEGORIES).flat());
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipStrip>
       {narrowed && (
         <Chip chosen={false} icon="x" label={t('common.clear')} onPress={clearNarrowing} />
       )}
@@ -59,7 +52,7 @@ export function LedgerFilters({ companyWide }: { companyWide?: boolean }) {
         label={t('ledger.noReceipt')}
         onPress={() => router.setParams({ noReceipt: noReceipt ? undefined : 'true' })}
       />
-    </ScrollView>
+    </ChipStrip>
   );
 }
 
@@ -110,8 +103,3 @@ function FilterChip({ name, label, options }: FilterChipProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  strip: { flexGrow: 0, marginHorizontal: -SPACE.gutter, marginBottom: -4 },
-  chips: { gap: SPACE.tight, paddingHorizontal: SPACE.gutter },
-});

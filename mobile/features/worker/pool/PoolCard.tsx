@@ -44,7 +44,7 @@ export function PoolCard({ order, locked, onClaim }: PoolCardProps) {
           ]}
         />
       </Touchable>
-      {deliveryBlock(member, order.amountToCollect) === 'cannot_handle_cash' && (
+      {member.canClaim && deliveryBlock(member, order.amountToCollect) === 'cannot_handle_cash' && (
         <Notice tone="warning" message={t('pool.cashWarning')} />
       )}
       <Inline>
