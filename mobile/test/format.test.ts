@@ -21,3 +21,10 @@ test("an instant falls on the company's date, not the phone's", () => {
     '2027-04-04',
   );
 });
+
+test('in a sentence a minus is joined to its amount, and other text stays as typed', () => {
+  const amount = formatFor({}).money(-5);
+  expect(i18next.t('debts.willOwe', { name: '<A&B>', amount })).toBe(
+    '<A&B> will owe −\u2060€5.00.',
+  );
+});

@@ -91,7 +91,7 @@ export const pending = [
     'orders-pending',
     'owner',
     '/order/new',
-    type('orderEditor.address', '4 Mill Lane'),
+    type('common.address', '4 Mill Lane'),
     type('order.toCollect', '12'),
     type('order.courierFee', '3'),
     tap('orderEditor.create'),
