@@ -3,6 +3,7 @@ import { signInCodes, users } from '../accounts/accounts.tables';
 import { alerts } from '../alerts/alerts.tables';
 import { companies } from '../companies/companies.tables';
 import type { Db } from '../database/connection';
+import { runLong } from '../database/patience';
 import { members, presences } from '../members/members.tables';
 import { lockOrdersWhere } from '../orders/orders.repository';
 import { HAS_GOODS_IN_HAND, IS_ACTIVE, orders } from '../orders/orders.tables';
@@ -68,7 +69,7 @@ export async function deleteUser(
 }
 
 export async function deleteCompany(db: Db, id: string): Promise<void> {
-  await db.delete(companies).where(eq(companies.id, id));
+  await runLong(db, db.delete(companies).where(eq(companies.id, id)));
 }
 
 /** Frees a closed company's people to join another, and drops the answers that were kept for them. */

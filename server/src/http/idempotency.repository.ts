@@ -1,5 +1,6 @@
 import { and, eq, lt, sql } from 'drizzle-orm';
 import { prepared, type Db } from '../database/connection';
+import { runLong } from '../database/patience';
 import { theRow } from '../database/statements';
 import { idempotencyKeys as keys } from '../platform/platform.tables';
 
@@ -47,5 +48,5 @@ export async function saveAnswer(db: Db, owner: KeyOwner, status: number, answer
 }
 
 export async function deleteKeysBefore(db: Db, instant: string) {
-  await db.delete(keys).where(lt(keys.createdAt, instant));
+  await runLong(db, db.delete(keys).where(lt(keys.createdAt, instant)));
 }

@@ -138,4 +138,18 @@ describe('with short timeouts', () => {
   test('connections that go silent are given up, and the locks that they held are freed', async () => {
     expect(await setbacksFrom(link.silence)).toEqual([503]);
   });
+
+  test('a statement that outlasts the timeout gets 503, unless it closes a company', async () => {
+    const closing = await createCompany(server, { name: 'Vast' });
+    await site.sql(`
+    create function dawdle() returns trigger language plpgsql as 'begin perform pg_sleep(3.5); return null; end';
+    create trigger dawdle after update of name or delete on companies for each row execute function dawdle()`);
+
+    const answers = await Promise.all([
+      as(owner).try.patch('/company', { name: 'Slow' }),
+      closing.try.post('/company/close', { name: 'Vast' }),
+    ]);
+
+    expect(answers).toMatchObject([refused(503, 'unavailable'), { status: 200 }]);
+  });
 });
