@@ -49,6 +49,12 @@ for (const blocked of [false, true]) {
     await expect(heading(desk, /Cash held/i)).toContainText('€0.00');
     await expect(button(desk, /Hand-off differences/)).toContainText('−€10.00');
     await expect(button(desk, /over the cash limit|handing off/)).toHaveCount(0);
+
+    await tap(desk, /Hand-off differences/);
+    await expect(button(desk, /^Shortage.*Ana Ruiz/)).toContainText('−€10.00');
+    await tap(desk, 'Back');
+    await tap(desk, 'Delivered: 1');
+    await expect(button(desk, /21 Mill Lane/)).toContainText('Collected €80.00');
   });
 }
 

@@ -1,4 +1,4 @@
-import { addWorker, createCompany, deliverNew, expect, test } from '../support/fixtures';
+import { addOrder, addWorker, createCompany, deliverNew, expect, test } from '../support/fixtures';
 import { button, choose, figure, heading, tap, text, type } from '../support/gestures';
 
 test('the owner gives rights, sets limits and suspends from the courier card', async ({
@@ -39,8 +39,12 @@ test('field case 13: the card shows a shortage, and removing its worker says wha
   await owner.post(`/handoffs/${(await ana.post('/handoffs', { amount: 30 })).id}/confirm`, {
     counted: 20,
   });
+  await addOrder(owner, { assigneeId: ana.id, address: '3 Oak Road' });
   const page = await open(owner, `/member/${ana.id}`);
 
+  await tap(page, /^Active orders/);
+  await expect(button(page, /3 Oak Road/)).toBeVisible();
+  await tap(page, 'Back');
   await expect(button(page, /Total shortage/)).toContainText('−€10.00');
   await tap(page, 'Remove from the team');
   await expect(text(page, 'The €20.00 they hold is written off')).toBeVisible();

@@ -3,6 +3,8 @@ import { cashApi } from '@/services/cash.api';
 import { membersApi } from '@/services/members.api';
 import { previewedRows } from '@/services/outbox/preview';
 import { previewedStatement } from '@/services/outbox/preview-rows';
+import { isFoundBy } from '@/services/previews/ledger';
+import type { Dates } from '@/services/reports.api';
 import { useWorkplace } from './account.hooks';
 import { useWrite } from './author.hooks';
 import { usePendingHandoffs } from './handoffs.hooks';
@@ -35,6 +37,13 @@ export function useEarnings(memberId: string) {
 export function useDesk() {
   const { data, writes, ...list } = usePages(cashApi.desk());
   return { ...list, data: data && previewedStatement(writes, data, 'desk') };
+}
+
+export function useDifferences(dates: Dates) {
+  const { format } = useWorkplace();
+  const { data, writes, ...list } = usePages(cashApi.differences(dates));
+  const isOfDates = (row: MoneyRow) => isFoundBy(dates, row, format);
+  return { ...list, data: data && previewedStatement(writes, data, 'differences', isOfDates) };
 }
 
 /** Where the company's cash is: in the desk, and with each worker, the largest amount first. */

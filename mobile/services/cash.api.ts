@@ -16,6 +16,7 @@ import { enqueue } from './outbox/enqueue';
 import type { FormOrigin } from './outbox/outbox-item';
 import { rowsFor } from './outbox/preview-rows';
 import { read, readPages, readWhole } from './reads';
+import type { Dates } from './reports.api';
 import { serverNow } from './server-clock';
 
 /** A hand-off with its worker's cash in hand now, and the cash that synced too late for it. */
@@ -35,6 +36,7 @@ export const cashApi = {
   statement: (id: string) => readPages('getCashStatement', { params: { id } }),
   earnings: (id: string) => readPages('getEarningsStatement', { params: { id } }),
   desk: () => readPages('getDesk', {}),
+  differences: (dates: Dates) => readPages('getDifferences', { query: dates }),
   handoffs: (memberId?: string) => readPages('listHandoffs', { query: { memberId } }),
   pendingHandoffs: () => readWhole('listHandoffs', { query: { status: 'pending' } }),
   handoff: (id: string) => read('getHandoff', { params: { id } }),

@@ -36,6 +36,7 @@ async function workTwoDays() {
 
 test("a report splits the totals by the company's days, by worker, by vehicle and by category", async () => {
   const { owner, ana, car } = await workTwoDays();
+  await owner.delete(`/vehicles/${(await addVehicle(owner, { plate: 'DELETED' })).id}`);
   const money = { income: 212.5, expenses: 22.5, earnings: 10, profit: 180 };
   const totals = { ...money, delivered: 2, differences: -10 };
 
@@ -58,6 +59,10 @@ test("a report splits the totals by the company's days, by worker, by vehicle an
     refusals: [{ reasonCode: 'not_home', count: 1 }],
   });
 
+  const deliveredOn = async (date) => (await owner.get(`/orders?deliveredOn=${date}`)).items;
+  expect(await deliveredOn('2027-03-28')).toMatchObject([{ collectedAmount: 182.5 }]);
+  expect(await deliveredOn('2027-03-29')).toEqual([]);
+
   const allTime = await owner.get('/reports/summary?from=1900-01-01&to=2999-12-31');
   expect(allTime.totals).toEqual(totals);
   expect(allTime.days.map((day) => day.date)).toEqual(['2027-03-27', '2027-03-28', '2027-03-29']);
@@ -75,6 +80,15 @@ test('field case 13: a shortage shows on the card, in the totals and in the expo
     counted: 196,
     reason: 'Coins in the lining',
   });
+  expect(await owner.get(`/differences?${WEEK}`)).toMatchObject({
+    balance: -4,
+    items: [{ amount: -4 }, { amount: 10 }, { amount: -10 }],
+  });
+  expect(await owner.get('/differences?from=2027-03-26&to=2027-03-28')).toMatchObject({
+    balance: 0,
+    items: [],
+  });
+  expect(await ana.try.get(`/differences?${WEEK}`)).toMatchObject(refused(403, 'access_denied'));
   expect(await exported(owner, 'handoffs')).toMatchObject([
     {
       time: '2027-03-29 00:01',

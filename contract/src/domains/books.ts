@@ -1,5 +1,5 @@
 import { gives, type Page } from '../api/call';
-import { choice, pageFields, requiredText, shape } from '../input/fields';
+import { choice, date, pageFields, requiredText, shape } from '../input/fields';
 import { signedAmount } from '../input/number-fields';
 import type { EventKind } from '../rules/money-events';
 import { METHODS, type MoneyLine } from '../rules/money-lines';
@@ -79,6 +79,17 @@ export const bookCalls = {
     summary: "The desk's balance and the rows behind it",
     path: '/desk',
     access: 'owner',
+  },
+  getDifferences: {
+    ...statement,
+    summary: 'The sum of the shortages and overages of some dates, and the rows behind it',
+    path: '/differences',
+    access: 'owner',
+    query: shape({
+      ...pageFields,
+      from: date().required('required'),
+      to: date().required('required'),
+    }),
   },
   getMoneyEvent: {
     summary: 'The rows of one money event, with its edits and corrections',

@@ -2,6 +2,7 @@ import { gives, type Page } from '../api/call';
 import { LIMITS } from '../api/limits';
 import {
   choice,
+  date,
   fieldWorkFields,
   filledText,
   flag,
@@ -67,6 +68,7 @@ export const orderCalls = {
       runId: id(),
       assigneeId: id(),
       customerId: id(),
+      deliveredOn: date(),
       q: text(),
       sort: choice(ORDER_SORTS),
     }),

@@ -32,7 +32,6 @@ export const orderList = {
     cancelled: 'Cancelled',
   },
   search: 'Search orders',
-  everyCourier: 'Only {{name}}. Show every courier',
   next: 'Next stop',
   later: 'After that',
   bringBack: 'To bring back',

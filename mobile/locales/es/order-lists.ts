@@ -32,7 +32,6 @@ export const orderList = {
     cancelled: 'Cancelados',
   },
   search: 'Buscar pedidos',
-  everyCourier: 'Solo {{name}}. Ver todos los repartidores',
   next: 'Próxima parada',
   later: 'Después',
   bringBack: 'Por devolver',

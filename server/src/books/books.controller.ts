@@ -25,6 +25,11 @@ export class BooksController {
     return this.statements.earnings(caller, params.id, query);
   }
 
+  @Serves('getDifferences')
+  differences(@Input() { caller, query }: Asked<'getDifferences'>) {
+    return this.statements.differences(caller, query);
+  }
+
   @Serves('getMoneyEvent')
   event(@Input() { caller, params }: Asked<'getMoneyEvent'>) {
     return this.statements.event(caller, params.id);

@@ -65,15 +65,21 @@ export const rowsOfEvent = (db: Db, eventId: string) =>
 export const rowsOfOrders = (db: Db, orderIds: string[]) =>
   oldestFirst(db, isAnyOf(journal.orderId, orderIds));
 
-export async function statementRows(
+export const statementRows = (db: Db, account: BookAccount, holderId: string, query: PageQuery) =>
+  rowsChanging(db, account, eq(journal[HOLDERS[account]], holderId), query);
+
+export const differenceRows = (db: Db, period: Period, query: PageQuery) =>
+  rowsChanging(db, 'differences', during(period), query);
+
+async function rowsChanging(
   db: Db,
   account: BookAccount,
-  holderId: string,
+  wanted: SQL | undefined,
   query: PageQuery,
 ): Promise<Page<MoneyRow>> {
   const { where, order, take, page } = pageByTime(query, journal.occurredAt, journal.seq);
   const rows = await selectMoneyRows(db, { change: journal[account], companyId: journal.companyId })
-    .where(and(eq(journal[HOLDERS[account]], holderId), sql`${journal[account]} <> 0`, where))
+    .where(and(wanted, sql`${journal[account]} <> 0`, where))
     .orderBy(...order)
     .limit(take);
   return mapPage(

@@ -4,6 +4,7 @@ import {
   type Answer,
   type MoneyEvent,
   type MoneyRow,
+  type Query,
   type Statement,
 } from '@tallyrun/contract';
 import type { PageQuery } from '../database/paging';
@@ -11,9 +12,10 @@ import { theRow } from '../database/statements';
 import { visible } from '../http/refusal';
 import { findMembership } from '../members/members.repository';
 import type { Caller } from '../platform/actor';
+import { periodOf } from '../platform/company-day';
 import { getBalance } from './balances.repository';
 import type { BookAccount } from './books.tables';
-import { rowsOfEvent, statementRows } from './journal.repository';
+import { differenceRows, rowsOfEvent, statementRows, sumPeriod } from './journal.repository';
 
 /** Opens each balance to the rows behind it. */
 @Injectable()
@@ -36,6 +38,12 @@ export class StatementsService {
     const owed = await this.statement(caller, 'owed', memberId, query);
     const credited = await getBalance(caller.db, 'earnings', memberId);
     return { ...owed, credited, paid: subtract(credited, owed.balance) };
+  }
+
+  async differences({ db, company }: Caller, query: Query<'getDifferences'>): Promise<Statement> {
+    const period = periodOf(query, company.timezone);
+    const rows = await differenceRows(db, period, query);
+    return { balance: (await sumPeriod(db, period)).differences, ...rows };
   }
 
   async event(caller: Caller, id: string): Promise<MoneyEvent> {

@@ -13,12 +13,14 @@ import type { Db } from '../database/connection';
 import { pageByNumber, pageByOffset } from '../database/paging';
 import { recordsOf } from '../database/records';
 import { eqIfGiven, theRow } from '../database/statements';
+import type { Period } from '../platform/company-day';
 import { matchesSearch } from './order-search.repository';
 import { selectOrders } from './orders.repository';
 import { HAS_GOODS_IN_HAND, IN_THE_POOL, IS_ACTIVE, orders } from './orders.tables';
 
-export type OrderFilter = Omit<Query<'listOrders'>, 'status'> & {
+export type OrderFilter = Omit<Query<'listOrders'>, 'status' | 'deliveredOn'> & {
   status?: OrderView | 'in_hand';
+  deliveredOn?: Period;
   /** The worker who is looking. Their search does not reach the customers of the pool. */
   workerId?: string;
 };
@@ -40,6 +42,11 @@ function withinReach({ workerId, assigneeId, status }: OrderFilter): SQL | undef
   return sql`${orders.number} = any(array(
     select number from orders where ${theirs} union all select number from orders where status = 'open'))`;
 }
+
+/** By the steps that the command centre and reports count. */
+const deliveredDuring = ({ startsAt, endsAt }: Period) => sql`${orders.id} = any(array(
+  select order_id from timeline
+  where tally = 'delivered' and occurred_at >= ${startsAt} and occurred_at < ${endsAt}))`;
 
 /** Goods on board that are on no run come first, then runs and single orders as they were given. */
 const DRIVING_ORDER = [
@@ -66,6 +73,7 @@ export async function listOrders(db: Db, filter: OrderFilter): Promise<Page<Orde
     eqIfGiven(orders.runId, filter.runId),
     eqIfGiven(orders.assigneeId, filter.assigneeId),
     eqIfGiven(orders.customerId, filter.customerId),
+    filter.deliveredOn && deliveredDuring(filter.deliveredOn),
     filter.q ? matchesSearch(filter.q, filter.workerId) : undefined,
     withinReach(filter),
   );

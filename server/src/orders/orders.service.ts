@@ -6,6 +6,7 @@ import { mapPage, type PageQuery } from '../database/paging';
 import { theRow } from '../database/statements';
 import { Refusal, visible } from '../http/refusal';
 import type { Caller } from '../platform/actor';
+import { companyDay } from '../platform/company-day';
 import { mustSee } from '../platform/must-see';
 import { heldDeliveriesOf } from './held-deliveries.repository';
 import { detailColumnsOf } from './order-details.repository';
@@ -48,9 +49,11 @@ export class OrdersService {
     // Filtering the pool by customer would tell a worker whose order it is.
     const withPool = hasPool(caller) && query.customerId === undefined;
     const assigneeId = query.assigneeId ?? (withPool ? undefined : workerId);
-    return mapPage(await listOrders(caller.db, { ...query, assigneeId, workerId }), (order) =>
-      shownTo(caller, order),
-    );
+    const deliveredOn = query.deliveredOn
+      ? companyDay(query.deliveredOn, caller.company.timezone)
+      : undefined;
+    const page = await listOrders(caller.db, { ...query, assigneeId, deliveredOn, workerId });
+    return mapPage(page, (order) => shownTo(caller, order));
   }
 
   async counts(caller: Caller): Promise<OrderCounts> {

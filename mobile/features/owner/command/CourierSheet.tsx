@@ -33,7 +33,7 @@ export function CourierSheet({ worker, now, onClose }: CourierSheetProps) {
             label: t('command.activeOrders'),
             figure: format.number(worker.activeOrders),
             tone: 'brand',
-            onPress: opening(`/orders?view=active&assigneeId=${id}`),
+            onPress: opening(`/order?view=active&assigneeId=${id}`),
           },
           {
             label: t('command.cashInHand'),

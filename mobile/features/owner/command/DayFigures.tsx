@@ -6,10 +6,10 @@ import { useFormat } from '@/hooks/account.hooks';
 import type { ShownCentre } from '@/hooks/command.hooks';
 
 function openLedger(date: string, type: EntryType): void {
-  router.navigate({ pathname: '/money', params: { view: 'ledger', from: date, to: date, type } });
+  router.push({ pathname: '/ledger', params: { from: date, to: date, type } });
 }
 
-export function DayTiles({ centre: { totals, openPool } }: { centre: ShownCentre }) {
+export function DayTiles({ centre: { day, totals, openPool } }: { centre: ShownCentre }) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -25,7 +25,7 @@ export function DayTiles({ centre: { totals, openPool } }: { centre: ShownCentre
           label: t('command.delivered'),
           figure: format.number(totals.delivered),
           tone: 'brand',
-          onPress: () => router.navigate('/orders?view=delivered'),
+          onPress: () => router.push(`/order?view=delivered&deliveredOn=${day.date}`),
         },
         {
           label: t('command.inPool'),
@@ -69,7 +69,7 @@ export function DayMoney({ centre: { day, totals } }: { centre: ShownCentre }) {
             title={t('command.differences')}
             detail={t('command.notInProfit')}
             value={format.signedMoney(totals.differences)}
-            onPress={() => router.push('/handoffs')}
+            onPress={() => router.push(`/differences?from=${day.date}&to=${day.date}`)}
           />
         </RowGroup>
       )}

@@ -1,18 +1,16 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FILL, IconButton, Inline, Screen, SearchBox } from '@/components/ui';
 import { useBackButton } from '@/hooks/back-button.hooks';
 import { useSettled } from '@/hooks/clock.hooks';
-import { OrderFilters, VIEWS } from './OrderFilters';
+import { OrderFilters, useLinkedView } from './OrderFilters';
 import { OrderList } from './OrderList';
 import { OrdersHeader } from './OrdersHeader';
 
 export function AllOrders() {
   const { t } = useTranslation();
-  const { assigneeId, ...params } = useLocalSearchParams<{ view?: string; assigneeId?: string }>();
-  const view = VIEWS.find((known) => known === params.view) ?? 'all';
+  const view = useLinkedView();
   const [typed, setTyped] = useState('');
   const [selecting, setSelecting] = useState(false);
   const q = useSettled(typed.trim()) || undefined;
@@ -35,14 +33,14 @@ export function AllOrders() {
               />
             )}
           </Inline>
-          <OrderFilters view={view} assigneeId={assigneeId} />
+          <OrderFilters view={view} />
         </OrdersHeader>
       }
     >
       <OrderList
         // A selection ends with its list, and one filter's results never stand in for another's.
-        key={[view, assigneeId, selecting].join()}
-        query={{ status: view === 'all' ? undefined : view, assigneeId, q }}
+        key={[view, selecting].join()}
+        query={{ status: view === 'all' ? undefined : view, q }}
         selecting={selecting}
         onActed={stopSelecting}
       />

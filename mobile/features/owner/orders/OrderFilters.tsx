@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Chip, Chips, Inline } from '@/components/ui';
-import { useMember } from '@/hooks/members.hooks';
+import { Chips } from '@/components/ui';
 import { useOrderCounts } from '@/hooks/orders.hooks';
 import { useIsWide } from '@/hooks/theme.hooks';
 
-export const VIEWS = [
+const VIEWS = [
   'all',
   'draft',
   'open',
@@ -20,42 +19,27 @@ export const VIEWS = [
 ] as const;
 type OwnerView = (typeof VIEWS)[number];
 
-export function OrderFilters({ view, assigneeId }: { view: OwnerView; assigneeId?: string }) {
+export function useLinkedView(): OwnerView {
+  const { view } = useLocalSearchParams();
+  return VIEWS.find((known) => known === view) ?? 'all';
+}
+
+export function OrderFilters({ view }: { view: OwnerView }) {
   const { t } = useTranslation();
   // A mouse cannot swipe to the chips that are out of view.
   const wrap = useIsWide();
-  const ofCompany = useOrderCounts();
-  const counts: Partial<Record<OwnerView, number>> | undefined = assigneeId ? undefined : ofCompany;
+  const counts: Partial<Record<OwnerView, number>> | undefined = useOrderCounts();
   return (
-    <>
-      <Chips
-        wrap={wrap}
-        label={t('orderList.status')}
-        options={VIEWS.map((value) => ({
-          value,
-          label: t(`orderList.views.${value}`),
-          count: counts?.[value],
-        }))}
-        value={view}
-        onChange={(chosen) => router.setParams({ view: chosen })}
-      />
-      {assigneeId ? <AssigneeFilter id={assigneeId} /> : null}
-    </>
-  );
-}
-
-function AssigneeFilter({ id }: { id: string }) {
-  const { t } = useTranslation();
-  const name = useMember(id).data?.name ?? t('order.courier');
-  return (
-    <Inline>
-      <Chip
-        chosen
-        icon="x"
-        label={name}
-        aria-label={t('orderList.everyCourier', { name })}
-        onPress={() => router.setParams({ assigneeId: undefined })}
-      />
-    </Inline>
+    <Chips
+      wrap={wrap}
+      label={t('orderList.status')}
+      options={VIEWS.map((value) => ({
+        value,
+        label: t(`orderList.views.${value}`),
+        count: counts?.[value],
+      }))}
+      value={view}
+      onChange={(chosen) => router.setParams({ view: chosen })}
+    />
   );
 }

@@ -76,7 +76,7 @@ function Figures({ report, dates }: { report: Report; dates: Dates }) {
           detail={t('reports.differencesDetail')}
           value={format.signedMoney(totals.differences)}
           valueColor={short ? 'danger' : 'strong'}
-          onPress={() => router.push('/handoffs')}
+          onPress={() => router.push({ pathname: '/differences', params: { ...dates } })}
         />
       </RowGroup>
       <ProfitChart days={report.days} />

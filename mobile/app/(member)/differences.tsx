@@ -1,0 +1,4 @@
+import { onlyFor } from '@/components/navigation/only-for';
+import { DifferencesScreen } from '@/features/owner/cash/DifferencesScreen';
+
+export default onlyFor('owner', DifferencesScreen);
