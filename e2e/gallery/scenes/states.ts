@@ -22,6 +22,8 @@ const OWNER_LISTS = [
   '/alerts',
   '/desk',
   '/handoffs',
+  '/differences?from=2020-01-01&to=2020-01-31',
+  '/order?view=goods',
   '/shifts',
   '/vehicles',
   '/reports',
