@@ -90,8 +90,9 @@ test.each(lists)('%s refuses a cursor that it never gave, and a page over 200', 
   const encoded = ['-1', '1e30', '{"toString":1}', '["2027-02-30T00:00:00Z",1]'].map((json) =>
     Buffer.from(json).toString('base64url'),
   );
+  const dates = call.query.fields.from ? '&from=2027-03-01&to=2027-03-31' : '';
   for (const cursor of ['nonsense', ...encoded]) {
-    await expectNamed('cursor', send(call, `${call.path}?cursor=${cursor}`), cursor);
+    await expectNamed('cursor', send(call, `${call.path}?cursor=${cursor}${dates}`), cursor);
   }
   for (const limit of ['0', '201', '1.5'])
     await expectNamed('limit', send(call, `${call.path}?limit=${limit}`), limit);
