@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { users } from '../src/accounts/accounts.tables';
@@ -5,8 +6,9 @@ import { Database } from '../src/database/database';
 import { SQL_STATE, sqlStateOf } from '../src/database/faults';
 import { asRecord } from '../src/database/records';
 import { insertAll } from '../src/database/statements';
-import { orders } from '../src/orders/orders.tables';
-import { addOrder, createCompany, newEmail } from './support/company';
+import { insertOrders } from '../src/orders/orders.repository';
+import { orders, timeline } from '../src/orders/orders.tables';
+import { addOrder, addWorker, createCompany, newEmail } from './support/company';
 import { useServer } from './support/server';
 
 const server = useServer();
@@ -14,6 +16,53 @@ const database = () => server.app.get(Database);
 const newUser = () => ({ identity: newEmail(), createdAt: '2027-01-01T00:00:00.000Z' });
 const isStored = async ({ identity }) =>
   (await server.sql('select from users where identity = $1', [identity])).length === 1;
+
+test('the first large list in a new database does not read its orders once for each', async () => {
+  const owner = await createCompany(server);
+  const { customerId, createdAt: now } = await addOrder(owner);
+  const details = {
+    customerId,
+    status: 'open',
+    address: 'A',
+    items: '',
+    amountToCollect: 1,
+    courierFee: 1,
+  };
+  const rows = Array.from({ length: 2000 }, (_, index) => ({
+    ...details,
+    id: randomUUID(),
+    number: index + 2,
+    createdAt: now,
+    updatedAt: now,
+  }));
+  const steps = rows.map(({ id }) => ({
+    orderId: id,
+    action: 'create',
+    occurredAt: now,
+    recordedAt: now,
+  }));
+  const { rows: counted } = await database().write(async (tx) => {
+    tx.enterCompany(owner.company.id);
+    await insertOrders(tx.db, rows);
+    await insertAll(tx.db, timeline, steps);
+    return tx.db.execute(sql`
+      select sum(pg_stat_get_xact_tuples_returned(indexrelid))::int as read
+      from pg_index where indrelid = 'orders'::regclass`);
+  });
+  expect(counted[0].read).toBeLessThan(2 * rows.length);
+});
+
+test('a ping is stored by the time it is answered, and its key is kept like any other', async () => {
+  const owner = await createCompany(server);
+  const worker = await addWorker(owner);
+  const ping = (lat, headers) =>
+    worker.post(`/members/${worker.id}/ping`, { lat, lng: 6 }, headers);
+  const key = { 'idempotency-key': randomUUID() };
+  await ping(50, key);
+  await ping(51);
+  expect(await ping(50, key)).toEqual({ ok: true, onShift: true });
+  expect((await owner.get(`/members/${worker.id}`)).lastLocation.lat).toBe(51);
+});
 
 test('a statement that nobody waits for runs before the next one', async () => {
   const user = newUser();

@@ -31,6 +31,9 @@ export class Transaction {
   readonly afterCommit: (() => Promise<void>)[] = [];
   /** The first failure among the statements that were not waited for. */
   failure: Error | undefined;
+  /** Set by those who have more to write once the work is done. */
+  mustStayOpen = false;
+  private committing: Promise<{ command: string }> | undefined;
 
   constructor(
     private readonly connection: Connection,
@@ -75,9 +78,15 @@ export class Transaction {
     });
   }
 
+  /** Sends the commit behind a statement that has been sent, which saves it a round trip. */
+  endWith<Result>(lastStatement: Promise<Result>): Promise<Result> {
+    if (!this.mustStayOpen) this.unawaited(this.commit());
+    return lastStatement;
+  }
+
   async commit(): Promise<void> {
     if (this.failure) throw this.failure;
-    const committing = this.connection.command('commit');
+    const committing = (this.committing ??= this.connection.command('commit'));
     // A read has its answer already, and nothing to lose.
     if (this.readOnly) return this.unawaited(committing);
     if ((await committing).command !== 'COMMIT')

@@ -36,6 +36,7 @@ export class Idempotency {
     const owner = { userId: account.userId, key };
     const requestHash = digest(JSON.stringify(content, withSortedKeys));
     if (await reserveKey(db, owner, requestHash, account.now)) {
+      account.tx.mustStayOpen = true;
       const outcome = await write();
       account.tx.unawaited(saveAnswer(db, owner, outcome.status, outcome.answer));
       return outcome;

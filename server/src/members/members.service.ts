@@ -75,12 +75,13 @@ export class MembersService {
     const position = body.locationOff ? null : pinOf(body);
     if (!position && body.locationOff === undefined)
       throw invalid({ lat: 'required', lng: 'required' });
-    const onShift = await savePing(caller.db, {
+    const saving = savePing(caller.db, {
       memberId,
       now: caller.now,
       position,
       locationOff: body.locationOff ?? false,
     });
+    const onShift = await caller.tx.endWith(saving);
     if (onShift) caller.announce('positions');
     return { ok: true, onShift };
   }
