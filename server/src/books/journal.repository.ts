@@ -65,6 +65,10 @@ export const rowsOfEvent = (db: Db, eventId: string) =>
 export const rowsOfOrders = (db: Db, orderIds: string[]) =>
   oldestFirst(db, isAnyOf(journal.orderId, orderIds));
 
+/** Cash is asked for in other words than `journal_of_cash` uses: that index is in the wrong order. */
+const moves = (account: BookAccount) =>
+  account === 'cash' ? sql`abs(cash) > 0` : sql`${journal[account]} <> 0`;
+
 export const statementRows = (db: Db, account: BookAccount, holderId: string, query: PageQuery) =>
   rowsChanging(db, account, eq(journal[HOLDERS[account]], holderId), query);
 
@@ -79,7 +83,7 @@ async function rowsChanging(
 ): Promise<Page<MoneyRow>> {
   const { where, order, take, page } = pageByTime(query, journal.occurredAt, journal.seq);
   const rows = await selectMoneyRows(db, { change: journal[account], companyId: journal.companyId })
-    .where(and(wanted, sql`${journal[account]} <> 0`, where))
+    .where(and(wanted, moves(account), where))
     .orderBy(...order)
     .limit(take);
   return mapPage(

@@ -1,6 +1,7 @@
 import { pinOf, type Point, type Presence } from '@tallyrun/contract';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { prepared, type Db } from '../database/connection';
+import { asRecord } from '../database/records';
 import { IS_OPEN_SHIFT, shifts } from '../shifts/shifts.tables';
 import { presences } from './members.tables';
 
@@ -63,9 +64,11 @@ export function presenceOf(row: typeof presences.$inferSelect | null): Omit<Pres
   };
 }
 
+const presenceRecord = asRecord(getTableColumns(presences));
+
 export async function listPresences(db: Db): Promise<Presence[]> {
   const rows = await db
-    .select({ presence: presences })
+    .select({ presence: presenceRecord })
     .from(presences)
     .innerJoin(shifts, and(eq(shifts.memberId, presences.memberId), IS_OPEN_SHIFT))
     .orderBy(presences.memberId);

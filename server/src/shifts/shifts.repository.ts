@@ -2,6 +2,7 @@ import type { Page, Query, Shift } from '@tallyrun/contract';
 import { and, desc, eq, getTableColumns, lte, ne, sql } from 'drizzle-orm';
 import { prepared, type Db } from '../database/connection';
 import { mapPage, pageByTime } from '../database/paging';
+import { asRecord } from '../database/records';
 import { eqIfGiven } from '../database/statements';
 import { IS_OPEN_SHIFT, shifts } from './shifts.tables';
 
@@ -47,12 +48,14 @@ export async function findShiftStartedBy(
 export const listOpenSince = (db: Db, instant: string): Promise<Shift[]> =>
   selectShifts(db).where(and(IS_OPEN_SHIFT, lte(shifts.startedAt, instant)));
 
+const listed = asRecord(shift);
+
 export async function listShifts(db: Db, query: Query<'listShifts'>): Promise<Page<Shift>> {
   const { where, order, take, page } = pageByTime(query, shifts.startedAt, seq);
   const status =
     query.status && { open: IS_OPEN_SHIFT, closed: ne(shifts.status, 'open') }[query.status];
   const rows = await db
-    .select({ shift, seq })
+    .select({ shift: listed, seq })
     .from(shifts)
     .where(
       and(
