@@ -1,7 +1,7 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 // Published only as ES modules, so Jest must transform them as it does Expo's packages.
-const ES_MODULES = 'supercluster|kdbush';
+const ES_MODULES = 'supercluster|kdbush|uuid';
 
 const on = (platform) => ({
   preset: `jest-expo/${platform}`,

@@ -5,6 +5,7 @@ export async function addEntry(page, amount, kind, more) {
   await tap(page, 'Add');
   await type(page, 'Amount', amount);
   await choose(page, kind);
+  if (kind === 'Income') await choose(page, 'Fare');
   await more?.();
   await tap(page, 'Save entry');
 }
