@@ -32,12 +32,9 @@ export const team = {
 export const card = {
   title: 'Courier card',
   noPhone: 'No phone number',
-  cashInHand: 'Cash in hand',
   toRepay: 'Company owes',
-  earningsOwed: 'Earnings owed',
   activeOrders: 'Active orders',
   goodsInHand: 'Goods in hand',
-  handoffs: 'Hand-offs',
   noDifference: 'Nothing short',
   totalShortage: 'Total shortage',
   totalOverage: 'Total overage',

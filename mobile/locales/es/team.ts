@@ -32,12 +32,9 @@ export const team = {
 export const card = {
   title: 'Ficha',
   noPhone: 'Sin teléfono',
-  cashInHand: 'Efectivo en mano',
   toRepay: 'Debe la empresa',
-  earningsOwed: 'Ganancias por pagar',
   activeOrders: 'Pedidos activos',
   goodsInHand: 'Mercancía en mano',
-  handoffs: 'Entregas de caja',
   noDifference: 'Sin faltantes',
   totalShortage: 'Faltante total',
   totalOverage: 'Sobrante total',

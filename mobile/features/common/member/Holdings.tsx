@@ -13,13 +13,13 @@ export function HoldingTiles({ worker }: { worker: Member }) {
     <Tiles
       tiles={[
         {
-          label: t(cashInHand < 0 ? 'card.toRepay' : 'card.cashInHand'),
+          label: t(cashInHand < 0 ? 'card.toRepay' : 'money.cashInHand'),
           figure: format.money(Math.abs(cashInHand)),
           tone: isOverCashLimit(worker) ? 'danger' : 'warning',
           onPress: () => router.push(`/cash/${id}`),
         },
         {
-          label: t('card.earningsOwed'),
+          label: t('money.effects.owed'),
           figure: format.money(earningsOwed),
           tone: 'brand',
           onPress: () => router.push(`/earnings/${id}`),
@@ -57,7 +57,7 @@ export function HoldingRows({
       <Row
         icon="briefcase"
         tone={differences < 0 ? 'danger' : 'info'}
-        title={t('card.handoffs')}
+        title={t('handoff.past')}
         detail={differences === 0 ? t('card.noDifference') : total}
         value={differences === 0 ? undefined : format.signedMoney(differences)}
         valueColor={differences < 0 ? 'danger' : 'strong'}

@@ -11,7 +11,7 @@ export function DifferencesScreen() {
   const format = useFormat();
   const { from, to } = useLocalSearchParams<{ from: string; to: string }>();
   return (
-    <Screen header={<DetailHeader title={t('reports.differences')} />}>
+    <Screen header={<DetailHeader title={t('money.effects.differences')} />}>
       <StatementList
         list={useDifferences({ from, to })}
         above={({ balance }) => (

@@ -24,19 +24,19 @@ export function CourierSheet({ worker, now, onClose }: CourierSheetProps) {
     <Sheet title={name} onClose={onClose}>
       <Row
         picture={<Avatar name={name} online={online} />}
-        title={t(online ? 'command.isOnline' : 'command.isOffline')}
+        title={t(online ? 'team.online' : 'team.offline')}
         detail={whereaboutsOf(worker, now, format, t)}
       />
       <Tiles
         tiles={[
           {
-            label: t('command.activeOrders'),
+            label: t('card.activeOrders'),
             figure: format.number(worker.activeOrders),
             tone: 'brand',
             onPress: opening(`/order?view=active&assigneeId=${id}`),
           },
           {
-            label: t('command.cashInHand'),
+            label: t('money.cashInHand'),
             figure: format.money(worker.cashInHand),
             tone: 'warning',
             onPress: opening(`/cash/${id}`),

@@ -66,8 +66,8 @@ export function DayMoney({ centre: { day, totals } }: { centre: ShownCentre }) {
           <Row
             icon={totals.differences < 0 ? 'trending-down' : 'trending-up'}
             tone={totals.differences < 0 ? 'danger' : 'info'}
-            title={t('command.differences')}
-            detail={t('command.notInProfit')}
+            title={t('money.effects.differences')}
+            detail={t('reports.differencesDetail')}
             value={format.signedMoney(totals.differences)}
             onPress={() => router.push(`/differences?from=${day.date}&to=${day.date}`)}
           />

@@ -97,7 +97,7 @@ export function Breakdowns({ report, dates }: { report: Report; dates: Dates }) 
             key={memberId}
             picture={<Avatar name={name} />}
             title={name}
-            detail={t('reports.deliveries', { count: delivered })}
+            detail={t('units.deliveries', { count: delivered })}
             value={format.money(totals.profit)}
             onPress={() => openLedger({ ...dates, memberId })}
           >

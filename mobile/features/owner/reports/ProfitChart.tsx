@@ -33,7 +33,7 @@ export function ProfitChart({ days }: Pick<Report, 'days'>) {
         <BarChart
           label={label}
           bars={bars}
-          series={[{ label: t('reports.profit'), color: 'bright' }]}
+          series={[{ label: t('money.effects.profit'), color: 'bright' }]}
           formatValue={format.money}
           formatTick={format.number}
         />

@@ -57,8 +57,8 @@ function Figures({ report, dates }: { report: Report; dates: Dates }) {
   const short = totals.differences < 0;
   return (
     <>
-      <HeroCard label={t('reports.profit')} figure={format.money(totals.profit)}>
-        <Text color="onDeep">{t('reports.deliveries', { count: totals.delivered })}</Text>
+      <HeroCard label={t('money.effects.profit')} figure={format.money(totals.profit)}>
+        <Text color="onDeep">{t('units.deliveries', { count: totals.delivered })}</Text>
       </HeroCard>
       <Tiles
         tiles={PARTS.map(({ total, type }) => ({
@@ -72,7 +72,7 @@ function Figures({ report, dates }: { report: Report; dates: Dates }) {
         <Row
           icon={short ? 'trending-down' : 'briefcase'}
           tone={short ? 'danger' : 'info'}
-          title={t('reports.differences')}
+          title={t('money.effects.differences')}
           detail={t('reports.differencesDetail')}
           value={format.signedMoney(totals.differences)}
           valueColor={short ? 'danger' : 'strong'}
