@@ -38,12 +38,12 @@ test('30 pasted lines become a run that is fixed, ordered, assigned and delivere
   const { stops } = await onlyRunOf(owner);
   const phone = await open(worker, '/today');
   for (const { address } of stops.slice(0, 2)) {
-    await expect(button(phone, new RegExp(address)).first()).toBeVisible();
+    await expect(text(phone, address).first()).toBeVisible();
     await tap(phone, 'Deliver');
     await type(phone, 'Received by', 'M. Weber');
     await tap(phone, 'Confirm delivery');
   }
-  await expect(button(phone, new RegExp(stops[2].address)).first()).toBeVisible();
+  await expect(text(phone, stops[2].address).first()).toBeVisible();
   await expect(text(desk, '2 of 30 delivered')).toBeVisible();
   const statuses = (await onlyRunOf(owner)).stops.map(({ status }) => status);
   expect(statuses.slice(0, 3)).toEqual(['delivered', 'delivered', 'assigned']);

@@ -1,6 +1,5 @@
 export const order = {
   title: 'Order',
-  courier: 'Courier',
   stopOf: 'stop {{stop}} of {{stops}}',
   navigate: 'Navigate',
   owesFromEarlier: 'Owes {{amount}} from earlier orders',

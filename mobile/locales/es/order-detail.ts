@@ -1,6 +1,5 @@
 export const order = {
   title: 'Pedido',
-  courier: 'Repartidor',
   stopOf: 'parada {{stop}} de {{stops}}',
   navigate: 'Navegar',
   owesFromEarlier: 'Debe {{amount}} de pedidos anteriores',
