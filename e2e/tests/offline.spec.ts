@@ -129,7 +129,7 @@ test('a whole shift with no signal shows the same figures before and after it sy
     await openTab(phone, 'Today');
     await tap(phone, /^Expenses/);
     await expect(button(phone, /€/)).toHaveText([/Mileage.*€10\.00/, /Fuel.*€18\.00/]);
-    await openTab(phone, 'Today');
+    await tap(phone, 'Back');
   }
   await page.goto('/today');
   await expectTheDay(page);
