@@ -53,6 +53,7 @@ export async function sampleCompany(server) {
     ...(await addOrders(people, await photoBy(ana))),
     ...(await addMoney(people)),
     missing: { id: randomUUID() },
+    today: { id: (await ana.get('/today')).day.date },
   };
   for (const [worker, { lat, lng }] of [
     [ana, base],

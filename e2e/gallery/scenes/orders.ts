@@ -40,6 +40,7 @@ export const orders = [
   scene('command', 'owner', '/command'),
   scene('orders', 'owner', '/orders'),
   scene('orders-selecting', 'owner', '/orders?view=active', tap('orderList.select')),
+  scene('orders-of-courier', 'owner', '/order?view=active&assigneeId=:max'),
   scene('order-delivered', 'owner', '/order/:delivered'),
   scene('order-held', 'owner', '/order/:held'),
   scene('order-assign', 'owner', '/order/:pooled', tap('orders.actions.assign')),
