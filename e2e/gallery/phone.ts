@@ -3,8 +3,8 @@ import { LOCALES } from './variants';
 
 const require = createRequire(import.meta.url);
 
-// Chromium's own remarks on drawing without a graphics card.
-const SOFTWARE_DRAWING = /GL Driver Message|software WebGL/;
+// What Chromium says without a graphics card or a network, and Playwright about itself.
+const TOOL_NOISE = /GL Driver Message|software WebGL|WebSocket connection to|blocked by Playwright/;
 
 /** The app on one person's phone, kept open from scene to scene. */
 export async function openPhone(open, { person, ids, position, language }) {
@@ -18,7 +18,7 @@ export async function openPhone(open, { person, ids, position, language }) {
   const warnings = [];
   const unanswered = new Set();
   page.on('console', (message) => {
-    if (message.type() === 'warning' && !SOFTWARE_DRAWING.test(message.text()))
+    if (message.type() === 'warning' && !TOOL_NOISE.test(message.text()))
       warnings.push(`console: ${message.text()}`);
   });
   page.on('request', (request) => request.url().includes('/api/') && unanswered.add(request));

@@ -1,12 +1,15 @@
 import { choose, scene, tap, type } from '../steps';
 
+// The viewer draws its photo anew once the code for zooming has loaded.
+const seeZoomable = ({ page }) => page.locator('[aria-modal] [style*="scale"] img[src]').waitFor();
+
 export const money = [
   scene('my-ledger', 'ana', '/my-money?view=ledger'),
   scene('my-cash', 'ana', '/my-money?view=cash'),
   scene('my-debts', 'ana', '/my-money?view=debts'),
   scene('entry-new-invalid', 'ana', '/entry/new', tap('ledger.save')),
   scene('entry', 'ana', '/entry/:fuel'),
-  scene('entry-photo', 'ana', '/entry/:fuel', tap('photo.open')),
+  scene('entry-photo', 'ana', '/entry/:fuel', tap('photo.open'), seeZoomable),
   scene('entry-edit', 'ana', '/entry/:fuel/edit'),
   scene('handoff-new-invalid', 'ana', '/handoff/new', choose('handoff.part'), tap('handoff.start')),
   scene('payment', 'ana', '/customer/:customer/payment'),

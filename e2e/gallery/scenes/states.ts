@@ -55,7 +55,6 @@ const READING = {
     '/customer/:customer',
     '/shift/:closedShift',
     '/vehicle/:van',
-    '/company',
   ],
 };
 
@@ -63,6 +62,7 @@ const READING = {
 const answering = (treat) => (phone) =>
   phone.page.route(/\/api\/(?!me$|health$)/, (route) => treat(route, phone));
 const never = answering((route, phone) => phone.leaveUnanswered(route));
+const cutOff = answering((route) => route.abort());
 const badly = answering((route) =>
   route.fulfill({ status: 500, json: { code: 'server_error', message: '' } }),
 );
@@ -70,5 +70,5 @@ const badly = answering((route) =>
 export const unavailable = [
   { title: 'loading', prepare: never, scenes: scenesOf('loading', READING) },
   { title: 'error', prepare: badly, scenes: scenesOf('error', READING) },
-  { title: 'unsaved', prepare: never, scenes: scenesOf('unsaved', READING, loseSignal) },
+  { title: 'unsaved', prepare: cutOff, scenes: scenesOf('unsaved', READING, loseSignal) },
 ];

@@ -20,7 +20,7 @@ export function ActionBar({ main, other }: ActionBarProps) {
     <View style={[styles.bar, !aboveTabs && { paddingBottom: bottom }]}>
       <View style={[READABLE, styles.buttons]}>
         {other && <Button kind="secondary" style={styles.other} {...other} />}
-        <Button style={styles.main} {...main} />
+        <Button style={[styles.main, other && styles.sharing]} {...main} />
       </View>
     </View>
   );
@@ -35,6 +35,7 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: SPACE.gap,
   },
   // Each starts from the width of its label, so that neither wraps while both fit.
-  other: { flexGrow: 1, flexShrink: 1 },
-  main: { flexGrow: 3, flexShrink: 1 },
+  other: { flexGrow: 2, flexShrink: 1 },
+  main: { flexGrow: 3, maxWidth: '100%' },
+  sharing: { maxWidth: '60%' },
 }));

@@ -36,7 +36,7 @@ export function IconButton({
 }
 
 const useStyles = themedStyles((colors) => ({
-  target: { width: SIZE.touch, height: SIZE.touch, padding: 4 },
+  target: { width: SIZE.touch, height: SIZE.touch, padding: 4, borderRadius: SIZE.touch / 2 },
   circle: { flex: 1, borderRadius: 20, alignItems: 'center', justifyContent: 'center' },
   filled: { backgroundColor: colors.neutralTint },
   dot: {
