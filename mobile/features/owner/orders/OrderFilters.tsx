@@ -2,7 +2,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Chips } from '@/components/ui';
 import { useOrderCounts } from '@/hooks/orders.hooks';
-import { useIsWide } from '@/hooks/theme.hooks';
 
 const VIEWS = [
   'all',
@@ -26,12 +25,9 @@ export function useLinkedView(): OwnerView {
 
 export function OrderFilters({ view }: { view: OwnerView }) {
   const { t } = useTranslation();
-  // A mouse cannot swipe to the chips that are out of view.
-  const wrap = useIsWide();
   const counts: Partial<Record<OwnerView, number>> | undefined = useOrderCounts();
   return (
     <Chips
-      wrap={wrap}
       label={t('orderList.status')}
       options={VIEWS.map((value) => ({
         value,
