@@ -15,6 +15,7 @@ import { checkedInput, uploadedFile } from './checked-input';
 import { Idempotency, type Outcome } from './idempotency';
 import { Refusal } from './refusal';
 import { Accepted, ServedCall, type AskedRequest } from './serves';
+import { WrittenJson } from './written-json';
 
 function intentOf({ method, fleeting }: Call): Intent {
   if (method === 'GET') return 'read';
@@ -76,7 +77,9 @@ export class CallInterceptor implements NestInterceptor {
       return this.idempotency.once(account, request, [name, input, file && digest(file)], handle);
     });
     void reply.status(status);
-    return answer;
+    if (!(answer instanceof WrittenJson)) return answer;
+    void reply.type('application/json; charset=utf-8');
+    return answer.text;
   }
 
   /** A slow upload must hold no connection, so it is read between two transactions. */

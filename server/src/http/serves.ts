@@ -15,9 +15,11 @@ import {
   type Done,
   type Download,
   type Payload,
+  type ReadName,
 } from '@tallyrun/contract';
 import type { FastifyRequest } from 'fastify';
 import type { Account, Caller } from '../platform/actor';
+import type { WrittenJson } from './written-json';
 
 type Sender<Access> = Access extends 'public'
   ? { request: FastifyRequest }
@@ -40,7 +42,9 @@ export class Accepted<Record> {
 export const DONE: Done = { ok: true };
 
 type Result<N extends CallName> =
-  Answer<N> extends Download ? StreamableFile : Answer<N> | Accepted<Answer<N>>;
+  Answer<N> extends Download
+    ? StreamableFile
+    : Answer<N> | Accepted<Answer<N>> | (N extends ReadName ? WrittenJson<Answer<N>> : never);
 
 export const ServedCall = Reflector.createDecorator<CallName>();
 

@@ -10,12 +10,12 @@ import {
 import { and, desc, eq, or, sql, type SQL } from 'drizzle-orm';
 import { sqlList } from '../database/columns';
 import type { Db } from '../database/connection';
-import { pageByNumber, pageByOffset } from '../database/paging';
-import { recordsOf } from '../database/records';
+import { mapPage, pageByNumber, pageByOffset } from '../database/paging';
 import { eqIfGiven, theRow } from '../database/statements';
+import { readJson } from '../http/written-json';
 import type { Period } from '../platform/company-day';
 import { matchesSearch } from './order-search.repository';
-import { selectOrders } from './orders.repository';
+import { selectOrderTexts } from './orders.repository';
 import { HAS_GOODS_IN_HAND, IN_THE_POOL, IS_ACTIVE, orders } from './orders.tables';
 
 export type OrderFilter = Omit<Query<'listOrders'>, 'status' | 'deliveredOn'> & {
@@ -66,7 +66,10 @@ function ranking(sort: Exclude<OrderSort, 'newest'>, filter: OrderFilter): SQL[]
   return [sql`(orders.lat - ${from.lat}) ^ 2 + ((orders.lng - ${from.lng}) * ${squeeze}) ^ 2`];
 }
 
-export async function listOrders(db: Db, filter: OrderFilter): Promise<Page<Order>> {
+export const listOrders = async (db: Db, filter: OrderFilter): Promise<Page<Order>> =>
+  mapPage(await listOrderTexts(db, filter), ({ json }) => readJson(json));
+
+export async function listOrderTexts(db: Db, filter: OrderFilter) {
   const { sort = filter.runId ? 'stop' : 'newest' } = filter;
   const wanted = and(
     inView(filter.status),
@@ -79,19 +82,19 @@ export async function listOrders(db: Db, filter: OrderFilter): Promise<Page<Orde
   );
   if (sort === 'newest') {
     const { where, order, take, page } = pageByNumber(filter, orders.number);
-    const found = selectOrders(db)
+    const found = selectOrderTexts(db)
       .where(and(wanted, where))
       .orderBy(...order)
       .limit(take);
-    return page(await recordsOf(found), (last) => last.number);
+    return page(await found, (last) => last.number);
   }
   const { offset, take, page } = pageByOffset(filter);
-  const found = selectOrders(db)
+  const found = selectOrderTexts(db)
     .where(wanted)
     .orderBy(...ranking(sort, filter), orders.number)
     .offset(offset)
     .limit(take);
-  return page(await recordsOf(found));
+  return page(await found);
 }
 
 /** The company's counts, or one worker's beside the pool. */

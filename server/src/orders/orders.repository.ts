@@ -4,6 +4,7 @@ import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { prepared, type Db } from '../database/connection';
 import { asRecord } from '../database/records';
 import { insertAll, isAnyOf, theRow } from '../database/statements';
+import type { Json } from '../http/written-json';
 import { IS_OPEN_SHIFT } from '../shifts/shifts.tables';
 import { IN_THE_POOL, IS_ACTIVE, orders } from './orders.tables';
 
@@ -37,6 +38,15 @@ const record = asRecord({
 });
 
 export const selectOrders = (db: Db) => db.select({ record }).from(orders);
+
+export const selectOrderTexts = (db: Db) =>
+  db
+    .select({
+      number: orders.number,
+      assigneeId: orders.assigneeId,
+      json: sql<Json<Order>>`${record}::text`,
+    })
+    .from(orders);
 
 export const searchTextOf = ({
   number,

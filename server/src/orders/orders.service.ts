@@ -5,12 +5,13 @@ import { DebtsService } from '../customers/debts.service';
 import { mapPage, type PageQuery } from '../database/paging';
 import { theRow } from '../database/statements';
 import { Refusal, visible } from '../http/refusal';
+import { readJson, writtenPage, type WrittenJson } from '../http/written-json';
 import type { Caller } from '../platform/actor';
 import { companyDay } from '../platform/company-day';
 import { mustSee } from '../platform/must-see';
 import { heldDeliveriesOf } from './held-deliveries.repository';
 import { detailColumnsOf } from './order-details.repository';
-import { countOrders, listOrders } from './order-lists.repository';
+import { countOrders, listOrders, listOrderTexts } from './order-lists.repository';
 import { findOrder } from './orders.repository';
 import { timelinesOf } from './timeline.repository';
 
@@ -29,7 +30,7 @@ const WITHHELD = {
   correction: null,
 } satisfies Partial<Order>;
 
-const mayReadWhole = ({ isOwner, member }: Caller, order: Order) =>
+const mayReadWhole = ({ isOwner, member }: Caller, order: Pick<Order, 'assigneeId'>) =>
   isOwner || order.assigneeId === member.id;
 
 /** A worker learns of the customer only while the order is theirs. */
@@ -43,7 +44,7 @@ const hasPool = ({ member }: Caller) => member.status === 'active';
 export class OrdersService {
   constructor(private readonly debts: DebtsService) {}
 
-  async list(caller: Caller, query: Query<'listOrders'>): Promise<Page<Order>> {
+  async list(caller: Caller, query: Query<'listOrders'>): Promise<WrittenJson<Page<Order>>> {
     await mustSee(caller, query);
     const workerId = caller.subjectOf(undefined);
     // Filtering the pool by customer would tell a worker whose order it is.
@@ -52,8 +53,14 @@ export class OrdersService {
     const deliveredOn = query.deliveredOn
       ? companyDay(query.deliveredOn, caller.company.timezone)
       : undefined;
-    const page = await listOrders(caller.db, { ...query, assigneeId, deliveredOn, workerId });
-    return mapPage(page, (order) => shownTo(caller, order));
+    const page = await listOrderTexts(caller.db, { ...query, assigneeId, deliveredOn, workerId });
+    return writtenPage(
+      mapPage(page, (order) =>
+        mayReadWhole(caller, order)
+          ? order.json
+          : JSON.stringify(shownTo(caller, readJson(order.json))),
+      ),
+    );
   }
 
   async counts(caller: Caller): Promise<OrderCounts> {
