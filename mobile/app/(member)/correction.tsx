@@ -1,4 +1,4 @@
 import { onlyFor } from '@/components/navigation/only-for';
-import { CorrectionScreen } from '@/features/owner/corrections/CorrectionScreen';
+import { officeScreen } from '@/features/owner/office/office';
 
-export default onlyFor('owner', CorrectionScreen);
+export default onlyFor('owner', officeScreen('CorrectionScreen'));

@@ -1,4 +1,4 @@
 import { onlyFor } from '@/components/navigation/only-for';
-import { ReportsScreen } from '@/features/owner/reports/ReportsScreen';
+import { officeScreen } from '@/features/owner/office/office';
 
-export default onlyFor('owner', ReportsScreen);
+export default onlyFor('owner', officeScreen('ReportsScreen'));

@@ -1,4 +1,4 @@
 import { onlyFor } from '@/components/navigation/only-for';
-import { VehiclesScreen } from '@/features/owner/vehicles/VehiclesScreen';
+import { officeScreen } from '@/features/owner/office/office';
 
-export default onlyFor('owner', VehiclesScreen);
+export default onlyFor('owner', officeScreen('VehiclesScreen'));

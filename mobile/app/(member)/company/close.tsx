@@ -1,4 +1,4 @@
 import { onlyFor } from '@/components/navigation/only-for';
-import { CloseCompanyScreen } from '@/features/owner/company/CloseCompanyScreen';
+import { officeScreen } from '@/features/owner/office/office';
 
-export default onlyFor('owner', CloseCompanyScreen);
+export default onlyFor('owner', officeScreen('CloseCompanyScreen'));

@@ -1,4 +1,4 @@
 import { onlyFor } from '@/components/navigation/only-for';
-import { CompanyScreen } from '@/features/owner/company/CompanyScreen';
+import { officeScreen } from '@/features/owner/office/office';
 
-export default onlyFor('owner', CompanyScreen);
+export default onlyFor('owner', officeScreen('CompanyScreen'));

@@ -1,4 +1,4 @@
 import { onlyFor } from '@/components/navigation/only-for';
-import { NewVehicleScreen } from '@/features/owner/vehicles/VehicleEditorScreens';
+import { officeScreen } from '@/features/owner/office/office';
 
-export default onlyFor('owner', NewVehicleScreen);
+export default onlyFor('owner', officeScreen('NewVehicleScreen'));

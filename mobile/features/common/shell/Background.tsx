@@ -4,6 +4,7 @@ import { ALERT_LOOKS } from '@/components/alerts/alert-looks';
 import { describeAlert } from '@/components/alerts/describe-alert';
 import { openLink } from '@/components/navigation/open-link';
 import { useRefusalDialog } from '@/features/common/outbox/refusal-dialog';
+import { OfficeKeptReady } from '@/features/owner/office/office';
 import { useWorkplace } from '@/hooks/account.hooks';
 import { useAlerts } from '@/hooks/alerts.hooks';
 import { useLiveChanges } from '@/hooks/live.hooks';
@@ -34,7 +35,7 @@ export function Background() {
   useVehicleReminders();
   useNotificationTaps(openLink);
   useRefusalDialog();
-  return useWorkplace().isOwner ? null : <KeptOffline />;
+  return useWorkplace().isOwner ? <OfficeKeptReady /> : <KeptOffline />;
 }
 
 function KeptOffline() {

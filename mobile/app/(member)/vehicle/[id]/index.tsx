@@ -1,4 +1,4 @@
 import { onlyFor } from '@/components/navigation/only-for';
-import { VehicleScreen } from '@/features/owner/vehicles/VehicleScreen';
+import { officeScreen } from '@/features/owner/office/office';
 
-export default onlyFor('owner', VehicleScreen);
+export default onlyFor('owner', officeScreen('VehicleScreen'));

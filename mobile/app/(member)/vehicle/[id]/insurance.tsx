@@ -1,4 +1,4 @@
 import { onlyFor } from '@/components/navigation/only-for';
-import { InsuranceScreen } from '@/features/owner/vehicles/VehicleEditorScreens';
+import { officeScreen } from '@/features/owner/office/office';
 
-export default onlyFor('owner', InsuranceScreen);
+export default onlyFor('owner', officeScreen('InsuranceScreen'));
