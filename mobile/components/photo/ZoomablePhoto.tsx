@@ -41,8 +41,9 @@ export function PhotoViewer({ onClose, ...photo }: LabelledPhoto & { onClose: ()
 /** A photo that opens full screen, where it can be zoomed, saved or shared. */
 export function ZoomablePhoto({
   style,
+  contentFit,
   ...photo
-}: LabelledPhoto & { style: StyleProp<ViewStyle> }) {
+}: LabelledPhoto & { style: StyleProp<ViewStyle>; contentFit?: 'contain' }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   return (
@@ -52,7 +53,7 @@ export function ZoomablePhoto({
         onPress={() => setOpen(true)}
         style={[styles.frame, style]}
       >
-        <Photo {...photo} style={FILL} />
+        <Photo {...photo} contentFit={contentFit} style={FILL} />
       </Touchable>
       {open && <PhotoViewer {...photo} onClose={() => setOpen(false)} />}
     </>

@@ -16,7 +16,12 @@ export function ReceiptSection({ row }: { row: Shown<MoneyRow> }) {
   return (
     <>
       <SectionTitle>{t('ledger.receipt')}</SectionTitle>
-      <ZoomablePhoto {...receipt} label={t('ledger.receipt')} style={styles.receipt} />
+      <ZoomablePhoto
+        {...receipt}
+        label={t('ledger.receipt')}
+        contentFit="contain"
+        style={styles.receipt}
+      />
     </>
   );
 }

@@ -16,7 +16,9 @@ interface OrderListProps {
 
 export function OrderList({ query, selecting, onActed }: OrderListProps) {
   const { t } = useTranslation();
-  const held = useHeldDeliveries();
+  const held = useHeldDeliveries().filter(
+    ({ memberId }) => memberId === (query.assigneeId ?? memberId),
+  );
   const list = useOrders(query);
   const shown = list.data?.items ?? [];
   // Whole orders, so that those found by one search stay selected through the next.
