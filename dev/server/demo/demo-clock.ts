@@ -5,7 +5,7 @@ import { systemClock, type Clock } from '@tallyrun/server/platform/surroundings'
 export class DemoClock implements Clock {
   private readonly past = new AsyncLocalStorage<number>();
 
-  constructor(private readonly present: Clock = systemClock) {}
+  constructor(private readonly present = systemClock) {}
 
   now(): Date {
     return new Date(this.past.getStore() ?? this.present.now());

@@ -24,7 +24,10 @@ export function DateInput({ label, value, onChange, optional, invalid }: DateInp
 
   function open() {
     const start = dayjs(value ?? format.today()).toDate();
-    if (Platform.OS === 'ios') return setPicking(start);
+    if (Platform.OS === 'ios') {
+      setPicking(start);
+      return;
+    }
     // As a component, Android's dialog jumps back to its first date whenever the screen renders.
     DateTimePickerAndroid.open({
       value: start,

@@ -37,7 +37,6 @@ export function Chips<Value extends string>({
   onChange,
   wrap,
 }: ChooserProps<Value> & { wrap?: boolean }) {
-  const styles = useStyles();
   const strip = useRef<ScrollView>(null);
   const room = useWindowDimensions().width - 2 * SPACE.gutter;
   // A link can choose a chip that lies past the edge.

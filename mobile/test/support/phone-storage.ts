@@ -25,7 +25,9 @@ export function fileSystemOn(disk) {
   class Entry {
     constructor(...parts) {
       this.uri = parts.map((part) => part.uri ?? part).join('/');
-      this.name = this.uri.split('/').at(-1);
+    }
+    get name() {
+      return this.uri.split('/').at(-1);
     }
   }
   class File extends Entry {

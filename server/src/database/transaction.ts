@@ -88,9 +88,11 @@ export class Transaction {
     if (this.failure) throw this.failure;
     const committing = (this.committing ??= this.connection.command('commit'));
     // A read has its answer already, and nothing to lose.
-    if (this.readOnly) return this.unawaited(committing);
-    if ((await committing).command !== 'COMMIT')
+    if (this.readOnly) {
+      this.unawaited(committing);
+    } else if ((await committing).command !== 'COMMIT') {
       throw new Error('The transaction was rolled back.');
+    }
   }
 
   async rollback(): Promise<void> {

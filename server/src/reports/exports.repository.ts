@@ -1,4 +1,4 @@
-import { and, eq, gte, sql, type SQL } from 'drizzle-orm';
+import { and, gte, sql, type SQL } from 'drizzle-orm';
 import { balances, journal } from '../books/books.tables';
 import { during } from '../books/journal.repository';
 import type { Db } from '../database/connection';

@@ -44,8 +44,8 @@ const chaseDebts: Chore = async ({ owner }, time, chance) => {
 };
 
 const serviceVehicle: Chore = async ({ owner, workers }, time, chance) => {
-  const fleet = workers.flatMap(
-    ({ handle, vehicle }) => (handle !== PLOT.serviceDue && vehicle) || [],
+  const fleet = workers.flatMap(({ handle, vehicle }) =>
+    vehicle && handle !== PLOT.serviceDue ? [vehicle] : [],
   );
   const { id, odometer } = pick(chance, fleet);
   const at = time.toMillis();
