@@ -13,7 +13,6 @@ import { provideTestDevice } from './test-device';
 
 export const APP_DIR = join(__dirname, '../../app');
 
-const routes = getMockContext(APP_DIR);
 let server;
 let day;
 
@@ -30,6 +29,8 @@ async function signIn(session = null) {
 /** Starts the whole app at a route, with a person and a record of the server's `working-day.ts`. */
 export async function openApp(person, route, record = '') {
   await signIn(day.sessions[person]);
+  // Made anew, or Android's router would return to the last screen.
+  const routes = getMockContext(APP_DIR);
   // Not `renderRouter`, which stops the clock: the server answers in real time.
   render(
     <QueryClientProvider client={queryClient}>
