@@ -198,6 +198,7 @@ export const ROUTES = {
   'GET /members/:id/cash': ['member', on('member')],
   'GET /members/:id/earnings': ['member', on('member')],
   'GET /desk': ['owner'],
+  'GET /differences': ['owner', dated],
   'POST /desk/transfers': [
     'owner',
     (the) => ({ body: { kind: 'float', amount: 1, memberId: the.member } }),
