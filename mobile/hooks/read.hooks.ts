@@ -10,11 +10,9 @@ import {
   type UseQueryOptions,
 } from '@tanstack/react-query';
 import { use, useSyncExternalStore } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 import type { OutboxItem } from '@/services/outbox/outbox-item';
-import { writesAfter } from '@/services/outbox/preview';
 import type { Snapshot } from '@/services/reads';
-import { useOutboxStore } from '@/stores/outbox.store';
+import { useWritesAfter } from './writes.hooks';
 
 /** What `Loaded` and `PagedList` turn into the five states of a screen. */
 export interface Loadable<Data> {
@@ -31,9 +29,6 @@ export interface LoadableList<Data> extends Loadable<Data> {
 /** `writes` are those that `data` does not hold yet. A domain's hook lays them over it. */
 type WithWrites<Read> = Read & { writes: readonly OutboxItem[] };
 
-const useWritesAfter = (sentUpTo = 0) =>
-  useOutboxStore(useShallow(({ items }) => writesAfter(items, sentUpTo)));
-
 /** A covered screen stays mounted. Its reads rest, and catch up when it shows again. */
 export function useIsShowing(): boolean {
   const screen = use(NavigationContext);
@@ -47,8 +42,9 @@ export function useIsShowing(): boolean {
 export function useRead<Value>(
   options: UseQueryOptions<Snapshot<Value>>,
 ): WithWrites<Loadable<Value>> {
-  const { data, error, refetch } = useQuery({ ...options, subscribed: useIsShowing() });
-  return { data: data?.value, error, refetch, writes: useWritesAfter(data?.sentUpTo) };
+  const showing = useIsShowing();
+  const { data, error, refetch } = useQuery({ ...options, subscribed: showing });
+  return { data: data?.value, error, refetch, writes: useWritesAfter(data?.sentUpTo, showing) };
 }
 
 type PagedOptions<Value> = UseInfiniteQueryOptions<
@@ -63,12 +59,13 @@ type PagedOptions<Value> = UseInfiniteQueryOptions<
 export function usePages<Value extends Page<unknown>>(
   options: PagedOptions<Value>,
 ): WithWrites<LoadableList<Value>> {
+  const showing = useIsShowing();
   const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     ...options,
-    subscribed: useIsShowing(),
+    subscribed: showing,
   });
   const first = data?.pages[0];
-  const writes = useWritesAfter(first?.sentUpTo);
+  const writes = useWritesAfter(first?.sentUpTo, showing);
   return {
     data: first && { ...first.value, items: data.pages.flatMap((page) => page.value.items) },
     error,
