@@ -117,15 +117,19 @@ export function previewedDetails(
 ): ShownOrder[] {
   const rows = previewedRows(writes).reverse();
   const steps = queuedSteps(writes);
-  return previewedList(writes, 'order', orders)
-    .map(withBlankDetails)
-    .map((order) => {
-      const { debt } = effectOf(rows.filter((row) => row.customerId === order.customerId));
-      return {
-        ...order,
-        customerBalance: order.customerBalance === null ? null : add(order.customerBalance, debt),
-        timeline: [...order.timeline, ...(steps.get(order.id) ?? [])],
-        moneyRows: [...order.moneyRows, ...rows.filter((row) => row.orderId === order.id)],
-      };
-    });
+  return previewedList(writes, 'order', orders).map((listed) => {
+    const order = 'timeline' in listed ? listed : withBlankDetails(listed);
+    const ofCustomer = rows.filter((row) => row.customerId === order.customerId);
+    const ofOrder = rows.filter((row) => row.orderId === order.id);
+    const ownSteps = steps.get(order.id) ?? [];
+    // An order that no write touches stays the same object, so nothing draws it again.
+    if (ofCustomer.length + ofOrder.length + ownSteps.length === 0) return order;
+    const { debt } = effectOf(ofCustomer);
+    return {
+      ...order,
+      customerBalance: order.customerBalance === null ? null : add(order.customerBalance, debt),
+      timeline: [...order.timeline, ...ownSteps],
+      moneyRows: [...order.moneyRows, ...ofOrder],
+    };
+  });
 }

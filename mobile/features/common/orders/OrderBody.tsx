@@ -26,7 +26,7 @@ export function OrderBody({
   const [main, other, ...rest] = actions.filter((action) => action !== false);
   return (
     <>
-      <ScrollBody onRefresh={onRefresh}>
+      <ScrollBody subject={order.id} onRefresh={onRefresh}>
         <HeldDeliveries order={order} />
         <OrderNotice order={order} />
         <OrderMap order={order} />
