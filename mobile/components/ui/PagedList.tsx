@@ -11,6 +11,10 @@ import { Loaded } from './Loaded';
 import { PullToRefresh } from './PullToRefresh';
 import { SectionTitle } from './SectionTitle';
 
+// Drawn two at a time, as by default, a first screenful costs a layout for each pair.
+const SCREENFUL = { cards: { initialDrawBatchSize: 6 }, rows: { initialDrawBatchSize: 10 } };
+const DRAWN_AHEAD = 250;
+
 interface PagedListProps<Data extends { items: readonly { id: string }[] }> {
   list: LoadableList<Data>;
   /** Cells are recycled, so an item must keep no state of its own. */
@@ -76,6 +80,8 @@ export function PagedList<Data extends { items: readonly { id: string }[] }>({
               <ActivityIndicator aria-label={t('common.loading')} color={colors.action} />
             ) : null
           }
+          overrideProps={SCREENFUL[as]}
+          drawDistance={DRAWN_AHEAD}
           onEndReached={list.loadMore}
           onEndReachedThreshold={1.5}
           // New items arrive at the top, and must come into view there.

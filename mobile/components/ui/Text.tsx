@@ -1,6 +1,6 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { TYPE, type ColorName } from '@/constants/theme';
-import { useColors } from '@/hooks/theme.hooks';
+import { themedStyles } from '@/hooks/theme.hooks';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPE;
@@ -18,13 +18,13 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const colors = useColors();
+  const inks = useInks();
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       style={[
         variants[variant],
-        { color: colors[color] },
+        inks[color],
         center && styles.center,
         figures && styles.figures,
         style,
@@ -35,6 +35,10 @@ export function Text({
 }
 
 const variants = StyleSheet.create(TYPE);
+
+const useInks = themedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 const styles = StyleSheet.create({
   center: { textAlign: 'center' },
