@@ -3,7 +3,7 @@ import { cashApi } from '@/services/cash.api';
 import { debtsApi } from '@/services/debts.api';
 import { ledgerApi } from '@/services/ledger.api';
 import { ordersApi } from '@/services/orders.api';
-import { UNSEEN } from '@/services/outbox/catch-up';
+import { UNSEEN } from '@/services/query-client';
 import { shiftsApi } from '@/services/shifts.api';
 import { todayApi } from '@/services/today.api';
 import { vehiclesApi } from '@/services/vehicles.api';

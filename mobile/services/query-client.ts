@@ -16,6 +16,12 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** Options for a read that is only kept on the phone. The server's news keeps it current. */
+export const UNSEEN = { notifyOnChangeProps: [], meta: { unseen: true } };
+
+export const isOnScreen = ({ observers }: Query) =>
+  observers.some(({ options }) => options.enabled !== false && !options.meta?.unseen);
+
 /** What a query's answer depends on. */
 export const topicsOf = ({ queryKey }: Query): readonly Topic[] =>
   (calls as Partial<Record<string, Call>>)[queryKey[0] as CallName]?.topics ?? [];

@@ -1,13 +1,17 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { freshen } from '@/services/live/freshen';
-import { queryClient } from '@/services/query-client';
+import { queryClient, UNSEEN } from '@/services/query-client';
 
 const pass = (milliseconds) => jest.advanceTimersByTimeAsync(milliseconds);
 
 /** A read in use whose answer is the time that it was asked for. */
-function watch(name, query = {}, takes = 50) {
+function watch(name, query = {}, takes = 50, options = {}) {
   const ask = jest.fn(() => new Promise((answer) => setTimeout(answer, takes, Date.now())));
-  const observer = new QueryObserver(queryClient, { queryKey: [name, { query }], queryFn: ask });
+  const observer = new QueryObserver(queryClient, {
+    queryKey: [name, { query }],
+    queryFn: ask,
+    ...options,
+  });
   return {
     ask,
     leave: observer.subscribe(() => undefined),
@@ -46,4 +50,17 @@ test('a slow read finishes while changes keep coming, and the last change is not
   expect(centre.shown()).toBeLessThan(lastChangeAt);
   await pass(20_000);
   expect(centre.shown()).toBeGreaterThanOrEqual(lastChangeAt);
+});
+
+test('reads that are only kept for offline go one at a time, and never delay one on screen', async () => {
+  const kept = ['listDebts', 'listLedger', 'listShifts'].map((name) => watch(name, {}, 50, UNSEEN));
+  const shown = watch('getToday');
+  const timesRead = () => [...kept, shown].map(({ ask }) => ask.mock.calls.length);
+  await pass(100);
+
+  freshen(['money']);
+  await pass(10);
+  expect(timesRead()).toEqual([2, 1, 1, 2]);
+  await pass(5000);
+  expect(timesRead()).toEqual([2, 2, 2, 2]);
 });

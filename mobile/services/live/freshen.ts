@@ -1,6 +1,8 @@
 import type { AnyPayload, Topic } from '@tallyrun/contract';
 import { focusManager, type Query } from '@tanstack/react-query';
-import { queryClient, topicsOf } from '../query-client';
+import { clamp } from '@/utils/clamp';
+import { takeTurns } from '@/utils/take-turns';
+import { isOnScreen, queryClient, topicsOf } from '../query-client';
 import type { Snapshot } from '../reads';
 
 const SHORTEST_REST_MS = 500;
@@ -10,12 +12,24 @@ const BUSY_TOPICS: readonly Topic[] = ['pool', 'positions'];
 
 const outdated = new WeakSet<Query>();
 const beingRead = new WeakSet<Query>();
+/** A delivery outdates ten reads that nobody is looking at. All at once, they hold up those on screen. */
+const inTurn = takeTurns();
 
 /** Every claim in the company changes the pool, but none changes the orders that a worker holds. */
 function isOutsidePool({ queryKey, state }: Query): boolean {
   const { status, assigneeId } = (queryKey[1] as AnyPayload).query ?? {};
   const record = (state.data as Partial<Snapshot<{ status?: string }>> | undefined)?.value;
   return assigneeId !== undefined || (status ?? record?.status ?? 'open') !== 'open';
+}
+
+async function timeRead(query: Query): Promise<number> {
+  outdated.delete(query);
+  const startedAt = Date.now();
+  await queryClient.invalidateQueries(
+    { predicate: (candidate) => candidate === query },
+    { cancelRefetch: false },
+  );
+  return Date.now() - startedAt;
 }
 
 /** However many changes come in, a query is read once at a time, with a rest as long as the read. */
@@ -26,14 +40,11 @@ async function readAgain(query: Query): Promise<void> {
   while (outdated.has(query)) {
     // A read under way may predate the change. Restarted by each change, it might never end.
     await query.promise?.catch(() => undefined);
-    outdated.delete(query);
-    const startedAt = Date.now();
-    await queryClient.invalidateQueries(
-      { predicate: (candidate) => candidate === query },
-      { cancelRefetch: false },
+    query.invalidate();
+    const took = await (isOnScreen(query) ? timeRead(query) : inTurn(() => timeRead(query)));
+    await new Promise((resume) =>
+      setTimeout(resume, clamp(took, SHORTEST_REST_MS, LONGEST_REST_MS)),
     );
-    const rest = Math.min(Math.max(Date.now() - startedAt, SHORTEST_REST_MS), LONGEST_REST_MS);
-    await new Promise((resume) => setTimeout(resume, rest));
   }
   beingRead.delete(query);
 }

@@ -1,17 +1,11 @@
 import type { InfiniteData, Query } from '@tanstack/react-query';
 import { useOutboxStore } from '@/stores/outbox.store';
-import { queryClient, topicsOf } from '../query-client';
+import { isOnScreen, queryClient, topicsOf } from '../query-client';
 import type { Snapshot } from '../reads';
 import type { OutboxItem } from './outbox-item';
 
 /** Room for sent items: about two hundred of a worker's. */
 const SENT_CHARACTERS = 400_000;
-
-/** Options for a read that is only kept on the phone. The server's news keeps it current. */
-export const UNSEEN = { notifyOnChangeProps: [], meta: { unseen: true } };
-
-const isOnScreen = ({ observers }: Query) =>
-  observers.some(({ options }) => options.enabled !== false && !options.meta?.unseen);
 
 function lacksWritesUpTo(mark: number, query: Query): boolean {
   const data = query.state.data as Snapshot<unknown> | InfiniteData<Snapshot<unknown>> | undefined;
