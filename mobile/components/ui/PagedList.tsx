@@ -87,6 +87,8 @@ export function PagedList<Data extends { items: readonly { id: string }[] }>({
           // New items arrive at the top, and must come into view there.
           maintainVisibleContentPosition={{ disabled: true }}
           refreshControl={<PullToRefresh refresh={list.refetch} />}
+          // So that a keyboard can scroll a list that holds no control.
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingTop: SPACE.card, paddingBottom: SPACE.tight + bottom }}
         />

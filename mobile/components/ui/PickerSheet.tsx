@@ -48,6 +48,7 @@ export function PickerSheet<Value>({
             title={item.label}
             detail={item.detail}
             icon={item.icon}
+            picture={item.picture}
             mark={
               item.disabled ? (
                 <Icon name="lock" />

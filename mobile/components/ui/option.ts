@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import type { IconName } from './Icon';
 
 export interface Option<Value> {
@@ -5,6 +6,8 @@ export interface Option<Value> {
   label: string;
   detail?: string;
   icon?: IconName;
+  /** In place of the icon, in a picker. */
+  picture?: ReactNode;
   count?: number;
   /** It is shown but cannot be chosen; `detail` says why. */
   disabled?: boolean;

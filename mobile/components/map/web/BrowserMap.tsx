@@ -82,9 +82,13 @@ export function BrowserMap(props: BrowserMapProps) {
   const { container, map, drawn } = useLibreMap(props);
 
   useEffect(() => {
-    map?.setStyle(typeof streets === 'string' ? streets : streetStyle(streets, scheme), {
-      transformStyle: (_former, style) => withRoute(style, route, scheme),
+    // A style takes a frame to load, and a second one within that frame rebuilds the whole map.
+    const frame = requestAnimationFrame(() => {
+      map?.setStyle(typeof streets === 'string' ? streets : streetStyle(streets, scheme), {
+        transformStyle: (_former, style) => withRoute(style, route, scheme),
+      });
     });
+    return () => cancelAnimationFrame(frame);
   }, [map, streets, route, scheme]);
 
   useEffect(() => {

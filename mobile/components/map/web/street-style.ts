@@ -148,6 +148,8 @@ export function streetStyle({ template, bounds }: OwnTiles, scheme: Scheme): Sty
   const paper = MAP_PALETTES[scheme];
   return {
     version: 8,
+    // The rest of the screen turns light or dark at once.
+    transition: { duration: 0 },
     sources: {
       [STREETS]: {
         type: 'vector',

@@ -7,6 +7,7 @@ import {
 } from '@tallyrun/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TransportBadge } from '@/components/TransportIcon';
 import { Button, FILL, Inline, Notice, PickerSheet } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/account.hooks';
@@ -91,7 +92,11 @@ export function PlanButtons({ run }: { run: RunDetail }) {
       {sheet === 'transport' && (
         <PickerSheet<Transport>
           label={t('runs.whichTransport')}
-          options={TRANSPORTS.map((value) => ({ value, label: t(`transports.${value}`) }))}
+          options={TRANSPORTS.map((value) => ({
+            value,
+            label: t(`transports.${value}`),
+            picture: <TransportBadge transport={value} />,
+          }))}
           value={undefined}
           onChange={optimise}
           onClose={close}
