@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { serverNow } from '@/services/server-clock';
+import { datesIn } from '@/utils/format';
 import { useFormat } from './account.hooks';
 
 const TICK_MS = 15_000;
@@ -14,8 +15,13 @@ export function useNow(): string {
   return now;
 }
 
+export function useDateIn(timezone: string): string {
+  const dateOf = datesIn(timezone);
+  return dateOf(useNow());
+}
+
 /** The company's date. It turns over at the company's midnight. */
-export const useCompanyDate = () => useFormat().dateOf(useNow());
+export const useCompanyDate = () => useFormat().today();
 
 /** A value once it has stopped changing, for searching as the user types. */
 export function useSettled<Value>(value: Value, delayMs = 200): Value {

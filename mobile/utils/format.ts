@@ -7,6 +7,8 @@ interface FormatSettings {
   locale: string;
   currency: string;
   timezone: string;
+  /** What "today" means. A new date makes a new format, so every screen is worded again at midnight. */
+  companyDate?: string;
   t: TFunction;
 }
 
@@ -49,24 +51,28 @@ function numberFormats({ locale, currency, t }: FormatSettings) {
   };
 }
 
-function timeFormats({ locale, timezone: timeZone, t }: FormatSettings) {
-  const clock = new Intl.DateTimeFormat(locale, { timeZone, timeStyle: 'short' });
+/** Gives the date, `YYYY-MM-DD`, of an instant in a timezone. A date stays as it is. */
+export function datesIn(timeZone: string) {
   const numeric = new Intl.DateTimeFormat('en-US', {
     timeZone,
     year: 'numeric',
     month: '2-digit',
     day: '2-digit',
   });
+  return (when: string) =>
+    when.includes('T')
+      ? numeric.format(new Date(when)).replace(/(\d+)\/(\d+)\/(\d+)/, '$3-$1-$2')
+      : when;
+}
+
+function timeFormats({ locale, timezone: timeZone, companyDate, t }: FormatSettings) {
+  const clock = new Intl.DateTimeFormat(locale, { timeZone, timeStyle: 'short' });
+  const dateOf = datesIn(timeZone);
   const calendar = (options: Intl.DateTimeFormatOptions) => {
     const format = new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
     return (when: string) => format.format(new Date(dateOf(when)));
   };
-  /** The company's date, `YYYY-MM-DD`, of an instant. A date stays as it is. */
-  const dateOf = (when: string) =>
-    when.includes('T')
-      ? numeric.format(new Date(when)).replace(/(\d+)\/(\d+)\/(\d+)/, '$3-$1-$2')
-      : when;
-  const today = () => dateOf(serverNow());
+  const today = () => companyDate ?? dateOf(serverNow());
   const date = calendar({ day: 'numeric', month: 'short', year: 'numeric' });
   const weekday = calendar({ weekday: 'short', day: 'numeric', month: 'short' });
   const daysUntil = (when: string) => dayjs(dateOf(when)).diff(today(), 'day');

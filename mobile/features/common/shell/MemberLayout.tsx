@@ -3,6 +3,7 @@ import { Redirect, Stack } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Loaded, Screen, TabHeader } from '@/components/ui';
 import { useMe, WorkplaceContext, type Workplace } from '@/hooks/account.hooks';
+import { useDateIn } from '@/hooks/clock.hooks';
 import { createFormat } from '@/utils/format';
 import { Background } from './Background';
 import { StandDown } from './StandDown';
@@ -36,7 +37,9 @@ export function MemberLayout() {
 function InCompany({ user, member, company }: Pick<Workplace, 'user' | 'member' | 'company'>) {
   const { t, i18n } = useTranslation();
   const { currency, timezone } = company;
-  const format = createFormat({ locale: localeFor(i18n.language), currency, timezone, t });
+  const companyDate = useDateIn(timezone);
+  const locale = localeFor(i18n.language);
+  const format = createFormat({ locale, currency, timezone, companyDate, t });
   return (
     <WorkplaceContext value={{ user, member, company, format, isOwner: member.role === 'owner' }}>
       <Background />
