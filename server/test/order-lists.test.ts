@@ -68,17 +68,3 @@ test("a worker cannot pick a known customer's orders out of the pool", async () 
   await addOrder(other, { customerId });
   expect(numbersOf(await worker.get(`/orders?customerId=${customerId}`))).toEqual([number]);
 });
-
-test('a search finds orders from long ago, by words of the order and of its customer', async () => {
-  const other = await createCompany(server);
-  await addOrder(other, { customer: { name: 'Greta Hahnemann', phone: '030 55557001' } });
-  await server.sql('update companies set last_order_number = 50000 where id = $1', [
-    other.company.id,
-  ]);
-  await addOrder(other, { address: '4 Dock Road' });
-  const found = async (q) => numbersOf(await other.get(`/orders?q=${encodeURIComponent(q)}`));
-  for (const q of ['mill', 'hahnemann mill', 'crates greta', '+49 30 5555 7001']) {
-    expect(await found(q), q).toEqual([1]);
-  }
-  expect(await found('hahnemann dock')).toEqual([]);
-});

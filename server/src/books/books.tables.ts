@@ -88,6 +88,9 @@ export const journal = pgTable(
     index('journal_by_customer')
       .on(t.companyId, t.customerId, t.occurredAt, t.seq)
       .where(sql`customer_id is not null`),
+    index('journal_by_category')
+      .on(t.companyId, t.category, t.occurredAt, t.seq)
+      .where(sql`category is not null`),
     index('journal_by_missed_handoff')
       .on(t.companyId, t.missedHandoffId)
       .where(sql`missed_handoff_id is not null`),

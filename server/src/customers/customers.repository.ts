@@ -1,10 +1,12 @@
 import type { Debtor, DebtTotals, Page, Query } from '@tallyrun/contract';
-import { and, desc, eq, or, sql } from 'drizzle-orm';
+import { and, desc, eq, or, sql, type SQL } from 'drizzle-orm';
 import { balances } from '../books/books.tables';
 import type { Db } from '../database/connection';
 import { mapPage, pageByNumber, pageByOffset, type PageQuery } from '../database/paging';
 import { countWhere, insertAll, isAnyOf, theRow, total } from '../database/statements';
-import { holdsWords } from '../database/text-search';
+import { searchNewestFirst } from '../search/search.repository';
+import { customerTexts } from '../search/search.tables';
+import { holdsWords } from '../search/typed-words';
 import { customers } from './customers.tables';
 
 export type NewCustomer = typeof customers.$inferInsert;
@@ -36,13 +38,16 @@ export async function searchCustomers(
   query: Query<'listCustomers'>,
 ): Promise<Page<Debtor>> {
   const { where, order, take, page } = pageByNumber(query, customers.seq);
-  const rows = await db
-    .select({ ...debtor, seq: customers.seq })
-    .from(customers)
-    .leftJoin(balances, theirBalance)
-    .where(and(query.q ? holdsWords(customers.searchText, query.q) : undefined, where))
-    .orderBy(...order)
-    .limit(take);
+  const read = (stretch?: SQL) =>
+    db
+      .select({ ...debtor, seq: customers.seq })
+      .from(customers)
+      .leftJoin(balances, theirBalance)
+      .where(and(where, stretch, query.q ? holdsWords(customers.searchText, query.q) : undefined))
+      .orderBy(...order)
+      .limit(take);
+  const list = { texts: customerTexts, position: customers.seq, among: where, take, read };
+  const rows = await (query.q ? searchNewestFirst(db, query.q, list) : read());
   return mapPage(
     page(rows, (last) => last.seq),
     ({ seq: _, ...customer }) => customer,

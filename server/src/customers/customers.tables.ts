@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { index, pgTable, text } from 'drizzle-orm/pg-core';
+import { index, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
 import { belongsToCompany } from '../companies/companies.tables';
 import { companyRecord, recordKey, sequence } from '../database/columns';
 import { companyPolicies, OWNER, ownerOr, THIS_MEMBER } from '../database/policies';
@@ -23,7 +23,7 @@ export const customers = pgTable(
   (t) => [
     recordKey(t),
     belongsToCompany(t),
-    index('customers_by_age').on(t.companyId, t.seq),
+    uniqueIndex('customers_by_age').on(t.companyId, t.seq),
     index('customers_by_phone').on(t.companyId, t.phoneKey),
     index('customers_by_name').on(t.companyId, t.nameKey),
     ...companyPolicies({ select: ownerOr(ON_THEIR_ORDERS), insert: OWNER, update: OWNER }),

@@ -14,8 +14,10 @@ import { mapPage, pageByNumber, pageByOffset } from '../database/paging';
 import { eqIfGiven, theRow } from '../database/statements';
 import { readJson } from '../http/written-json';
 import type { Period } from '../platform/company-day';
-import { matchesSearch } from './order-search.repository';
-import { selectOrderTexts } from './orders.repository';
+import { searchNewestFirst } from '../search/search.repository';
+import { orderTexts } from '../search/search.tables';
+import { orderHolds, readSearch } from './order-search.repository';
+import { selectOrderJson } from './orders.repository';
 import { HAS_GOODS_IN_HAND, IN_THE_POOL, IS_ACTIVE, orders } from './orders.tables';
 
 export type OrderFilter = Omit<Query<'listOrders'>, 'status' | 'deliveredOn'> & {
@@ -67,30 +69,37 @@ function ranking(sort: Exclude<OrderSort, 'newest'>, filter: OrderFilter): SQL[]
 }
 
 export const listOrders = async (db: Db, filter: OrderFilter): Promise<Page<Order>> =>
-  mapPage(await listOrderTexts(db, filter), ({ json }) => readJson(json));
+  mapPage(await listOrderJson(db, filter), ({ json }) => readJson(json));
 
-export async function listOrderTexts(db: Db, filter: OrderFilter) {
+export async function listOrderJson(db: Db, filter: OrderFilter) {
   const { sort = filter.runId ? 'stop' : 'newest' } = filter;
+  const { number, words } = readSearch(filter.q);
+  const sought = words ? orderHolds(words, filter.workerId) : undefined;
   const wanted = and(
     inView(filter.status),
     eqIfGiven(orders.runId, filter.runId),
     eqIfGiven(orders.assigneeId, filter.assigneeId),
     eqIfGiven(orders.customerId, filter.customerId),
     filter.deliveredOn && deliveredDuring(filter.deliveredOn),
-    filter.q ? matchesSearch(filter.q, filter.workerId) : undefined,
+    eqIfGiven(orders.number, number),
     withinReach(filter),
   );
   if (sort === 'newest') {
     const { where, order, take, page } = pageByNumber(filter, orders.number);
-    const found = selectOrderTexts(db)
-      .where(and(wanted, where))
-      .orderBy(...order)
-      .limit(take);
+    const among = and(wanted, where);
+    const read = (stretch?: SQL) =>
+      selectOrderJson(db)
+        .where(and(among, stretch, sought))
+        .orderBy(...order)
+        .limit(take);
+    const list = { texts: orderTexts, position: orders.number, among, take, read };
+    // The index holds every customer's words, so it is for the owner alone.
+    const found = words && !filter.workerId ? searchNewestFirst(db, words, list) : read();
     return page(await found, (last) => last.number);
   }
   const { offset, take, page } = pageByOffset(filter);
-  const found = selectOrderTexts(db)
-    .where(wanted)
+  const found = selectOrderJson(db)
+    .where(and(wanted, sought))
     .orderBy(...ranking(sort, filter), orders.number)
     .offset(offset)
     .limit(take);

@@ -39,7 +39,7 @@ const record = asRecord({
 
 export const selectOrders = (db: Db) => db.select({ record }).from(orders);
 
-export const selectOrderTexts = (db: Db) =>
+export const selectOrderJson = (db: Db) =>
   db
     .select({
       number: orders.number,

@@ -11,7 +11,7 @@ import { companyDay } from '../platform/company-day';
 import { mustSee } from '../platform/must-see';
 import { heldDeliveriesOf } from './held-deliveries.repository';
 import { detailColumnsOf } from './order-details.repository';
-import { countOrders, listOrders, listOrderTexts } from './order-lists.repository';
+import { countOrders, listOrders, listOrderJson } from './order-lists.repository';
 import { findOrder } from './orders.repository';
 import { timelinesOf } from './timeline.repository';
 
@@ -53,7 +53,7 @@ export class OrdersService {
     const deliveredOn = query.deliveredOn
       ? companyDay(query.deliveredOn, caller.company.timezone)
       : undefined;
-    const page = await listOrderTexts(caller.db, { ...query, assigneeId, deliveredOn, workerId });
+    const page = await listOrderJson(caller.db, { ...query, assigneeId, deliveredOn, workerId });
     return writtenPage(
       mapPage(page, (order) =>
         mayReadWhole(caller, order)
