@@ -33,13 +33,13 @@ CREATE INDEX "order_texts_by_trigram" ON "order_texts" USING gin ("text" gin_trg
 --> statement-breakpoint
 CREATE INDEX "journal_by_category" ON "journal" USING btree ("company_id","category","occurred_at","seq") WHERE category is not null;
 --> statement-breakpoint
-CREATE POLICY "may_select" ON "customer_texts" AS PERMISSIVE FOR SELECT TO public USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid) and ((select current_setting('app.scope', true) = 'company') and text like (select concat('%', split_part(current_setting('app.search', true), ' ', 1), '%')) and text like (select concat('%', split_part(current_setting('app.search', true), ' ', 2), '%')) and text like (select concat('%', split_part(current_setting('app.search', true), ' ', 3), '%')) and text like (select concat('%', split_part(current_setting('app.search', true), ' ', 4), '%'))));
+CREATE POLICY "may_select" ON "customer_texts" AS PERMISSIVE FOR SELECT TO public USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid) and ((select current_setting('app.scope', true) = 'company') and text like (select concat(split_part(current_setting('app.search', true), ',', 1), '%')) and text like (select concat(split_part(current_setting('app.search', true), ',', 2), '%')) and text like (select concat(split_part(current_setting('app.search', true), ',', 3), '%')) and text like (select concat(split_part(current_setting('app.search', true), ',', 4), '%'))));
 --> statement-breakpoint
 CREATE POLICY "may_insert" ON "customer_texts" AS PERMISSIVE FOR INSERT TO public WITH CHECK (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid) and ((select current_setting('app.scope', true) = 'company')));
 --> statement-breakpoint
 CREATE POLICY "may_update" ON "customer_texts" AS PERMISSIVE FOR UPDATE TO public USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid) and ((select current_setting('app.scope', true) = 'company')));
 --> statement-breakpoint
-CREATE POLICY "may_select" ON "order_texts" AS PERMISSIVE FOR SELECT TO public USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid) and ((select current_setting('app.scope', true) = 'company') and text like (select concat('%', split_part(current_setting('app.search', true), ' ', 1), '%')) and text like (select concat('%', split_part(current_setting('app.search', true), ' ', 2), '%')) and text like (select concat('%', split_part(current_setting('app.search', true), ' ', 3), '%')) and text like (select concat('%', split_part(current_setting('app.search', true), ' ', 4), '%'))));
+CREATE POLICY "may_select" ON "order_texts" AS PERMISSIVE FOR SELECT TO public USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid) and ((select current_setting('app.scope', true) = 'company') and text like (select concat(split_part(current_setting('app.search', true), ',', 1), '%')) and text like (select concat(split_part(current_setting('app.search', true), ',', 2), '%')) and text like (select concat(split_part(current_setting('app.search', true), ',', 3), '%')) and text like (select concat(split_part(current_setting('app.search', true), ',', 4), '%'))));
 --> statement-breakpoint
 CREATE POLICY "may_insert" ON "order_texts" AS PERMISSIVE FOR INSERT TO public WITH CHECK (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid) and ((select current_setting('app.scope', true) = 'company')));
 --> statement-breakpoint
@@ -48,9 +48,9 @@ CREATE POLICY "may_update" ON "order_texts" AS PERMISSIVE FOR UPDATE TO public U
 -- While row security is forced, the tables' owner would find no rows to copy.
 ALTER TABLE customers NO FORCE ROW LEVEL SECURITY;
 ALTER TABLE orders NO FORCE ROW LEVEL SECURITY;
-INSERT INTO customer_texts SELECT company_id, seq, search_text FROM customers;
+INSERT INTO customer_texts SELECT company_id, seq, ' ' || search_text FROM customers;
 INSERT INTO order_texts
-SELECT company_id, number, orders.search_text || ' ' || customers.search_text
+SELECT company_id, number, ' ' || orders.search_text || ' ' || customers.search_text
 FROM orders JOIN customers USING (company_id) WHERE customers.id = customer_id;
 ALTER TABLE customers FORCE ROW LEVEL SECURITY;
 ALTER TABLE orders FORCE ROW LEVEL SECURITY;
@@ -61,7 +61,7 @@ CREATE FUNCTION keep_order_text() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   -- The lock keeps the customer from being renamed before the renaming can see this order.
   INSERT INTO order_texts
-  SELECT company_id, NEW.number, NEW.search_text || ' ' || search_text
+  SELECT company_id, NEW.number, ' ' || NEW.search_text || ' ' || search_text
   FROM customers WHERE company_id = NEW.company_id AND id = NEW.customer_id FOR SHARE
   ON CONFLICT ("position", company_id) DO UPDATE SET text = excluded.text;
   RETURN NULL;
@@ -71,11 +71,11 @@ FOR EACH ROW EXECUTE FUNCTION keep_order_text();
 --> statement-breakpoint
 CREATE FUNCTION keep_customer_text() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  INSERT INTO customer_texts VALUES (NEW.company_id, NEW.seq, NEW.search_text)
+  INSERT INTO customer_texts VALUES (NEW.company_id, NEW.seq, ' ' || NEW.search_text)
   ON CONFLICT ("position", company_id) DO UPDATE SET text = excluded.text;
   IF OLD.search_text <> NEW.search_text THEN
     INSERT INTO order_texts
-    SELECT company_id, number, search_text || ' ' || NEW.search_text
+    SELECT company_id, number, ' ' || search_text || ' ' || NEW.search_text
     FROM orders WHERE company_id = NEW.company_id AND customer_id = NEW.id
     ON CONFLICT ("position", company_id) DO UPDATE SET text = excluded.text;
   END IF;

@@ -29,8 +29,8 @@ test('orders and customers that were stored before the search index are in it', 
        courier_fee, search_text, created_at, updated_at)
      values ('${id}', 7, 'open', '${id}', 'Dock', 'flour', 0, 0, '7 dock flour', now(), now())`,
   );
-  expect(await read('select text from customer_texts')).toEqual([{ text: 'greta' }]);
+  expect(await read('select text from customer_texts')).toEqual([{ text: ' greta' }]);
   expect(await read('select position::int, text from order_texts')).toEqual([
-    { position: 7, text: '7 dock flour greta' },
+    { position: 7, text: ' 7 dock flour greta' },
   ]);
 });

@@ -34,7 +34,8 @@ test.each([
   ['grosse strasse', [1]],
   ['oneill', [2]],
   ['mill', [3, 2]],
-  ['3', [3, 2, 1]],
+  ['mill 9', [2]],
+  ['j m', [1]],
   ['#2', [2]],
   ['030 5555 7001', [1]],
   ['+49 30 55557008', [2]],
@@ -67,4 +68,13 @@ test("a worker cannot pick a known customer's orders out of the pool", async () 
   const { customerId, number } = await deliverNew(other, worker);
   await addOrder(other, { customerId });
   expect(numbersOf(await worker.get(`/orders?customerId=${customerId}`))).toEqual([number]);
+});
+
+test("a worker's pages weave their own orders into the pool, and leave a colleague's out", async () => {
+  const other = await createCompany(server);
+  const [worker, colleague] = [await addWorker(other), await addWorker(other)];
+  for (const holder of [worker, undefined, colleague, worker, worker, undefined]) {
+    await addOrder(other, { assigneeId: holder?.id });
+  }
+  expect((await everyPage(worker, '/orders?limit=2')).map(numbersOf)).toEqual([[6, 5], [4, 2], [1]]);
 });

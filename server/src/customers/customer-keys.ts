@@ -3,6 +3,7 @@ import { blankToNull } from '../database/statements';
 import { keyOfAddress } from '../maps/addresses/address-key';
 import { digest } from '../platform/digest';
 import { digitsOf, readPhone } from '../platform/phones';
+import { searchable } from '../search/search-words';
 
 export interface Contact {
   name?: string | null;
@@ -19,6 +20,6 @@ export function customerFields({ name, phone, address }: Contact) {
     address,
     phoneKey: blankToNull(national),
     nameKey: name ? digest(`${foldText(name) || name}|${keyOfAddress(address)}`) : null,
-    searchText: foldText(`${name ?? ''} ${digitsOf(phone ?? '')} ${address}`),
+    searchText: searchable(`${name ?? ''} ${digitsOf(phone ?? '')} ${address}`),
   };
 }

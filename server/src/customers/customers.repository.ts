@@ -6,7 +6,7 @@ import { mapPage, pageByNumber, pageByOffset, type PageQuery } from '../database
 import { countWhere, insertAll, isAnyOf, theRow, total } from '../database/statements';
 import { searchNewestFirst } from '../search/search.repository';
 import { customerTexts } from '../search/search.tables';
-import { holdsWords } from '../search/typed-words';
+import { holdsWords } from '../search/search-words';
 import { customers } from './customers.tables';
 
 export type NewCustomer = typeof customers.$inferInsert;

@@ -7,7 +7,7 @@ import {
   type Page,
   type Query,
 } from '@tallyrun/contract';
-import { and, desc, eq, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, not, or, sql, type SQL } from 'drizzle-orm';
 import { sqlList } from '../database/columns';
 import type { Db } from '../database/connection';
 import { mapPage, pageByNumber, pageByOffset } from '../database/paging';
@@ -37,12 +37,11 @@ function inView(view: OrderFilter['status']): SQL | undefined {
 }
 
 /** Row security alone would sift the company's whole history for the little that a worker sees. */
-function withinReach({ workerId, assigneeId, status }: OrderFilter): SQL | undefined {
-  if (!workerId || assigneeId || status === 'open') return undefined;
+function partsInReach({ workerId, assigneeId, status }: OrderFilter): (SQL | undefined)[] {
+  if (!workerId || assigneeId || status === 'open') return [undefined];
   const theirs = eq(orders.assigneeId, workerId);
-  if (status) return theirs;
-  return sql`${orders.number} = any(array(
-    select number from orders where ${theirs} union all select number from orders where status = 'open'))`;
+  const isOpen = sql`orders.status = 'open'`;
+  return status ? [theirs] : [and(theirs, not(isOpen)), isOpen];
 }
 
 /** By the steps that the command centre and reports count. */
@@ -82,24 +81,27 @@ export async function listOrderJson(db: Db, filter: OrderFilter) {
     eqIfGiven(orders.customerId, filter.customerId),
     filter.deliveredOn && deliveredDuring(filter.deliveredOn),
     eqIfGiven(orders.number, number),
-    withinReach(filter),
   );
   if (sort === 'newest') {
     const { where, order, take, page } = pageByNumber(filter, orders.number);
-    const among = and(wanted, where);
-    const read = (stretch?: SQL) =>
-      selectOrderJson(db)
-        .where(and(among, stretch, sought))
-        .orderBy(...order)
-        .limit(take);
-    const list = { texts: orderTexts, position: orders.number, among, take, read };
-    // The index holds every customer's words, so it is for the owner alone.
-    const found = words && !filter.workerId ? searchNewestFirst(db, words, list) : read();
-    return page(await found, (last) => last.number);
+    const newestOf = (part: SQL | undefined) => {
+      const among = and(wanted, part, where);
+      const read = (stretch?: SQL) =>
+        selectOrderJson(db)
+          .where(and(among, stretch, sought))
+          .orderBy(...order)
+          .limit(take);
+      const list = { texts: orderTexts, position: orders.number, among, take, read };
+      // The index holds every customer's words, so it is for the owner alone.
+      return words && !filter.workerId ? searchNewestFirst(db, words, list) : read();
+    };
+    const found = (await Promise.all(partsInReach(filter).map(newestOf))).flat();
+    found.sort((a, b) => b.number - a.number);
+    return page(found, (last) => last.number);
   }
   const { offset, take, page } = pageByOffset(filter);
   const found = selectOrderJson(db)
-    .where(and(wanted, sought))
+    .where(and(wanted, sought, or(...partsInReach(filter))))
     .orderBy(...ranking(sort, filter), orders.number)
     .offset(offset)
     .limit(take);

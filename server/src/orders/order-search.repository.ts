@@ -1,6 +1,6 @@
 import { and, sql, type SQL } from 'drizzle-orm';
 import { eqIfGiven } from '../database/statements';
-import { holdsWords } from '../search/typed-words';
+import { holdsWords } from '../search/search-words';
 import { orders } from './orders.tables';
 
 /** A search is for an order's number after a #, or else for words. */

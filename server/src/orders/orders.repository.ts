@@ -1,10 +1,11 @@
-import { foldText, type Order } from '@tallyrun/contract';
+import type { Order } from '@tallyrun/contract';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { prepared, type Db } from '../database/connection';
 import { asRecord } from '../database/records';
 import { insertAll, isAnyOf, theRow } from '../database/statements';
 import type { Json } from '../http/written-json';
+import { searchable } from '../search/search-words';
 import { IS_OPEN_SHIFT } from '../shifts/shifts.tables';
 import { IN_THE_POOL, IS_ACTIVE, orders } from './orders.tables';
 
@@ -54,7 +55,7 @@ export const searchTextOf = ({
   address,
   items,
 }: Pick<NewOrderRow, 'number' | 'reference' | 'address' | 'items'>) =>
-  foldText(`${number} ${reference ?? ''} ${address} ${items}`);
+  searchable(`${number} ${reference ?? ''} ${address} ${items}`);
 
 const thatOrder = eq(orders.id, placeholder('id'));
 

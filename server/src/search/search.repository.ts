@@ -3,7 +3,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Db } from '../database/connection';
 import { isAnyOf, theRow } from '../database/statements';
 import type { SearchTexts } from './search.tables';
-import { holdsWords, readingsOf } from './typed-words';
+import { holdsWords, readingsOf } from './search-words';
 
 /** Common words fill a page among this many rows, sooner than an index could list all their hits. */
 export const RECENT_ROWS = 3000;
@@ -21,8 +21,8 @@ interface SearchedList<Row> {
 
 async function positionsOf(db: Db, texts: SearchTexts, typed: string): Promise<number[]> {
   const found = new Set<number>();
-  for (const words of readingsOf(typed)) {
-    const longestFirst = words.sort((a, b) => b.length - a.length).join(' ');
+  for (const patterns of readingsOf(typed)) {
+    const longestFirst = patterns.sort((a, b) => b.length - a.length).join();
     await db.execute(sql`select set_config('app.search', ${longestFirst}, true)`);
     const hits = await db
       .select({ positions: sql<number[]>`coalesce(json_agg(${texts.position}), '[]')` })

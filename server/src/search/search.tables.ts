@@ -6,11 +6,11 @@ import { companyPolicies, OWNER } from '../database/policies';
 import { orders } from '../orders/orders.tables';
 
 // Under row security, PostgreSQL lets a policy's LIKE use an index, but not a query's. So a search
-// puts its words into `app.search`, and the policy shows only the texts that hold the first four.
+// lists its patterns in `app.search`, and the policy shows only the texts that match the first four.
 const HOLDS_SOUGHT_WORDS = sql.raw(
   [1, 2, 3, 4]
-    .map((place) => `split_part(current_setting('app.search', true), ' ', ${place})`)
-    .map((word) => `text like (select concat('%', ${word}, '%'))`)
+    .map((place) => `split_part(current_setting('app.search', true), ',', ${place})`)
+    .map((pattern) => `text like (select concat(${pattern}, '%'))`)
     .join(' and '),
 );
 
