@@ -28,7 +28,7 @@ export interface Call {
   body?: AnyObjectSchema;
   /** Takes the multipart field `file` in place of a JSON body. */
   upload?: true;
-  /** A write that the next one replaces, so it never waits for the worker's other writes. */
+  /** A write that the next one replaces, so it waits for neither the disk nor other writes. */
   fleeting?: true;
   /** What a read depends on: a change to one of these makes its answer stale. */
   topics?: readonly Topic[];

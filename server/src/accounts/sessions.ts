@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
-import type { Transaction } from '../database/transaction';
+import type { Intent, Transaction } from '../database/transaction';
 import { Refusal } from '../http/refusal';
 import { Caller, type Account } from '../platform/actor';
 import { digest } from '../platform/digest';
@@ -17,8 +17,6 @@ import {
 } from './accounts.repository';
 
 const SESSION_LIFE = 180 * DAY;
-
-export type Intent = 'read' | 'write' | 'fleeting';
 
 @Injectable()
 export class Sessions {
@@ -64,7 +62,7 @@ export class Sessions {
       const caller = company && member && new Caller(tx, company, now, member);
       return work({ tx, now, userId, tokenHash, caller });
     };
-    return intent === 'read' ? this.database.read(signedIn) : this.database.write(signedIn);
+    return this.database.transaction(intent, signedIn);
   }
 
   async end({ tx, tokenHash, caller }: Account): Promise<void> {

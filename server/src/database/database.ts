@@ -6,7 +6,7 @@ import { Connection } from './connection';
 import { DatabaseAway, SQL_STATE, sqlStateOf } from './faults';
 import { migrateDatabase } from './migrate';
 import { sessionOptions } from './session-options';
-import { Detour, Transaction, type Change } from './transaction';
+import { Detour, Transaction, type Change, type Intent } from './transaction';
 
 const POOL_SIZE = 10;
 const DEADLOCK_RETRIES = 3;
@@ -14,6 +14,7 @@ const DEADLOCK_RETRIES = 3;
 type Work<Result> = (tx: Transaction) => Promise<Result>;
 
 const ignore = () => undefined;
+const isDeadlock = (error: unknown) => sqlStateOf(error) === SQL_STATE.deadlock;
 
 /** The only way into PostgreSQL. Its tuning stays here, and repositories are plain Drizzle. */
 export class Database {
@@ -59,15 +60,22 @@ export class Database {
   }
 
   read<Result>(work: Work<Result>): Promise<Result> {
-    return this.transaction(work, true);
+    return this.transaction('read', work);
   }
 
-  async write<Result>(work: Work<Result>, retries = DEADLOCK_RETRIES): Promise<Result> {
-    try {
-      return await this.transaction(work, false);
-    } catch (error) {
-      if (retries === 0 || sqlStateOf(error) !== SQL_STATE.deadlock) throw error;
-      return this.write(work, retries - 1);
+  write<Result>(work: Work<Result>): Promise<Result> {
+    return this.transaction('write', work);
+  }
+
+  async transaction<Result>(intent: Intent, work: Work<Result>): Promise<Result> {
+    const fetched = new Map<string, unknown>();
+    for (let deadlocks = 0; ;) {
+      try {
+        return await this.attempt(work, intent, fetched);
+      } catch (error) {
+        if (error instanceof Detour) await error.errand();
+        else if (!isDeadlock(error) || ++deadlocks > DEADLOCK_RETRIES) throw error;
+      }
     }
   }
 
@@ -75,27 +83,15 @@ export class Database {
     await Promise.all(this.pools.map((pool) => pool.end()));
   }
 
-  private async transaction<Result>(work: Work<Result>, readOnly: boolean): Promise<Result> {
-    const fetched = new Map<string, unknown>();
-    for (;;) {
-      try {
-        return await this.attempt(work, readOnly, fetched);
-      } catch (error) {
-        if (!(error instanceof Detour)) throw error;
-        await error.errand();
-      }
-    }
-  }
-
   private async attempt<Result>(
     work: Work<Result>,
-    readOnly: boolean,
+    intent: Intent,
     fetched: Map<string, unknown>,
   ): Promise<Result> {
     const client = await this.pool.connect().catch((error: unknown) => {
       throw new DatabaseAway(error);
     });
-    const tx = new Transaction(Connection.of(client), readOnly, fetched);
+    const tx = new Transaction(Connection.of(client), intent, fetched);
     let lost = false;
     try {
       const result = await work(tx);

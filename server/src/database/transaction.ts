@@ -5,6 +5,16 @@ import { SQL_STATE, sqlStateOf } from './faults';
 /** How much row security lets a transaction see: see `policies.ts`. */
 export type Scope = 'own' | 'company' | 'directory';
 
+const BEGINNINGS = {
+  // One snapshot for a whole read keeps a balance in step with its rows.
+  read: 'begin isolation level repeatable read read only',
+  write: 'begin',
+  // What the next such write replaces within seconds is not worth a wait for the disk.
+  fleeting: 'begin; set local synchronous_commit = off',
+};
+
+export type Intent = keyof typeof BEGINNINGS;
+
 export interface Change {
   companyId: string;
   topic: Topic;
@@ -37,14 +47,11 @@ export class Transaction {
 
   constructor(
     private readonly connection: Connection,
-    private readonly readOnly: boolean,
+    private readonly intent: Intent,
     private readonly fetched: Map<string, unknown>,
   ) {
     this.db = connection.db;
-    // One snapshot for a whole read keeps a balance in step with its rows.
-    this.unawaited(
-      connection.command(readOnly ? 'begin isolation level repeatable read read only' : 'begin'),
-    );
+    this.unawaited(connection.command(BEGINNINGS[intent]));
   }
 
   enterCompany(companyId: string): void {
@@ -88,7 +95,7 @@ export class Transaction {
     if (this.failure) throw this.failure;
     const committing = (this.committing ??= this.connection.command('commit'));
     // A read has its answer already, and nothing to lose.
-    if (this.readOnly) {
+    if (this.intent === 'read') {
       this.unawaited(committing);
     } else if ((await committing).command !== 'COMMIT') {
       throw new Error('The transaction was rolled back.');
