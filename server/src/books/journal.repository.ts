@@ -3,7 +3,7 @@ import { and, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
 import type { SelectedFields } from 'drizzle-orm/pg-core';
 import { prepared, type Db } from '../database/connection';
 import { mapPage, pageByTime, type PageQuery } from '../database/paging';
-import { asRecord, recordsOf } from '../database/records';
+import { asRecord, extended, recordsOf } from '../database/records';
 import { eqIfGiven, insertAll, isAnyOf, theRow, total } from '../database/statements';
 import type { Period } from '../platform/company-day';
 import { HOLDERS, journal, type BookAccount } from './books.tables';
@@ -88,12 +88,8 @@ async function rowsChanging(
     .limit(take);
   return mapPage(
     page(rows, (last) => [last.row.occurredAt, last.seq]),
-    ({ row, change, companyId }) => ({
-      ...row,
-      companyId,
-      createdAt: row.occurredAt,
-      amount: change,
-    }),
+    ({ row, change, companyId }) =>
+      extended(row, { companyId, createdAt: row.occurredAt, amount: change }),
   );
 }
 

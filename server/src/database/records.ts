@@ -26,3 +26,7 @@ export function asRecord<Fields extends Record<string, PgColumn | SQL>>(fields: 
 /** The records of a query that selects only `record`. */
 export const recordsOf = async <Item>(query: Promise<{ record: Item }[]>): Promise<Item[]> =>
   (await query).map(({ record }) => record);
+
+/** The same as `{ ...record, ...more }`, at which Node is several times slower for parsed JSON. */
+export const extended = <Record extends object, More extends object>(record: Record, more: More) =>
+  Object.assign({}, record, more);

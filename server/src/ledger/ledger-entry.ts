@@ -1,4 +1,5 @@
 import type { EntryType, LedgerEntry } from '@tallyrun/contract';
+import { extended } from '../database/records';
 import type { Caller } from '../platform/actor';
 import type { StoredEntry } from './ledger.repository';
 
@@ -16,13 +17,12 @@ function lockOf(
 
 export function toLedgerEntry(caller: Caller, stored: StoredEntry): LedgerEntry {
   const { row } = stored;
-  return {
-    ...row,
+  return extended(row, {
     id: row.cause === 'edit' ? row.eventId : row.id,
     companyId: caller.company.id,
     type: row.kind as EntryType,
     category: row.category ?? '',
     lock: lockOf(caller, stored),
     createdAt: row.occurredAt,
-  };
+  });
 }

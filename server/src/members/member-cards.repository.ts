@@ -10,7 +10,7 @@ import { and, eq, ne, or, sql, type SQL } from 'drizzle-orm';
 import { contactsOf } from '../accounts/identity';
 import { balanceOf } from '../books/balances.repository';
 import type { Db } from '../database/connection';
-import { asRecord } from '../database/records';
+import { asRecord, extended } from '../database/records';
 import { eqIfGiven } from '../database/statements';
 import { documentsOf } from '../documents/documents.repository';
 import { HAS_GOODS_IN_HAND, IS_ACTIVE, orders, timeline } from '../orders/orders.tables';
@@ -18,7 +18,7 @@ import { before, DAY } from '../platform/durations';
 import { IS_OPEN_SHIFT, shifts } from '../shifts/shifts.tables';
 import { membershipColumns } from './members.repository';
 import { members, presences } from './members.tables';
-import { presenceOf } from './presence.repository';
+import { presenceOf, presenceRecord } from './presence.repository';
 
 export interface CardFilter {
   id?: string;
@@ -36,12 +36,13 @@ const tallySince = (since: string) => sql<ReliabilityParts>`(
     'atFault', count(*) filter (where tally = 'at_fault'),
     'dropped', count(*) filter (where tally = 'dropped'))
   from ${timeline}
-  where worker_id = ${members.id} and tally is not null and occurred_at >= ${since})`;
+  where worker_id = members.id and tally is not null and occurred_at >= ${since})`;
 
 const card = asRecord({
   ...membershipColumns,
-  identity: sql<string | null>`(
-        select identity from users where id = ${members.userId} and active_member_id = ${members.id})`,
+  shift: sql<Member['shift']>`(
+    select ${asRecord({ id: shifts.id, transport: shifts.transport, startedAt: shifts.startedAt })}
+    from ${shifts} where member_id = ${members.id} and ${IS_OPEN_SHIFT})`,
   documents: documentsOf(members.id),
   cashInHand: balanceOf('cash', members.id),
   earningsOwed: balanceOf('owed', members.id),
@@ -61,13 +62,13 @@ export async function listMemberCards(db: Db, now: string, filter: CardFilter): 
   const rows = await db
     .select({
       card,
-      presence: presences,
-      shift: { id: shifts.id, transport: shifts.transport, startedAt: shifts.startedAt },
+      identity: sql<string | null>`(
+        select identity from users where id = members.user_id and active_member_id = members.id)`,
+      presence: sql<typeof presences.$inferSelect | null>`(
+        select ${presenceRecord} from ${presences} where member_id = members.id)`,
       reliabilityParts: tallySince(before(now, RELIABILITY_DAYS * DAY)),
     })
     .from(members)
-    .leftJoin(presences, eq(presences.memberId, members.id))
-    .leftJoin(shifts, and(eq(shifts.memberId, members.id), IS_OPEN_SHIFT))
     .where(
       and(
         filter.id ? eq(members.id, filter.id) : ON_THE_BOOKS,
@@ -78,12 +79,13 @@ export async function listMemberCards(db: Db, now: string, filter: CardFilter): 
     .offset(filter.offset ?? 0)
     .limit(filter.take ?? Number.MAX_SAFE_INTEGER);
 
-  return rows.map(({ card: { identity, ...held }, presence, ...member }) => ({
-    ...held,
-    ...member,
-    ...presenceOf(presence),
-    email: identity && contactsOf(identity).email,
-    online: isOnline(member.shift !== null, presence?.pingedAt ?? null, now),
-    reliability: reliabilityOf(member.reliabilityParts),
-  }));
+  return rows.map(({ card, identity, presence, reliabilityParts }) =>
+    extended(card, {
+      email: identity && contactsOf(identity).email,
+      online: isOnline(card.shift !== null, presence?.pingedAt ?? null, now),
+      reliability: reliabilityOf(reliabilityParts),
+      reliabilityParts,
+      ...presenceOf(presence),
+    }),
+  );
 }

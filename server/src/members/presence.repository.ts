@@ -64,7 +64,7 @@ export function presenceOf(row: typeof presences.$inferSelect | null): Omit<Pres
   };
 }
 
-const presenceRecord = asRecord(getTableColumns(presences));
+export const presenceRecord = asRecord(getTableColumns(presences));
 
 export async function listPresences(db: Db): Promise<Presence[]> {
   const rows = await db
