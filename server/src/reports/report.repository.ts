@@ -1,5 +1,5 @@
 import { ENTRY_TYPES, type ReasonCode } from '@tallyrun/contract';
-import { and, count, desc, eq, gte, lt, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, gte, lt, sql, type Column } from 'drizzle-orm';
 import { journal } from '../books/books.tables';
 import { during, SUMS } from '../books/journal.repository';
 import type { Db } from '../database/connection';
@@ -13,35 +13,38 @@ import { vehicles } from '../vehicles/vehicles.tables';
 const within = (time: Column, { startsAt, endsAt }: Period) =>
   and(gte(time, startsAt), lt(time, endsAt));
 
-async function grouped<Key>(db: Db, period: Period, ofRow: SQL<Key>, ofStep: SQL<Key>) {
-  const [money, stops] = await Promise.all([
-    db
-      .select({ key: ofRow, ...SUMS, differences: total(journal.differences) })
-      .from(journal)
-      .where(during(period))
-      .groupBy(sql`1`),
-    db
-      .select({ key: ofStep, delivered: count() })
-      .from(timeline)
-      .where(and(sql`tally = 'delivered'`, within(timeline.occurredAt, period)))
-      .groupBy(sql`1`),
-  ]);
-  return {
-    money: new Map(money.map(({ key, ...sums }) => [key, sums])),
-    delivered: new Map(stops.map(({ key, delivered }) => [key, delivered])),
-  };
+/** Days are given by their starts, so PostgreSQL needs no timezone rules. */
+const indexOfDay = (dayStarts: string[]) =>
+  sql<number | null>`width_bucket(occurred_at, ${sql.param(dayStarts)}::timestamptz[]) - 1`;
+
+/** A row for each day, each member and each vehicle, from one reading of the journal. */
+export function sumMoneyThreeWays(db: Db, period: Period, dayStarts: string[]) {
+  const byShift = sql`(
+    select ${indexOfDay(dayStarts)} as day, member_id,
+      coalesce(vehicle_id, (select vehicle_id from shifts where id = shift_id)) as vehicle_id,
+      sum(income) as income, sum(expenses) as expenses, sum(earnings) as earnings, sum(differences) as differences
+    from journal where ${during(period)} group by 1, 2, journal.vehicle_id, shift_id) as journal`;
+  return db
+    .select({
+      day: sql<number | null>`day`,
+      memberId: sql<string | null>`member_id`,
+      vehicleId: sql<string | null>`vehicle_id`,
+      sums: SUMS,
+      differences: total(journal.differences),
+    })
+    .from(byShift)
+    .groupBy(sql`grouping sets (1, 2, 3)`)
+    .execute();
 }
 
-export type Groups<Key> = Awaited<ReturnType<typeof grouped<Key>>>;
-
-/** Keyed by each day's index. Days are given by their starts, so PostgreSQL needs no timezone rules. */
-export function groupByDay(db: Db, period: Period, dayStarts: string[]): Promise<Groups<number>> {
-  const day = sql<number>`width_bucket(occurred_at, ${sql.param(dayStarts)}::timestamptz[]) - 1`;
-  return grouped(db, period, day, day);
-}
-
-export const groupByMember = (db: Db, period: Period) =>
-  grouped(db, period, sql<string>`member_id`, sql<string>`worker_id`);
+/** A row for each day and each member. */
+export const countDeliveredTwoWays = (db: Db, period: Period, dayStarts: string[]) =>
+  db
+    .select({ day: indexOfDay(dayStarts), memberId: timeline.workerId, delivered: count() })
+    .from(timeline)
+    .where(and(sql`tally = 'delivered'`, within(timeline.occurredAt, period)))
+    .groupBy(sql`grouping sets (1, 2)`)
+    .execute();
 
 export const memberNames = (db: Db) =>
   db.select({ memberId: members.id, name: members.name }).from(members).execute();
@@ -52,28 +55,18 @@ export async function firstActivity(db: Db): Promise<string | undefined> {
   return rows[0]?.first ? new Date(rows[0].first).toISOString() : undefined;
 }
 
-export function sumByVehicle(db: Db, period: Period) {
+export const vehiclePlates = (db: Db) =>
+  db.select({ vehicleId: vehicles.id, plate: vehicles.plate }).from(vehicles).execute();
+
+export function sumKilometres(db: Db, period: Period) {
   const reading = (corrected: string, original: Column) =>
     sql`coalesce((correction ->> ${corrected})::numeric, ${original})`;
-  const facts = sql`(
-    select coalesce(journal.vehicle_id, (select vehicle_id from shifts where id = shift_id)) as vehicle_id,
-      sum(income) as income, sum(expenses) as expenses, sum(earnings) as earnings, 0 as km
-    from journal where ${during(period)} group by journal.vehicle_id, shift_id
-    union all
-    select vehicle_id, 0, 0, 0, ${reading('odoEnd', shifts.odoEnd)} - ${reading('odoStart', shifts.odoStart)}
-    from shifts where vehicle_id is not null and ${within(shifts.endedAt, period)}) as facts`;
+  const driven = sql`${reading('odoEnd', shifts.odoEnd)} - ${reading('odoStart', shifts.odoStart)}`;
   return db
-    .select({
-      vehicleId: vehicles.id,
-      plate: vehicles.plate,
-      km: total(sql`km`),
-      income: total(sql`income`),
-      expenses: total(sql`expenses`),
-      earnings: total(sql`earnings`),
-    })
-    .from(vehicles)
-    .innerJoin(facts, eq(vehicles.id, sql`facts.vehicle_id`))
-    .groupBy(vehicles.id, vehicles.plate)
+    .select({ vehicleId: shifts.vehicleId, km: total(driven) })
+    .from(shifts)
+    .where(and(sql`vehicle_id is not null`, within(shifts.endedAt, period)))
+    .groupBy(shifts.vehicleId)
     .execute();
 }
 

@@ -12,24 +12,22 @@ import type { Caller } from '../platform/actor';
 import { daysOf, periodOf, type Dates, type Period } from '../platform/company-day';
 import { after, DAY, laterOf } from '../platform/durations';
 import {
+  countDeliveredTwoWays,
   countRefusals,
   firstActivity,
-  groupByDay,
-  groupByMember,
   memberNames,
   sumByCategory,
-  sumByVehicle,
-  type Groups,
+  sumKilometres,
+  sumMoneyThreeWays,
+  vehiclePlates,
 } from './report.repository';
 
 const YEAR = 367 * DAY;
 const LONGEST_HISTORY = 30 * YEAR;
-const NO_MONEY = { income: 0, expenses: 0, earnings: 0, differences: 0 };
+const NO_MONEY = { income: 0, expenses: 0, earnings: 0 };
 
-const totalsOf = <Key>({ money, delivered }: Groups<Key>, key: Key): PeriodTotals => ({
-  ...withProfit(money.get(key) ?? NO_MONEY),
-  delivered: delivered.get(key) ?? 0,
-});
+const keyed = <Row>(rows: Row[], key: keyof Row) =>
+  new Map<unknown, Row>(rows.map((row) => [row[key], row]));
 
 const byProfit = (a: Totals, b: Totals) => b.profit - a.profit;
 
@@ -39,29 +37,46 @@ export class ReportsService {
     const { db, company } = caller;
     const period = periodOf(dates, company.timezone);
     const days = daysOf(await worthListing(caller, period), company.timezone);
-    const [totals, byDay, byMember, members, vehicles, lines, refusals] = await Promise.all([
+    const dayStarts = days.map((day) => day.startsAt);
+    const [totals, money, stops, driven, members, vehicles, lines, refusals] = await Promise.all([
       periodTotals(db, period),
-      groupByDay(
-        db,
-        period,
-        days.map((day) => day.startsAt),
-      ),
-      groupByMember(db, period),
+      sumMoneyThreeWays(db, period, dayStarts),
+      countDeliveredTwoWays(db, period, dayStarts),
+      sumKilometres(db, period),
       memberNames(db),
-      sumByVehicle(db, period),
+      vehiclePlates(db),
       sumByCategory(db, period),
       countRefusals(db, period),
     ]);
+
+    const totalsBy = (way: 'day' | 'memberId') => {
+      const [moneyBy, stopsBy] = [keyed(money, way), keyed(stops, way)];
+      return (key: number | string): PeriodTotals => ({
+        ...withProfit(moneyBy.get(key)?.sums ?? NO_MONEY),
+        differences: moneyBy.get(key)?.differences ?? 0,
+        delivered: stopsBy.get(key)?.delivered ?? 0,
+      });
+    };
+    const [ofDay, ofMember] = [totalsBy('day'), totalsBy('memberId')];
+    const [moneyOf, drivenBy] = [keyed(money, 'vehicleId'), keyed(driven, 'vehicleId')];
+
     return {
       totals,
-      days: days.map(({ date }, index) => ({ date, ...totalsOf(byDay, index) })),
+      days: days.map(({ date }, index) => ({ date, ...ofDay(index) })),
       workers: members
         .flatMap((member) => {
-          const theirs = totalsOf(byMember, member.memberId);
+          const theirs = ofMember(member.memberId);
           return Object.values(theirs).some(Boolean) ? { ...member, ...theirs } : [];
         })
         .sort(byProfit),
-      vehicles: vehicles.map(withProfit).sort(byProfit),
+      vehicles: vehicles
+        .filter(({ vehicleId }) => moneyOf.has(vehicleId) || drivenBy.has(vehicleId))
+        .map((vehicle) => ({
+          ...vehicle,
+          km: drivenBy.get(vehicle.vehicleId)?.km ?? 0,
+          ...withProfit(moneyOf.get(vehicle.vehicleId)?.sums ?? NO_MONEY),
+        }))
+        .sort(byProfit),
       categories: categoryTotals(lines),
       refusals,
     };
