@@ -5,12 +5,17 @@ import { newId } from '@/utils/new-id';
 const folder = () => new Directory(Paths.document, 'outbox');
 const fileNamed = (name: string) => new File(folder(), name);
 
+function erase(file: File): void {
+  if (file.exists) file.delete();
+}
+
 /** Photos and documents that wait on the phone until they are sent. */
 export const keptFiles = {
   async keep(uri: string): Promise<string> {
     const name = newId();
     folder().create({ idempotent: true });
     fileNamed(name).write(await new File(uri).bytes());
+    keptFiles.releaseUri(uri);
     return name;
   },
 
@@ -21,8 +26,10 @@ export const keptFiles = {
 
   uriOf: (name: string): Promise<string | null> => Promise.resolve(fileNamed(name).uri),
 
-  /** Only a browser's addresses hold memory. */
-  releaseUri: (): void => undefined,
+  /** The camera and the pickers leave their files in the cache, where they would outlast signing out. */
+  releaseUri(uri: string | null): void {
+    if (uri?.startsWith(Paths.cache.uri)) erase(new File(uri));
+  },
 
   open(name: string): Promise<Blob | null> {
     const { exists, uri } = fileNamed(name);
@@ -32,7 +39,7 @@ export const keptFiles = {
   },
 
   remove(name: string): Promise<void> {
-    if (fileNamed(name).exists) fileNamed(name).delete();
+    erase(fileNamed(name));
     return Promise.resolve();
   },
 };

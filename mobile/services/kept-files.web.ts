@@ -3,9 +3,6 @@ import { newId } from '@/utils/new-id';
 
 const store = createStore('tallyrun', 'outbox-files');
 
-/** An address holds its file in memory, so each file gets one, until it is removed. */
-const addresses = new Map<string, string>();
-
 const open = async (name: string) => (await get<Blob>(name, store)) ?? null;
 
 /** Photos and documents that wait in the browser until they are sent. */
@@ -14,6 +11,7 @@ export const keptFiles = {
   async keep(uri: string): Promise<string> {
     const name = newId();
     await set(name, await (await fetch(uri)).blob(), store);
+    keptFiles.releaseUri(uri);
     return name;
   },
 
@@ -21,8 +19,7 @@ export const keptFiles = {
 
   async uriOf(name: string): Promise<string | null> {
     const file = await open(name);
-    if (file && !addresses.has(name)) addresses.set(name, URL.createObjectURL(file));
-    return addresses.get(name) ?? null;
+    return file && URL.createObjectURL(file);
   },
 
   /** The page holds a file's bytes for as long as an address of it lives. */
@@ -32,9 +29,5 @@ export const keptFiles = {
 
   open,
 
-  remove(name: string): Promise<void> {
-    URL.revokeObjectURL(addresses.get(name) ?? '');
-    addresses.delete(name);
-    return del(name, store);
-  },
+  remove: (name: string) => del(name, store),
 };

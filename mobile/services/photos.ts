@@ -13,6 +13,7 @@ export async function keepPhoto(uri: string): Promise<string> {
   const saved = await (
     await picture.renderAsync()
   ).saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
+  keptFiles.releaseUri(uri);
   return keptFiles.keep(saved.uri);
 }
 

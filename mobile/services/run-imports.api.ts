@@ -2,6 +2,7 @@ import { LIMITS, type Body, type Language } from '@tallyrun/contract';
 import { getDocumentAsync } from 'expo-document-picker';
 import { send } from './api';
 import { ApiError, failureCodeOf } from './api-error';
+import { keptFiles } from './kept-files';
 import { shareDownload } from './media.api';
 import { refreshTopics } from './query-client';
 import { PATIENT } from './runs.api';
@@ -18,7 +19,9 @@ export const runImportsApi = {
     if (size > LIMITS.uploadBytes) throw new ApiError('too_large');
     // React Native's FormData takes a file as this description, where browsers take a Blob.
     const file = picked.file ?? ({ uri, name, type } as unknown as Blob);
-    const { text } = await send('readRunFile', {}, { file });
+    const { text } = await send('readRunFile', {}, { file }).finally(() =>
+      keptFiles.releaseUri(uri),
+    );
     if (text.trim() === '') throw new ApiError('empty_list');
     return { fileName: name, text };
   },

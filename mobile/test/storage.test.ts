@@ -104,14 +104,14 @@ test('field case 9: signing out leaves only unsent work on the phone, for its au
   expect(app.items()).toMatchObject([{ subject: '2' }]);
 });
 
-test('a photo goes once no draft and no account’s outbox names it', async () => {
+test('a photo goes, from the cache too, once no draft and no account’s outbox names it', async () => {
   const phone = newPhone();
   const app = await launch(phone);
   await queueReceipt(app, phone, 'queued');
   const photo = { localFile: await takePhoto(app, phone, 'in a form') };
   app.saveDraft('proof', { id: 'order', values: { photo } });
   await takePhoto(app, phone, 'taken out of its form');
-  const kept = () => [...phone.files].flatMap(([uri, what]) => (/outbox/.test(uri) ? what : []));
+  const kept = () => [...phone.files.values()];
 
   const { useSessionStore } = await launch(phone);
   expect(kept()).toEqual(['queued', 'in a form']);

@@ -48,5 +48,5 @@ export function fileSystemOn(disk) {
     create = () => undefined;
     delete = () => this.list().forEach((file) => file.delete());
   }
-  return { File, Directory, Paths: { document: disk.documents } };
+  return { File, Directory, Paths: { document: disk.documents, cache: { uri: 'file:///cache/' } } };
 }
