@@ -2,11 +2,18 @@ import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { t } from 'i18next';
 import { PALETTES } from '@/constants/theme';
+import { useClockStore } from '@/stores/clock.store';
 import type { LocationSource, TakeReading } from '../device';
 
 const TASK = 'shift-location';
 // The system starts with the last fix that it has, however old.
 const OLDEST_FIX_MS = 2 * 60_000;
+
+/** A satellite's fix bears the true time, and a mast's the phone's, however wrong that is. */
+const isRecent = ({ timestamp }: Location.LocationObject) =>
+  [0, useClockStore.getState().offset].some(
+    (offset) => Math.abs(Date.now() + offset - timestamp) < OLDEST_FIX_MS,
+  );
 
 /** Started from the foreground and with a notice, this needs only the "while in use" permission. */
 const startUpdates = () =>
@@ -34,7 +41,7 @@ export function locationSource(take: TakeReading): LocationSource {
     const fix = data?.locations?.at(-1);
     if (!fix) return;
     const { latitude: lat, longitude: lng } = fix.coords;
-    await take(Date.now() - fix.timestamp < OLDEST_FIX_MS ? { lat, lng } : 'on');
+    await take(isRecent(fix) ? { lat, lng } : 'on');
   });
 
   return {
