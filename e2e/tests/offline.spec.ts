@@ -39,7 +39,8 @@ test('acceptance check 11, offline entry: it is pending, outlasts a reload, and 
   const page = await intoTheBasement(open, worker);
   await openTab(page, 'Money');
   await addEntry(page, '3,50', 'Parking', () => takePhoto(page, 'Add receipt'));
-  await expect(button(page, /Parking.*Pending/)).toBeVisible();
+  const thumbnail = button(page, /Parking.*Pending/).locator('img');
+  await expect.poll(() => thumbnail.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
 
   await page.reload();
   await expect(text(page, 'Offline. 1 change is waiting.')).toBeVisible();
@@ -181,4 +182,28 @@ test('field case 5: two tabs and a lost answer make one delivery, which both sho
   }
   expect(await worker.get('/today')).toMatchObject({ income: 30, earnings: 5, delivered: 1 });
   expect((await owner.get(`/debts/${customerId}`)).balance).toBe(20);
+});
+
+test('an entry that is made offline under a clock set ahead is booked at its true time', async ({
+  server,
+  open,
+}) => {
+  const worker = await addWorker(await createCompany(server));
+  const page = await open(worker, '/my-money');
+  await loseSignalAfter(page, 'listLedger', 'getToday');
+  // Not Playwright's clock, which would stand in for the page's stopwatch too.
+  await page.evaluate(() => {
+    const trueNow = Date.now;
+    Date.now = () => trueNow() + 3_600_000;
+  });
+  await addEntry(page, '3', 'Parking');
+  await text(page, '1 change is waiting').waitFor();
+  const savedAt = Date.now();
+  // Long enough to tell the time of the work from that of its arrival.
+  await expect.poll(() => Date.now() - savedAt).toBeGreaterThan(10_000);
+
+  await page.context().setOffline(false);
+  await expect(text(page, /Pending|Offline/)).toHaveCount(0);
+  const [{ occurredAt }] = (await worker.get('/ledger')).items;
+  expect(Date.parse(occurredAt)).toBeLessThan(savedAt + 5000);
 });

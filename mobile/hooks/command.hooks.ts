@@ -1,21 +1,23 @@
-import { add, effectOf, isOnline, totalsAfter, type Member } from '@tallyrun/contract';
+import { isOnline, type Member } from '@tallyrun/contract';
 import { useEffect } from 'react';
 import { commandApi } from '@/services/command.api';
-import { previewedList, previewedRows, type Shown } from '@/services/outbox/preview';
-import { previewedMember } from '@/services/previews/members';
+import type { Shown } from '@/services/outbox/preview';
+import { previewedCentre } from '@/services/previews/overview';
+import { useFormat } from './account.hooks';
 import { useNow } from './clock.hooks';
 import { useRead } from './read.hooks';
 
 export function useCommandCentre() {
-  const { data: centre, writes, error, refetch } = useRead(commandApi.centre());
+  const { data: saved, writes, error, refetch } = useRead(commandApi.centre());
   const presences = useRead(commandApi.presences()).data?.items;
+  const format = useFormat();
   const now = useNow();
 
-  const dayIsOver = centre !== undefined && now >= centre.day.endsAt;
+  const dayIsOver = saved !== undefined && now >= saved.day.endsAt;
   useEffect(() => {
     if (dayIsOver) void refetch();
   }, [dayIsOver, now, refetch]);
-  if (!centre) return { data: undefined, error, refetch };
+  if (!saved) return { data: undefined, error, refetch };
 
   const presenceById = new Map(presences?.map((presence) => [presence.id, presence]));
   function located(worker: Shown<Member>): Shown<Member> {
@@ -25,18 +27,8 @@ export function useCommandCentre() {
     return { ...latest, online: isOnline(latest.shift !== null, latest.lastPingAt, now) };
   }
 
-  const queued = previewedRows(writes).filter((row) => row.occurredAt >= centre.day.startsAt);
-  const data = {
-    ...centre,
-    now,
-    totals: {
-      ...totalsAfter(centre.totals, queued),
-      differences: add(centre.totals.differences, effectOf(queued).differences),
-    },
-    workers: centre.workers.map((worker) => located(previewedMember(writes, worker))),
-    alerts: previewedList(writes, 'alert', centre.alerts),
-  };
-  return { data, error, refetch };
+  const centre = previewedCentre(writes, saved, format);
+  return { data: { ...centre, now, workers: centre.workers.map(located) }, error, refetch };
 }
 
 export type ShownCentre = NonNullable<ReturnType<typeof useCommandCentre>['data']>;

@@ -1,16 +1,16 @@
 import { membersApi } from '@/services/members.api';
-import { previewedMember } from '@/services/previews/members';
+import { previewedMembers } from '@/services/previews/members';
 import { useRead } from './read.hooks';
 
 export function useWorkers() {
   const { data, writes, ...read } = useRead(membersApi.workers());
   return {
     ...read,
-    data: data && { items: data.items.map((worker) => previewedMember(writes, worker)) },
+    data: data && { items: previewedMembers(writes, data.items) },
   };
 }
 
 export function useMember(id: string) {
   const { data, writes, ...read } = useRead(membersApi.one(id));
-  return { ...read, data: data && previewedMember(writes, data) };
+  return { ...read, data: data && previewedMembers(writes, [data])[0] };
 }

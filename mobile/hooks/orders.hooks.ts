@@ -3,6 +3,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { courierWorkApi } from '@/services/courier-work.api';
 import { dispatchApi } from '@/services/dispatch.api';
 import { ordersApi } from '@/services/orders.api';
+import { settledBy } from '@/services/previews/alerts';
 import {
   isInView,
   previewedCounts,
@@ -32,7 +33,11 @@ export function useOrderCounts() {
   return data && previewedCounts(writes, data);
 }
 
-export const useHeldDeliveries = () => useRead(ordersApi.held()).data?.items ?? [];
+export function useHeldDeliveries() {
+  const { data, writes } = useRead(ordersApi.held());
+  const settled = settledBy(writes);
+  return data?.items.filter(({ id }) => !settled('held_delivery', id)) ?? [];
+}
 
 /** As the server ranks them, loose goods on board come first. A held order is nobody's next stop. */
 function urgencyOf({ held, status, runId }: Order): number {

@@ -1,14 +1,10 @@
-import { previewed } from '@/services/outbox/preview';
-import { previewedRun } from '@/services/previews/runs';
+import { previewedRun, previewedRuns } from '@/services/previews/runs';
 import { runsApi } from '@/services/runs.api';
 import { usePages, useRead } from './read.hooks';
 
 export function useRuns() {
   const { data, writes, ...list } = usePages(runsApi.list());
-  return {
-    ...list,
-    data: data && { items: data.items.map((run) => previewed(writes, 'run', run)) },
-  };
+  return { ...list, data: data && { items: previewedRuns(writes, data.items) } };
 }
 
 export function useRun(id: string) {

@@ -1,12 +1,11 @@
-import { add, effectOf, totalsAfter, type Totals } from '@tallyrun/contract';
+import { add, effectOf, type Totals } from '@tallyrun/contract';
 import { useEffect } from 'react';
 import { previewedRows } from '@/services/outbox/preview';
+import { previewedDay } from '@/services/previews/overview';
 import { todayApi } from '@/services/today.api';
 import { useFormat } from './account.hooks';
 import { useCompanyDate } from './clock.hooks';
 import { useRead, type Loadable } from './read.hooks';
-
-const FRESH_DAY: Totals = { income: 0, expenses: 0, earnings: 0, profit: 0 };
 
 export interface WorkerDay extends Totals {
   date: string;
@@ -25,15 +24,12 @@ export function useToday(): Loadable<WorkerDay> {
   }, [outdated, refetch]);
   if (!saved) return { data: undefined, error, refetch };
 
-  const date = outdated ? clockDate : saved.day.date;
-  const queued = previewedRows(writes);
-  // Work that a wrong clock put in the future counts as now, here as on the server.
-  const queuedToday = queued.filter((row) => format.dateOf(row.occurredAt) >= date);
+  const { date, totals } = previewedDay(writes, { ...saved.day, totals: saved }, format);
   const data = {
-    ...totalsAfter<Totals>(outdated ? FRESH_DAY : saved, queuedToday),
+    ...totals,
     date,
     dailyGoal: saved.dailyGoal,
-    cashInHand: add(saved.cashInHand, effectOf(queued).cash),
+    cashInHand: add(saved.cashInHand, effectOf(previewedRows(writes)).cash),
   };
   return { data, error, refetch };
 }

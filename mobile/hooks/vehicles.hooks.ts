@@ -1,5 +1,4 @@
-import { previewedList } from '@/services/outbox/preview';
-import { previewedCosts } from '@/services/previews/vehicles';
+import { previewedCosts, previewedVehicles } from '@/services/previews/vehicles';
 import { vehiclesApi } from '@/services/vehicles.api';
 import { useFormat } from './account.hooks';
 import { useWrite } from './author.hooks';
@@ -8,7 +7,7 @@ import { useRead } from './read.hooks';
 
 export function useVehicles(archived = false) {
   const { data, writes, ...read } = useRead(vehiclesApi.list(archived));
-  const items = previewedList(writes, 'vehicle', data?.items ?? [])
+  const items = previewedVehicles(writes, data?.items ?? [])
     .filter((vehicle) => (archived ? vehicle.archived && vehicle.hasHistory : !vehicle.archived))
     .sort((a, b) => a.plate.localeCompare(b.plate));
   return { ...read, data: data && { items } };
@@ -17,7 +16,7 @@ export function useVehicles(archived = false) {
 export function useVehicle(id: string) {
   const enabled = !useIsQueued(id, 'saveVehicle');
   const { data, writes, ...read } = useRead({ ...vehiclesApi.one(id), enabled });
-  const vehicles = previewedList(writes, 'vehicle', data ? [data] : []);
+  const vehicles = previewedVehicles(writes, data ? [data] : []);
   return { ...read, data: vehicles.find((vehicle) => vehicle.id === id) };
 }
 

@@ -1,19 +1,23 @@
 import { useRef, useSyncExternalStore } from 'react';
-import type { OutboxItem } from '@/services/outbox/outbox-item';
+import { knownCompanyId } from '@/services/company';
+import { isForCompany, type OutboxItem } from '@/services/outbox/outbox-item';
 import { writesAfter } from '@/services/outbox/preview';
 import { useOutboxStore } from '@/stores/outbox.store';
 
 const rest = () => () => undefined;
 
-/** An item changes with every try, but what it shows changes only when it is sent or loses its file. */
+/** An item changes with every try, but what it shows changes far less often. */
 const showAlike = (a: OutboxItem, b: OutboxItem | undefined) =>
-  a.key === b?.key && a.sentAt === b.sentAt && a.file === b.file;
+  a.key === b?.key && a.sentAt === b.sentAt && a.file === b.file && a.preview === b.preview;
 
 /** The writes that a read does not hold yet. A covered screen hears of none until it shows again. */
 export function useWritesAfter(sentUpTo: number | undefined, showing: boolean) {
   const shown = useRef<readonly OutboxItem[]>([]);
   return useSyncExternalStore(showing ? useOutboxStore.subscribe : rest, () => {
-    const writes = writesAfter(useOutboxStore.getState().items, sentUpTo ?? 0);
+    const companyId = knownCompanyId();
+    const writes = writesAfter(useOutboxStore.getState().items, sentUpTo ?? 0).filter((write) =>
+      isForCompany(write, companyId),
+    );
     const same =
       writes.length === shown.current.length &&
       writes.every((write, index) => showAlike(write, shown.current[index]));

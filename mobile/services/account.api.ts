@@ -34,9 +34,11 @@ export const accountApi = {
     await useOutboxStore.getState().outbox?.forgetSentUpTo(Infinity);
   },
 
+  /** Nobody can send the unsent work of a deleted account, so that goes too. */
   async forgetAccount(): Promise<void> {
-    await accountApi.forgetCompany();
+    const { outbox, items } = useOutboxStore.getState();
     forgetSession();
+    for (const { key } of items) await outbox?.discard(key);
   },
 
   // Read again after a failure too: a try whose answer was lost may have worked.

@@ -4,6 +4,7 @@ import { dismissFeedback } from '@/stores/feedback.store';
 import { usePreferenceStore } from '@/stores/preferences.store';
 import { SESSION_KEY, useSessionStore, type Session } from '@/stores/session.store';
 import { takeTurns } from '@/utils/take-turns';
+import { followCompany } from './company';
 import { onStorageChange } from './other-tabs';
 import { runOutbox } from './outbox/run-outbox';
 import { keepReadsSaved } from './saved-reads';
@@ -14,7 +15,9 @@ async function openAccount(session: Session): Promise<() => Promise<void>> {
   claimDrafts(session.userId);
   const wipeReads = await keepReadsSaved(session.userId);
   const stopOutbox = await runOutbox(session);
+  const stopFollowing = followCompany();
   return async () => {
+    stopFollowing();
     dismissFeedback();
     await Promise.allSettled([stopOutbox(), wipeReads()]);
   };

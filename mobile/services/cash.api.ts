@@ -114,6 +114,7 @@ export const cashApi = {
         preview: {
           records: [{ kind: 'handoff', id, patch }],
           rows: rowsFor(handoffEvent(handoff), countLines(expected, counted, handoff.lateCash)),
+          settles: { kind: 'handoff_pending', subjectId: id },
         },
         origin,
       },
@@ -130,7 +131,10 @@ export const cashApi = {
           name: memberName,
         }),
         subject: id,
-        preview: { records: [{ kind: 'handoff', id, patch: { status: 'cancelled' } }] },
+        preview: {
+          records: [{ kind: 'handoff', id, patch: { status: 'cancelled' } }],
+          settles: { kind: 'handoff_pending', subjectId: id },
+        },
       },
     ),
 

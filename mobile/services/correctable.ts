@@ -17,7 +17,7 @@ export interface Correctable<Values> {
   problemWith?(values: Values): [field: string, message: string] | null;
   linesFor(values: Values): MoneyLine[];
   event: Parameters<typeof rowsFor>[0];
-  recordsFor?(correction: Correction<Values>): Preview['records'];
+  previewOf?(correction: Correction<Values>): Preview;
   enqueue(body: Values & { reason: string }, write: WriteDetails): Promise<void>;
 }
 
@@ -53,7 +53,7 @@ export function correct<Values>(
   return mistake.enqueue(right, {
     label,
     subject: mistake.event.orderId ?? mistake.event.eventId,
-    preview: { rows, records: mistake.recordsFor?.({ ...right, at }) },
+    preview: { ...mistake.previewOf?.({ ...right, at }), rows },
     origin,
   });
 }

@@ -29,9 +29,10 @@ export const correctionsApi = {
   event: (id: string) => read('getMoneyEvent', { params: { id } }),
 
   delivery(order: OrderDetail): Correctable<DeliveryValues> | null {
-    const { id, customerId, assigneeId } = order;
+    const { id, customerId, assigneeId, status, runId } = order;
     const { collectedAmount, amountToCollect, courierFee, method } = order.correction ?? order;
-    if (order.status !== 'delivered' || collectedAmount === null || !assigneeId) return null;
+    if (status !== 'delivered' || collectedAmount === null || !assigneeId) return null;
+    const was = { status, assigneeId, runId, collectedAmount, amountToCollect };
     // A delivery that was held has an event of its own, apart from the order's id.
     const booked = order.moneyRows.find((row) => row.eventKind === 'delivery');
     return {
@@ -48,7 +49,7 @@ export const correctionsApi = {
         orderNumber: order.number,
         customerName: order.customer?.name ?? null,
       },
-      recordsFor: (correction) => [{ kind: 'order', id, patch: { correction } }],
+      previewOf: (correction) => ({ batches: [{ ids: [id], was, patch: { correction } }] }),
       enqueue: (body, write) => enqueue('correctDelivery', { params: { id }, body }, write),
     };
   },
@@ -62,9 +63,9 @@ export const correctionsApi = {
       values: { counted, expected },
       linesFor: (count) => countLines(count.expected, count.counted, lateCash),
       event: handoffEvent(handoff),
-      recordsFor(count) {
+      previewOf(count) {
         const correction = { ...count, difference: subtract(count.counted, count.expected) };
-        return [{ kind: 'handoff', id, patch: { correction } }];
+        return { records: [{ kind: 'handoff', id, patch: { correction } }] };
       },
       enqueue: (body, write) => enqueue('correctHandoff', { params: { id }, body }, write),
     };
@@ -85,9 +86,10 @@ export const correctionsApi = {
       linesFor: (readings) =>
         mileageLines(mileageCost(kmDriven(readings), costPerKm ?? 0, currency)),
       event: { eventId: id, eventKind: 'mileage', memberId, memberName, shiftId: id, vehicleId },
-      recordsFor: (correction) => [
-        { kind: 'shift', id, record: unmarked(shift), patch: { correction } },
-      ],
+      previewOf: (correction) => ({
+        records: [{ kind: 'shift', id, record: unmarked(shift), patch: { correction } }],
+        settles: { kind: 'odometer_dispute', subjectId: id },
+      }),
       enqueue: (body, write) => enqueue('correctShift', { params: { id }, body }, write),
     };
   },

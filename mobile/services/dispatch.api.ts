@@ -169,14 +169,20 @@ export const dispatchApi = {
     return enqueue(
       'acceptHeldDelivery',
       { params: { id } },
-      { ...write, preview: { ...preview, rows } },
+      {
+        ...write,
+        preview: { ...preview, rows, settles: { kind: 'held_delivery', subjectId: id } },
+      },
     );
   },
 
-  dismissHeld: (order: OrderDetail, delivery: HeldDelivery) =>
-    enqueue(
+  dismissHeld(order: OrderDetail, delivery: HeldDelivery) {
+    const { id } = delivery;
+    const { preview, ...write } = aboutOne('dismiss', order, decided(order, delivery, 'dismissed'));
+    return enqueue(
       'dismissHeldDelivery',
-      { params: { id: delivery.id } },
-      aboutOne('dismiss', order, decided(order, delivery, 'dismissed')),
-    ),
+      { params: { id } },
+      { ...write, preview: { ...preview, settles: { kind: 'held_delivery', subjectId: id } } },
+    );
+  },
 };

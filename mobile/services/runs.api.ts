@@ -10,6 +10,7 @@ import { t } from 'i18next';
 import { send } from './api';
 import type { Assignee } from './dispatch.api';
 import { enqueue } from './outbox/enqueue';
+import type { OrderBatch } from './outbox/preview';
 import { refreshTopics } from './query-client';
 import { read, readPages } from './reads';
 
@@ -36,20 +37,27 @@ export const runsApi = {
   assign({ id, name, stops }: RunDetail, to: Assignee) {
     const holder = { assigneeId: to?.id ?? null, assigneeName: to?.name ?? null };
     const published = { ...holder, status: to ? 'assigned' : 'open' } as const;
-    const moving = stops
-      .filter((stop) => isUnfinished(stop) && !stop.held && stop.assigneeId !== holder.assigneeId)
-      .map((stop) => ({
-        kind: 'order' as const,
-        id: stop.id,
-        patch: stop.status === 'draft' ? holder : published,
-      }));
+    const batches = new Map<string, OrderBatch>();
+    for (const stop of stops) {
+      const { status, assigneeId } = stop;
+      if (!isUnfinished(stop) || stop.held || assigneeId === holder.assigneeId) continue;
+      const standing = [status, assigneeId].join();
+      const patch = status === 'draft' ? holder : published;
+      const batch: OrderBatch = batches.get(standing) ?? {
+        ids: [],
+        was: { status, assigneeId },
+        patch,
+      };
+      batch.ids.push(stop.id);
+      batches.set(standing, batch);
+    }
     return enqueue(
       'assignRun',
       { params: { id }, body: { assigneeId: holder.assigneeId } },
       {
         label: t('runs.writes.assign', { name }),
         subject: id,
-        preview: { records: [{ kind: 'run', id, patch: holder }, ...moving] },
+        preview: { records: [{ kind: 'run', id, patch: holder }], batches: [...batches.values()] },
       },
     );
   },

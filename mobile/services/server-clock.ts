@@ -1,9 +1,11 @@
 import { useClockStore } from '@/stores/clock.store';
+import type { ClockReading } from './outbox/outbox-item';
 
 // The Date header counts whole seconds, so a smaller difference says nothing about the phone.
 const NOISE_MS = 2000;
 const SAVE_INTERVAL_MS = 60_000;
 
+const launch = Math.random();
 let savedAt = performance.now();
 
 /** The stopwatch cannot be set, but stands still while the phone sleeps: it gives only a lower bound. */
@@ -24,6 +26,14 @@ export function serverTime(): number {
 }
 
 export const serverNow = (): string => new Date(serverTime()).toISOString();
+
+export const readClock = (): ClockReading => ({
+  time: serverTime(),
+  offset: useClockStore.getState().offset,
+  notBefore: earliest(),
+  stopwatch: performance.now(),
+  launch,
+});
 
 /** Takes in an answer's date. The server wrote it at some moment of the round trip. */
 export function hearServerTime(date: number, roundTripMs: number): void {

@@ -96,6 +96,7 @@ export const shiftsApi = {
             { eventId: id, eventKind: 'mileage', memberId, memberName, shiftId: id, vehicleId },
             mileageLines(cost),
           ),
+          settles: { kind: 'long_shift', subjectId: id },
         },
         origin,
       },

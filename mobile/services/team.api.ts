@@ -68,7 +68,10 @@ export const teamApi = {
       {
         label: t('documents.deleting'),
         subject: id,
-        preview: { records: [{ kind: 'document', id, removed: true }] },
+        preview: {
+          records: [{ kind: 'document', id, removed: true }],
+          settles: { kind: 'document_expiring', subjectId: id },
+        },
       },
     ),
 };

@@ -7,7 +7,12 @@ import {
   type CallName,
   type RefusalBody,
 } from '@tallyrun/contract';
-import { isAxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
+import {
+  isAxiosError,
+  type AxiosInstance,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
 import { ApiError } from './api-error';
 
 const TIMEOUT_MS = 15_000;
@@ -27,10 +32,17 @@ export type Transport = <N extends CallName>(
   options?: SendOptions,
 ) => Promise<Answer<N>>;
 
+/** A call that asked for bytes gets its refusal as bytes too. */
+function refusalIn({ data, config, headers }: AxiosResponse<unknown>) {
+  const isBytes = config.responseType && String(headers['content-type']).includes('json');
+  const body: unknown = isBytes ? JSON.parse(new TextDecoder().decode(data as ArrayBuffer)) : data;
+  return body as Partial<RefusalBody> | null;
+}
+
 function asApiError(error: unknown): unknown {
-  if (!isAxiosError<Partial<RefusalBody> | null>(error) || error.code === 'ERR_CANCELED')
-    return error;
-  const { status = 0, data } = error.response ?? {};
+  if (!isAxiosError(error) || error.code === 'ERR_CANCELED') return error;
+  const status = error.response?.status ?? 0;
+  const data = error.response && refusalIn(error.response);
   // A gateway's own JSON can have a `code` too.
   if ([502, 503, 504].includes(status) && data?.code !== 'code_not_sent')
     return new ApiError('offline', status);

@@ -1,12 +1,17 @@
 import { ApiError } from '../api-error';
 import type { Transport } from '../transport';
-import { awaitsUpload, isUnsent, type OutboxItem } from './outbox-item';
+import { datedBack } from './dating';
+import { awaitsUpload, isUnsent, type ClockReading, type OutboxItem } from './outbox-item';
 import type { Shelf } from './shelf';
 
 const MOST_SERVER_ERRORS = 5;
 
+type Step = 'check-in' | 'file' | 'write';
+
 export interface Carrier {
   transport: Transport;
+  /** Gives the server's time, and fails unless the account is still in that company. */
+  checkIn(companyId: string, signal: AbortSignal): Promise<ClockReading>;
   files: { open(name: string): Promise<Blob | null>; remove(name: string): Promise<void> };
 }
 
@@ -44,7 +49,7 @@ async function write(shelf: Shelf, carrier: Carrier, item: OutboxItem) {
 function afterFailure(
   item: OutboxItem,
   { code, status, fields }: ApiError,
-  about: 'write' | 'file',
+  step: Step,
 ): OutboxItem {
   const serverErrors = item.serverErrors + (status === 500 ? 1 : 0);
   // A proxy can answer 500 for a write that the server took.
@@ -55,14 +60,24 @@ function afterFailure(
     tries: item.tries + 1,
     serverErrors,
     // Only the server's verdict on the write itself settles an earlier try that went unanswered.
-    inDoubt: passing && about === 'write' && (item.inDoubt || unanswered),
-    problem: passing ? null : { code, fields, about },
+    inDoubt: passing && (item.inDoubt || (step === 'write' && unanswered)),
+    problem: passing ? null : { code, fields, about: step === 'file' ? step : 'write' },
   };
+}
+
+/** Gives the item with its final time. The clock that misdated it misdated those after it too. */
+async function checkIn(shelf: Shelf, carrier: Carrier, item: OutboxItem, signal: AbortSignal) {
+  if (!item.companyId) return item;
+  const now = await carrier.checkIn(item.companyId, signal);
+  const mended = datedBack(shelf.items, now);
+  for (const one of mended) await shelf.put(one);
+  const { clock, ...dated } = mended.find(({ key }) => key === item.key) ?? item;
+  return dated;
 }
 
 /**
  * Takes an item one step on: its file first, then the write. True when it is worth waiting before
- * the next. The signal breaks off an upload.
+ * the next. The signal breaks off anything but the write.
  */
 export async function attempt(
   shelf: Shelf,
@@ -70,14 +85,17 @@ export async function attempt(
   key: string,
   signal: AbortSignal,
 ): Promise<boolean> {
-  const item = await shelf.reload(key);
+  let item = await shelf.reload(key);
   if (item?.sentAt !== null || item.problem) return false;
-  const file = awaitsUpload(item) ? item.file : undefined;
+  let step: Step = 'check-in';
   try {
+    item = await checkIn(shelf, carrier, item, signal);
+    const file = awaitsUpload(item) ? item.file : undefined;
+    step = file ? 'file' : 'write';
     await (file ? upload(shelf, carrier, { ...item, file }, signal) : write(shelf, carrier, item));
     return false;
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
-    return (await shelf.put(afterFailure(item, error, file ? 'file' : 'write'))).problem === null;
+    return (await shelf.put(afterFailure(item, error, step))).problem === null;
   }
 }

@@ -1,7 +1,8 @@
 import type { Payload, WriteName } from '@tallyrun/contract';
 import { useOutboxStore } from '@/stores/outbox.store';
 import { ApiError } from '../api-error';
-import { serverNow } from '../server-clock';
+import { knownCompanyId } from '../company';
+import { readClock, serverNow } from '../server-clock';
 import type { WriteDetails } from './outbox-item';
 
 /** The way that every write leaves the app. It resolves as soon as the write is safe on the phone. */
@@ -12,5 +13,6 @@ export async function enqueue<N extends WriteName>(
 ): Promise<void> {
   const { outbox } = useOutboxStore.getState();
   if (!outbox) throw new ApiError('no_session');
-  await outbox.add({ ...details, op, payload, madeAt: serverNow() });
+  const made = { madeAt: serverNow(), clock: readClock(), companyId: knownCompanyId() };
+  await outbox.add({ ...details, ...made, op, payload });
 }

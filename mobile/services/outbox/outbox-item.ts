@@ -13,11 +13,26 @@ export interface FormOrigin<Values = object> {
   values: Values;
 }
 
+/** The time as the phone took it to be, with what it takes to judge that later. */
+export interface ClockReading {
+  time: number;
+  /** What was added to the phone's clock. */
+  offset: number;
+  notBefore: number;
+  /** How long the app had run, and in which of its launches. */
+  stopwatch: number;
+  launch: number;
+}
+
 export interface Write {
   op: WriteName;
   payload: AnyPayload;
   /** When the user made it, by the server's clock. */
   madeAt: string;
+  /** Kept until the write first goes out. From then on its time must stay as the server may have it. */
+  clock?: ClockReading;
+  /** It goes to this company or to none. */
+  companyId?: string;
   /** What it is, in the user's words. */
   label: string;
   /** The id of the record that it makes or changes. Writes to one record never overtake each other. */
@@ -31,7 +46,7 @@ export interface Write {
 }
 
 /** What a domain says about its write, beside the call. */
-export type WriteDetails = Omit<Write, 'op' | 'payload' | 'madeAt'>;
+export type WriteDetails = Omit<Write, 'op' | 'payload' | 'madeAt' | 'clock' | 'companyId'>;
 
 export interface OutboxItem extends Write {
   format: number;
@@ -52,6 +67,9 @@ export interface OutboxItem extends Write {
 export const isUnsent = (item: OutboxItem) => item.sentAt === null;
 
 export const isRefused = (item: OutboxItem) => item.problem?.about === 'write';
+
+export const isForCompany = (item: OutboxItem, companyId: string | undefined) =>
+  (item.companyId ?? companyId) === companyId;
 
 export const awaitsUpload = ({ file, payload }: OutboxItem) =>
   file !== undefined && !payload.body?.[file.field];

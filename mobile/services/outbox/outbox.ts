@@ -1,4 +1,5 @@
 import { attempt, releaseFile, type Carrier } from './attempt';
+import { redated } from './dating';
 import {
   awaitsUpload,
   canGoWithoutFile,
@@ -9,7 +10,7 @@ import {
 } from './outbox-item';
 import { nextToSend } from './queue-order';
 import { ReadGate } from './read-gate';
-import { datedLike, firstTryOf } from './second-try';
+import { firstTryOf, isEditOf } from './second-try';
 import { Shelf, type KeyValueStorage } from './shelf';
 
 export interface OutboxPorts extends Carrier {
@@ -57,19 +58,20 @@ export class Outbox {
     return outbox;
   }
 
-  /** Resolves once the write is safe on the phone. It takes the place of a refused write like it. */
+  /** Resolves once the write is safe on the phone. It replaces a refused write like it. */
   async add(write: Write): Promise<OutboxItem> {
     const { items } = this.shelf;
     const first = firstTryOf(items, write);
+    const edited = first && isEditOf(first, write) ? first : undefined;
     const last = Math.max(this.lastQueuedAt, items.at(-1)?.queuedAt ?? 0);
     this.lastQueuedAt = Math.max(Date.now(), last + 1);
     const item = await this.shelf.put({
-      ...(first ? datedLike(first, write) : write),
+      ...(edited ? redated({ ...write, clock: edited.clock }, edited.madeAt) : write),
       ...UNTRIED,
       format: OUTBOX_FORMAT,
       // The server keeps no key of a write that it refused, and one that it took must not go twice.
       key: first?.key ?? this.ports.newKey(),
-      queuedAt: first?.queuedAt ?? this.lastQueuedAt,
+      queuedAt: edited?.queuedAt ?? this.lastQueuedAt,
       inDoubt: false,
       sentAt: null,
     });
@@ -118,11 +120,13 @@ export class Outbox {
     void this.drain();
   }
 
-  close(): void {
+  /** Only unsent work outlasts it: sent items are copies of the company's data. */
+  close(): Promise<void> {
     this.closed = true;
     this.underWay?.upload.abort();
     this.wake();
     this.reads.openIfQuiet();
+    return this.forgetSentUpTo(Infinity);
   }
 
   private async drain(): Promise<void> {
@@ -142,6 +146,8 @@ export class Outbox {
     }
     this.draining = false;
     this.setWriting(false);
+    // The last write may have been answered after the outbox closed.
+    if (this.closed) await this.forgetSentUpTo(Infinity).catch(() => undefined);
   }
 
   private pause(milliseconds: number): Promise<void> {

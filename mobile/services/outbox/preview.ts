@@ -38,10 +38,32 @@ export interface RecordChange<Kind extends keyof Records> {
   removed?: true;
 }
 
+/** As much of an order as counts and sums need. */
+export type OrderStanding = Pick<Order, 'status' | 'assigneeId'> & Partial<Order>;
+
+/** One change to orders that stood alike. It brings none into a list, so thousands take little room. */
+export interface OrderBatch {
+  ids: string[];
+  was: OrderStanding;
+  patch: Partial<Order>;
+}
+
 /** What a write will do once the server has it. Screens lay it over what they last read. */
 export interface Preview {
   records?: { [Kind in keyof Records]: RecordChange<Kind> }[keyof Records][];
+  batches?: OrderBatch[];
   rows?: MoneyRow[];
+  /** What it settles, so that the server will clear its alert. */
+  settles?: Pick<Alert, 'kind' | 'subjectId'>;
+}
+
+export function changesOf<Kind extends keyof Records>({ preview }: OutboxItem, kind: Kind) {
+  const { records = [], batches = [] } = preview ?? {};
+  const batched =
+    kind === 'order'
+      ? batches.flatMap(({ ids, patch }) => ids.map((id) => ({ kind, id, patch })))
+      : [];
+  return [...records.filter((change) => change.kind === kind), ...batched] as RecordChange<Kind>[];
 }
 
 /** A record as a screen shows it. While it is `pending`, `localFile` names its photo on the phone. */
@@ -80,10 +102,7 @@ export function previewedList<Kind extends keyof Records, Item extends { id: str
   const listed = new Map<string, Shown<Item | Records[Kind]>>(items.map((item) => [item.id, item]));
   const added: typeof listed = new Map();
   for (const write of writes) {
-    const changes = (write.preview?.records ?? []).filter(
-      (change) => change.kind === kind,
-    ) as RecordChange<Kind>[];
-    for (const { id, record, patch, removed } of changes) {
+    for (const { id, record, patch, removed } of changesOf(write, kind)) {
       const home = listed.has(id) ? listed : added;
       const earlier = home.get(id) ?? record;
       if (removed) home.delete(id);

@@ -1,5 +1,6 @@
 import type { WriteName } from '@tallyrun/contract';
-import { isRefused, isUnsent, type OutboxItem } from './outbox-item';
+import { isForCompany, isRefused, isUnsent, type OutboxItem } from './outbox-item';
+import { changesOf } from './preview';
 
 const stillCounts = (item: OutboxItem) => !isRefused(item) && Boolean(item.preview?.rows?.length);
 
@@ -10,8 +11,17 @@ const RESTS_ON: Partial<Record<WriteName, (earlier: OutboxItem) => boolean>> = {
   startShift: ({ op }) => op === 'closeShift',
 };
 
-const dependsOn = ({ op, subject, needs = [] }: OutboxItem, earlier: OutboxItem) =>
-  earlier.subject === subject || needs.includes(earlier.subject) || RESTS_ON[op]?.(earlier);
+/** A write about a selection or a run has one subject, and moves many orders. */
+const ordersMovedBy = (item: OutboxItem) =>
+  changesOf(item, 'order').flatMap(({ id, patch }) => (patch?.status ? id : []));
+
+function dependsOn(item: OutboxItem, earlier: OutboxItem): boolean {
+  const { op, subject, needs = [] } = item;
+  if (!isForCompany(earlier, item.companyId)) return false;
+  const changed = new Set([earlier.subject, ...ordersMovedBy(earlier)]);
+  const needed = [subject, ...needs, ...ordersMovedBy(item)];
+  return needed.some((id) => changed.has(id)) || Boolean(RESTS_ON[op]?.(earlier));
+}
 
 /** Each item that cannot go, with the one that needs attention first: itself, or one it rests on. */
 export function holdUps(items: readonly OutboxItem[]): Map<OutboxItem, OutboxItem> {

@@ -7,6 +7,7 @@ import { transportFor } from '../api';
 import { keptFiles } from '../kept-files';
 import { inTurn, onStorageChange } from '../other-tabs';
 import { catchUp } from './catch-up';
+import { checkInBy } from './check-in';
 import { Outbox, randomBackoff } from './outbox';
 import type { OutboxItem } from './outbox-item';
 import { nextToSend } from './queue-order';
@@ -23,11 +24,13 @@ function onChange(items: readonly OutboxItem[]): void {
 
 /** Opens an account's outbox on this device and keeps it sending, until the function it gives is called. */
 export async function runOutbox({ token, userId }: Session): Promise<() => Promise<void>> {
+  const transport = transportFor(token);
   const outbox = await Outbox.open(
     {
       storage: AsyncStorage,
       files: keptFiles,
-      transport: transportFor(token),
+      transport,
+      checkIn: checkInBy(transport),
       newKey: newId,
       backoff: randomBackoff,
       inTurn,
@@ -43,9 +46,7 @@ export async function runOutbox({ token, userId }: Session): Promise<() => Promi
   return () => {
     stopHearing();
     stopWatching();
-    outbox.close();
     useOutboxStore.setState({ outbox: null, items: [] });
-    // Only unsent work outlasts a session: sent items are copies of the company's data.
-    return outbox.forgetSentUpTo(Infinity);
+    return outbox.close();
   };
 }

@@ -10,16 +10,6 @@ export const firstTryOf = (items: readonly OutboxItem[], write: Write) =>
       item.origin?.draftName === write.origin?.draftName,
   );
 
-/** A write that was only corrected in its form still happened when it was first made. */
-export function datedLike(first: OutboxItem, write: Write): Write {
-  const occurredAt = first.payload.body?.occurredAt;
-  if (!first.origin || first.origin.id !== write.origin?.id || typeof occurredAt !== 'string')
-    return write;
-  const { payload, preview } = write;
-  return {
-    ...write,
-    madeAt: first.madeAt,
-    payload: { ...payload, body: { ...payload.body, occurredAt } },
-    preview: { ...preview, rows: preview?.rows?.map((row) => ({ ...row, occurredAt })) },
-  };
-}
+/** An edit keeps the place and time of its first try. Anything else is a new decision, and goes last. */
+export const isEditOf = (first: OutboxItem, { origin }: Write) =>
+  origin !== undefined && first.origin?.id === origin.id;

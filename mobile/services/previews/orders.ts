@@ -11,6 +11,7 @@ import {
 } from '@tallyrun/contract';
 import type { OutboxItem } from '../outbox/outbox-item';
 import {
+  type OrderStanding,
   previewedList,
   previewedRows,
   type RecordChange,
@@ -18,6 +19,7 @@ import {
   unmarked,
 } from '../outbox/preview';
 import { serverNow } from '../server-clock';
+import { netOf, orderMoves } from './order-moves';
 import { queuedSteps } from './timeline';
 
 export type ShownOrder = Shown<OrderDetail>;
@@ -69,9 +71,9 @@ export function orderChange(
   return { kind: 'order', id: order.id, record, patch };
 }
 
-export function isInView(order: Order, view: OrderView | undefined): boolean {
+export function isInView(order: OrderStanding, view: OrderView | undefined): boolean {
   if (view === 'active') return ACTIVE_STATUSES.includes(order.status);
-  if (view === 'goods') return order.goodsInHand;
+  if (view === 'goods') return order.goodsInHand === true;
   return view === undefined || order.status === view;
 }
 
@@ -96,17 +98,9 @@ export function previewedOrders(
 /** The counts after queued writes, each of which takes its orders out of some views and into others. */
 export function previewedCounts(writes: readonly OutboxItem[], read: OrderCounts): OrderCounts {
   const counts = { ...read };
-  for (const { op, subject, preview } of writes) {
-    for (const change of preview?.records ?? []) {
-      if (change.kind !== 'order' || !change.record) continue;
-      const isNew = change.id === subject && (op === 'createOrder' || op === 'redeliverOrder');
-      const after = { ...change.record, ...change.patch };
-      for (const view of Object.keys(counts) as (keyof OrderCounts)[]) {
-        counts[view] +=
-          Number(isInView(after, view)) - Number(!isNew && isInView(change.record, view));
-      }
-    }
-  }
+  const moves = orderMoves(writes);
+  for (const view of Object.keys(counts) as (keyof OrderCounts)[])
+    counts[view] += netOf(moves, (order) => isInView(order, view));
   return counts;
 }
 

@@ -1,5 +1,6 @@
 import type { TimelineAction, TimelineRow, WriteName } from '@tallyrun/contract';
 import type { OutboxItem } from '../outbox/outbox-item';
+import { changesOf } from '../outbox/preview';
 
 const ACTIONS: Partial<Record<WriteName, TimelineAction>> = {
   createOrder: 'create',
@@ -22,13 +23,12 @@ const ACTIONS: Partial<Record<WriteName, TimelineAction>> = {
 /** The rows that queued writes will add to each order's timeline. Their ids are below 0. */
 export function queuedSteps(writes: readonly OutboxItem[]): Map<string, TimelineRow[]> {
   const steps = new Map<string, TimelineRow[]>();
-  for (const { op, preview, queuedAt, madeAt } of writes) {
-    const action = ACTIONS[op];
-    for (const change of preview?.records ?? []) {
-      if (!action || change.kind !== 'order') continue;
-      const { id, record, patch = {} } = change;
+  for (const write of writes) {
+    const action = ACTIONS[write.op];
+    if (!action) continue;
+    for (const { id, record, patch = {} } of changesOf(write, 'order')) {
       const step: TimelineRow = {
-        id: -queuedAt,
+        id: -write.queuedAt,
         action,
         status: patch.status ?? record?.status ?? null,
         actorName: null,
@@ -37,7 +37,7 @@ export function queuedSteps(writes: readonly OutboxItem[]): Map<string, Timeline
         note: patch.reasonNote ?? null,
         lat: null,
         lng: null,
-        occurredAt: madeAt,
+        occurredAt: write.madeAt,
       };
       steps.set(id, [...(steps.get(id) ?? []), step]);
     }

@@ -34,7 +34,7 @@ export async function launch(phone, server) {
   jest.doMock('@/services/api', () => ({ transportFor: () => transport, send: transport }));
 
   const app = load(
-    ...['account', 'kept-files', 'query-client', 'reads', 'server-clock'].map(
+    ...['account', 'api-error', 'kept-files', 'query-client', 'reads', 'server-clock'].map(
       (name) => `services/${name}`,
     ),
     ...['enqueue', 'preview'].map((name) => `services/outbox/${name}`),

@@ -33,7 +33,8 @@ async function inTheBasement() {
 function expense(amount, { id = randomUUID(), ...more } = {}) {
   const body = { id, type: 'expense', category: 'fuel', amount, occurredAt: now() };
   const preview = { rows: [{ kind: 'expense', method: 'cash', amount }] };
-  return { op: 'addEntry', subject: id, payload: { body }, preview, ...more };
+  const madeAt = body.occurredAt;
+  return { op: 'addEntry', subject: id, payload: { body }, madeAt, preview, ...more };
 }
 
 function delivery({ id }, collectedAmount, more) {
@@ -147,6 +148,47 @@ test('a refused write that is corrected in its form keeps its place and the time
   });
 });
 
+function assignment(order, worker) {
+  const payload = { params: { id: order.id }, body: { assigneeId: worker.id } };
+  return { op: 'assignOrder', subject: order.id, payload, preview: moving(order) };
+}
+
+const moving = (...orders) => ({
+  records: orders.map(({ id }) => ({ kind: 'order', id, patch: { status: 'assigned' } })),
+});
+
+/** The owner, with no signal, does not know that Ana can take no orders. */
+async function withAnaSuspended() {
+  const { owner, worker: ana, launch, reconnect } = await inTheBasement();
+  const ben = await addWorker(owner, { name: 'Ben Okafor' });
+  await owner.patch(`/members/${ana.id}`, { status: 'suspended' });
+  return { owner, ana, ben, reconnect, order: await addOrder(owner), app: await launch(owner) };
+}
+
+test('a new decision replaces a refused one, and goes after those made between them', async () => {
+  const { owner, ana, ben, order, app, reconnect } = await withAnaSuspended();
+  await app.outbox.add(assignment(order, ana));
+  await app.outbox.add(assignment(order, ben));
+  await reconnect(app);
+  await app.outbox.add(assignment(order, await addWorker(owner, { name: 'Cara Lund' })));
+  await app.drained();
+  expect(app.unsent()).toEqual([]);
+  expect((await owner.get(`/orders/${order.id}`)).assigneeName).toBe('Cara Lund');
+});
+
+test('a write to one order does not overtake a refused write to many', async () => {
+  const { owner, ana, ben, order, app, reconnect } = await withAnaSuspended();
+  const payload = { body: { ids: [order.id], assigneeId: ana.id } };
+  const many = { op: 'assignOrders', subject: randomUUID(), payload, preview: moving(order) };
+  const { key } = await app.outbox.add(many);
+  await app.outbox.add(assignment(order, ben));
+  await reconnect(app);
+  await owner.patch(`/members/${ana.id}`, { status: 'active' });
+  await app.outbox.retry(key);
+  await app.drained();
+  expect((await owner.get(`/orders/${order.id}`)).assigneeName).toBe('Ben Okafor');
+});
+
 test('a document is never sent without its file', async () => {
   const { worker, app, reconnect } = await inTheBasement();
   const file = { name: 'gone', field: 'fileKey', kind: 'document' };
@@ -155,6 +197,14 @@ test('a document is never sent without its file', async () => {
   await reconnect(app);
   await app.outbox.sendWithoutFile(key);
   expect(app.unsent()).toMatchObject([{ file, problem: { code: 'file_missing' } }]);
+});
+
+test('a refused download gives its reason, and does not pass for a lost signal', async () => {
+  const { app, reconnect } = await inTheBasement();
+  await reconnect(app);
+  const params = { fileKey: randomUUID() };
+  const download = app.transport('getMedia', { params }, { responseType: 'arraybuffer' });
+  await expect(download).rejects.toMatchObject({ code: 'access_denied' });
 });
 
 test('reads count each write once, through lost answers, restarts and a clock that jumps', async () => {
