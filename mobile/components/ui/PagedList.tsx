@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
@@ -9,6 +8,7 @@ import { themedStyles, useColors } from '@/hooks/theme.hooks';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { Loaded } from './Loaded';
 import { PullToRefresh } from './PullToRefresh';
+import { RecyclingList } from './RecyclingList';
 import { SectionTitle } from './SectionTitle';
 
 // Drawn two at a time, as by default, a first screenful costs a layout for each pair.
@@ -56,7 +56,7 @@ export function PagedList<Data extends { items: readonly { id: string }[] }>({
   return (
     <Loaded read={list}>
       {(data) => (
-        <FlashList
+        <RecyclingList
           data={cellsOf(data)}
           keyExtractor={({ item }) => item.id}
           renderItem={({ item: { item, section, opens, closes } }) => (
