@@ -12,8 +12,8 @@ export function RoleTabs({ role }: { role: Role }) {
   if (member.role !== role) return <Redirect href="/" />;
   return (
     <Tabs
-      screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
-      tabBar={(bar) => <TabBar {...bar} tabs={TABS[role]} rail={wide} />}
+      screenOptions={{ headerShown: false }}
+      tabBar={(bar) => !wide && <TabBar {...bar} tabs={TABS[role]} />}
     >
       {TABS[role].map(({ route }) => (
         <Tabs.Screen key={route} name={route} />

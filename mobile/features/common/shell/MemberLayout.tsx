@@ -1,6 +1,7 @@
 import { getLocales } from 'expo-localization';
 import { Redirect, Stack } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { BesideRail } from '@/components/navigation/SideRail';
 import { Loaded, Screen, TabHeader } from '@/components/ui';
 import { useMe, WorkplaceContext, type Workplace } from '@/hooks/account.hooks';
 import { useDateIn } from '@/hooks/clock.hooks';
@@ -43,7 +44,9 @@ function InCompany({ user, member, company }: Pick<Workplace, 'user' | 'member' 
   return (
     <WorkplaceContext value={{ user, member, company, format, isOwner: member.role === 'owner' }}>
       <Background />
-      <Stack screenOptions={{ headerShown: false }} />
+      <BesideRail>
+        <Stack screenOptions={{ headerShown: false }} />
+      </BesideRail>
     </WorkplaceContext>
   );
 }
