@@ -66,6 +66,23 @@ test('an order that another takes says so before it leaves the pool', async ({ s
   await expect(button(page, /^Claim/)).toHaveText([/Already taken/, 'Claim']);
 });
 
+test('"Nearest" keeps to the distances that it shows as the courier moves', async ({
+  server,
+  open,
+}) => {
+  const owner = await createCompany(server);
+  await addOrder(owner, { address: '3 Oak Road', lat: 50.7735, lng: 6.08 });
+  await addOrder(owner, { address: '21 Mill Lane', lat: 50.7765, lng: 6.08 });
+  const page = await open(await addWorker(owner), '/pool', {
+    permissions: ['geolocation'],
+    geolocation: { latitude: 50.7744, longitude: 6.08 },
+  });
+  await expect(button(page, /2 crates/)).toHaveText([/Oak Road.*100.m/, /Mill Lane.*230.m/]);
+
+  await page.context().setGeolocation({ latitude: 50.7756, longitude: 6.08 });
+  await expect(button(page, /2 crates/)).toHaveText([/Mill Lane.*100.m/, /Oak Road.*230.m/]);
+});
+
 test('acceptance check 5, claim right off: Claim is disabled, with the reason', async ({
   server,
   open,

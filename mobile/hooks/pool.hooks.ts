@@ -1,5 +1,5 @@
-import type { Order, OrderSort } from '@tallyrun/contract';
-import { useEffect, useState } from 'react';
+import { metersBetween, pinOf, type Order, type OrderSort, type Point } from '@tallyrun/contract';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { failureCodeOf } from '@/services/api-error';
 import { ordersApi } from '@/services/orders.api';
 import { previewedOrders } from '@/services/previews/orders';
@@ -7,10 +7,9 @@ import { usePositionStore } from '@/stores/position.store';
 import { usePages } from './read.hooks';
 
 const LINGER_MS = 8000;
-/** A cell is about 250 m across. */
-const CELLS_PER_DEGREE = 400;
+const REMEASURE_AFTER_METERS = 100;
 
-export type PoolOrder = Order & { taken?: boolean };
+export type PoolOrder = Order & { meters: number | null; taken?: boolean };
 type Claims = Partial<Record<string, 'asking' | 'won' | 'lost'>>;
 
 /** The cards on screen, and the read that they were made from. */
@@ -20,22 +19,44 @@ interface Seen {
   orders: PoolOrder[];
 }
 
+/** Where distances are measured from. It follows the worker in steps, so that cards seldom change places. */
+function useVantage(): Point | null {
+  const [held, hold] = useState<Point | null>(null);
+  const vantage = usePositionStore(({ position }) =>
+    held && position && metersBetween(held, position) < REMEASURE_AFTER_METERS ? held : position,
+  );
+  if (vantage !== held) hold(vantage);
+  return vantage;
+}
+
+const farness = ({ meters }: PoolOrder) => meters ?? Number.MAX_VALUE;
+
+function measured(orders: Order[], from: Point | null, sort: OrderSort): PoolOrder[] {
+  const all = orders.map((order) => {
+    const pin = pinOf(order);
+    return { ...order, meters: from && pin && metersBetween(from, pin) };
+  });
+  return sort === 'nearest' ? all.sort((a, b) => farness(a) - farness(b)) : all;
+}
+
 function useOpenOrders(sort: OrderSort) {
-  const from = usePositionStore(({ position }) => (sort === 'nearest' ? position : null));
+  const vantage = useVantage();
+  const from = sort === 'nearest' ? vantage : null;
   const query = { status: 'open', sort, ...from } as const;
   const { data, writes, ...list } = usePages(ordersApi.list(query));
-  const { refetch } = list;
 
-  const cell = from && [from.lat, from.lng].map((at) => Math.round(at * CELLS_PER_DEGREE)).join();
+  // From a new place, the nearest may be on a page that is not loaded.
+  const lookAround = useEffectEvent(() => list.loadMore && void list.refetch());
   useEffect(() => {
-    if (cell) void refetch();
-  }, [cell, refetch]);
+    if (from) lookAround();
+  }, [from]);
 
-  return { ...list, open: data && previewedOrders(writes, data.items, query) };
+  const open = data && measured(previewedOrders(writes, data.items, query), vantage, sort);
+  return { ...list, open };
 }
 
 /** The pool, with the orders that have just left it still in their places. */
-function withDeparted(open: Order[], before: PoolOrder[], hasMore: boolean): PoolOrder[] {
+function withDeparted(open: PoolOrder[], before: PoolOrder[], hasMore: boolean): PoolOrder[] {
   const ids = new Set(open.map((order) => order.id));
   // Those at the end of a page may only have been pushed onto the next.
   const certain = hasMore ? before.map(({ id }) => ids.has(id)).lastIndexOf(true) : before.length;
@@ -49,7 +70,7 @@ function withDeparted(open: Order[], before: PoolOrder[], hasMore: boolean): Poo
 /** An order that another took stays a moment to say so, and no other card slides under the thumb. */
 export function usePool(sort: OrderSort) {
   const { open, ...list } = useOpenOrders(sort);
-  const contents = open?.map(({ id, version }) => `${id}:${version}`).join();
+  const contents = open?.map(({ id, version, meters }) => [id, version, meters]).join();
   const [seen, setSeen] = useState<Seen>({ sort, contents, orders: open ?? [] });
   const [claims, setClaims] = useState<Claims>({});
 

@@ -1,4 +1,4 @@
-import { deliveryBlock, metersBetween, pinOf } from '@tallyrun/contract';
+import { deliveryBlock } from '@tallyrun/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +9,6 @@ import { SIZE } from '@/constants/theme';
 import { useWorkplace } from '@/hooks/account.hooks';
 import type { Action } from '@/hooks/action.hooks';
 import type { PoolOrder } from '@/hooks/pool.hooks';
-import { usePositionStore } from '@/stores/position.store';
 import { dotted } from '@/utils/format';
 
 interface PoolCardProps {
@@ -22,10 +21,7 @@ interface PoolCardProps {
 export function PoolCard({ order, locked, onClaim }: PoolCardProps) {
   const { t } = useTranslation();
   const { format, member } = useWorkplace();
-  const pin = pinOf(order);
-  const distance = usePositionStore(
-    ({ position }) => position && pin && format.distance(metersBetween(position, pin)),
-  );
+  const distance = order.meters === null ? null : format.distance(order.meters);
   return (
     <Card>
       <Touchable
