@@ -1,4 +1,11 @@
-import { calls, subtract, TRANSPORTS, type Transport, type Vehicle } from '@tallyrun/contract';
+import {
+  calls,
+  subtract,
+  TRANSPORTS,
+  type Shift,
+  type Transport,
+  type Vehicle,
+} from '@tallyrun/contract';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FieldFrame, NumberField } from '@/components/form';
@@ -11,20 +18,32 @@ import { confirm, toast } from '@/stores/feedback.store';
 import { dotted } from '@/utils/format';
 import { goBack } from '@/utils/go-back';
 
-export function ShiftStartForm({ vehicles }: { vehicles: Vehicle[] }) {
+interface ShiftStartFormProps {
+  vehicles: Vehicle[];
+  /** The form starts with its transport, and with its vehicle if that is free. */
+  lastShift: Shift | undefined;
+}
+
+export function ShiftStartForm({ vehicles, lastShift }: ShiftStartFormProps) {
   const { t } = useTranslation();
   const { member, format } = useWorkplace();
   const startShift = useStartShift();
+  const freeOf = (type: Transport | null) =>
+    vehicles.filter((one) => one.type === type && !one.taken);
+  const lastTransport = lastShift?.transport ?? null;
+  const lastVehicle = freeOf(lastTransport).find(({ id }) => id === lastShift?.vehicleId);
   const { control, setValue, submit } = useDraftForm({
     name: 'shift-start',
     schema: calls.startShift.body.pick(['odoStart']),
-    defaults: { transport: null as Transport | null, vehicleId: '', odoStart: '' },
+    defaults: {
+      transport: lastTransport,
+      vehicleId: lastVehicle?.id ?? '',
+      odoStart: format.typedNumber(lastVehicle?.odometer),
+    },
   });
   const { field: transport } = useController({ control, name: 'transport' });
   const { field: vehicleId } = useController({ control, name: 'vehicleId' });
 
-  const freeOf = (type: Transport | null) =>
-    vehicles.filter((one) => one.type === type && !one.taken);
   const offered = vehicles.filter(({ type }) => type === transport.value);
   const vehicle = freeOf(transport.value).find(({ id }) => id === vehicleId.value);
   const motorised = transport.value !== null && transport.value !== 'foot';

@@ -4,6 +4,7 @@ import { DetailHeader, EmptyState, Loaded, Screen } from '@/components/ui';
 import { useFormat } from '@/hooks/account.hooks';
 import { useOpenShift } from '@/hooks/author.hooks';
 import { useOnline } from '@/hooks/read.hooks';
+import { useShifts } from '@/hooks/shifts.hooks';
 import { useVehicles } from '@/hooks/vehicles.hooks';
 import { ShiftStartForm } from './ShiftStartForm';
 
@@ -12,8 +13,11 @@ export function ShiftStartScreen() {
   const format = useFormat();
   const shift = useOpenShift();
   const vehicles = useVehicles();
+  const past = useShifts();
+  const online = useOnline();
   // With no signal and no saved list, a shift can still start on foot.
-  const fallback = useOnline() ? undefined : { items: [] };
+  const fleet = vehicles.data ?? (online ? undefined : { items: [] });
+  const awaitsPast = online && !past.data && !past.error;
   return (
     <Screen header={<DetailHeader title={t('shifts.start')} />}>
       {shift ? (
@@ -24,8 +28,8 @@ export function ShiftStartScreen() {
           action={{ label: t('shifts.view'), onPress: () => router.replace(`/shift/${shift.id}`) }}
         />
       ) : (
-        <Loaded read={{ ...vehicles, data: vehicles.data ?? fallback }}>
-          {({ items }) => <ShiftStartForm vehicles={items} />}
+        <Loaded read={{ ...vehicles, data: awaitsPast ? undefined : fleet }}>
+          {({ items }) => <ShiftStartForm vehicles={items} lastShift={past.data?.items[0]} />}
         </Loaded>
       )}
     </Screen>
