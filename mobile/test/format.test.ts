@@ -7,6 +7,7 @@ const formatFor = (settings) =>
     locale: 'en-US',
     currency: 'EUR',
     timezone: 'Europe/Berlin',
+    companyDate: '2027-04-03',
     t: i18next.t,
     ...settings,
   });
@@ -14,6 +15,15 @@ const formatFor = (settings) =>
 test('money is written as its currency is', () => {
   expect(formatFor({}).money(-1234.5)).toBe('−€1,234.50');
   expect(formatFor({ currency: 'JPY' }).money(500)).toBe('¥500');
+});
+
+test('an amount field puts the currency sign where shown amounts have it', () => {
+  expect(formatFor({})).toMatchObject({ currencySign: '€', signComesLast: false });
+  expect(formatFor({ locale: 'es-ES' })).toMatchObject({ currencySign: '€', signComesLast: true });
+  expect(formatFor({ locale: 'es-MX', currency: 'MXN' })).toMatchObject({
+    currencySign: '$',
+    signComesLast: false,
+  });
 });
 
 test("an instant falls on the company's date, not the phone's", () => {

@@ -4,7 +4,13 @@ import { clearNotifications, notifyOnce, scheduleReminders } from '@/services/no
 import { createFormat } from '@/utils/format';
 import { provideTestDevice } from './support/test-device';
 
-const format = createFormat({ locale: 'en-GB', currency: 'EUR', timezone: 'Europe/Berlin', t });
+const format = createFormat({
+  locale: 'en-GB',
+  currency: 'EUR',
+  timezone: 'Europe/Berlin',
+  companyDate: '2027-03-10',
+  t,
+});
 const alert = (id) => ({ id, title: `Alert ${id}`, body: '', link: '/' });
 
 test('each alert reaches the notifier once, and a pile of them as one message', async () => {

@@ -77,7 +77,13 @@ test("a queued correction joins its delivery's event, and counts in its shift", 
 
 test('a queued edit keeps the date of its entry, and is recorded when it was made', async () => {
   jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-03-10T09:00:00.000Z'));
-  const format = createFormat({ locale: 'en', currency: 'EUR', timezone: 'UTC', t: i18next.t });
+  const format = createFormat({
+    locale: 'en',
+    currency: 'EUR',
+    timezone: 'UTC',
+    companyDate: '2027-03-10',
+    t: i18next.t,
+  });
   const author = { member: { id: 'ana', role: 'worker' }, shift: null, format };
   const fuel = { type: 'expense', category: 'fuel', amount: 20 };
   const entry = newEntry(author, 'entry', fuel);

@@ -1,14 +1,13 @@
 import { currencyDecimals } from '@tallyrun/contract';
 import dayjs from 'dayjs';
 import type { TFunction } from 'i18next';
-import { serverNow } from '@/services/server-clock';
 
 interface FormatSettings {
   locale: string;
   currency: string;
   timezone: string;
   /** What "today" means. A new date makes a new format, so every screen is worded again at midnight. */
-  companyDate?: string;
+  companyDate: string;
   t: TFunction;
 }
 
@@ -34,6 +33,7 @@ function numberFormats({ locale, currency, t }: FormatSettings) {
     signedMoney: (amount: number) => (amount > 0 ? '+' : '') + money(amount),
     rate: (perKm: number) => rate.format(perKm),
     currencySign: exact.format(0).replace(/\s*0(?:[.,]0+)?\s*/, ''),
+    signComesLast: exact.format(0).startsWith('0'),
     number: (value: number) => plain.format(value),
     km,
     distance: (meters: number) =>
@@ -72,7 +72,7 @@ function timeFormats({ locale, timezone: timeZone, companyDate, t }: FormatSetti
     const format = new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
     return (when: string) => format.format(new Date(dateOf(when)));
   };
-  const today = () => companyDate ?? dateOf(serverNow());
+  const today = () => companyDate;
   const date = calendar({ day: 'numeric', month: 'short', year: 'numeric' });
   const weekday = calendar({ weekday: 'short', day: 'numeric', month: 'short' });
   const daysUntil = (when: string) => dayjs(dateOf(when)).diff(today(), 'day');
@@ -134,6 +134,9 @@ type Words = string | false | null | undefined;
 
 /** Joins the parts of a detail line, leaving out those that are absent. */
 export const dotted = (...parts: Words[]) => parts.filter(Boolean).join(' · ');
+
+/** A long email then wraps before a dot or the @, and not inside a word. */
+export const wrappable = (identity: string) => identity.replace(/[.@]/g, '\u200B$&');
 
 /** Joins the sentences that apply into one message. */
 export const sentences = (...parts: Words[]) => parts.filter(Boolean).join(' ');

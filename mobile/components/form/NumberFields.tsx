@@ -19,21 +19,20 @@ export function NumberField<Values extends FieldValues>({
   );
 }
 
-export function AmountField<Values extends FieldValues>(
-  field: TextFieldProps<Values> & { unit?: string },
-) {
-  const format = useFormat();
+export function AmountField<Values extends FieldValues>(field: TextFieldProps<Values>) {
+  const { currencySign, signComesLast, typedAmount } = useFormat();
   const sign = (
     <Text
       aria-hidden
       variant={field.large ? 'title' : 'large'}
       color={field.large ? 'strong' : 'muted'}
-      style={styles.sign}
+      style={signComesLast ? styles.unit : styles.leadingSign}
     >
-      {format.currencySign}
+      {currencySign}
     </Text>
   );
-  return <NumberField before={sign} placeholder={format.typedAmount(0)} {...field} />;
+  const placed = signComesLast ? { after: sign } : { before: sign };
+  return <NumberField {...placed} placeholder={typedAmount(0)} {...field} />;
 }
 
-const styles = StyleSheet.create({ unit: { marginRight: 14 }, sign: { marginRight: -6 } });
+const styles = StyleSheet.create({ unit: { marginRight: 14 }, leadingSign: { marginRight: -6 } });

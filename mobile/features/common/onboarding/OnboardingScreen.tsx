@@ -5,6 +5,7 @@ import { FieldFrame } from '@/components/form';
 import { Button, ChoiceCards, Screen, ScrollBody, TabHeader } from '@/components/ui';
 import { useDepart } from '@/features/common/settings/depart';
 import { useAccountActions, useMe } from '@/hooks/account.hooks';
+import { wrappable } from '@/utils/format';
 import { CreateCompanyForm } from './CreateCompanyForm';
 import { JoinCompanyForm } from './JoinCompanyForm';
 
@@ -31,7 +32,7 @@ export function OnboardingScreen() {
       header={
         <TabHeader
           title={t('onboarding.title')}
-          subtitle={me?.user.email ?? me?.user.phone ?? undefined}
+          subtitle={wrappable(me?.user.email ?? me?.user.phone ?? '')}
           end={signOut}
         />
       }

@@ -5,7 +5,7 @@ import { useAccountActions, useWorkplace } from '@/hooks/account.hooks';
 import { useOpenShift } from '@/hooks/author.hooks';
 import { useOutboxCounts } from '@/hooks/outbox.hooks';
 import { confirm } from '@/stores/feedback.store';
-import { sentences } from '@/utils/format';
+import { sentences, wrappable } from '@/utils/format';
 
 export function AccountRows() {
   const { t } = useTranslation();
@@ -49,7 +49,7 @@ export function AccountRows() {
         icon="log-out"
         tone="neutral"
         title={t('common.signOut')}
-        detail={user.email ?? user.phone}
+        detail={user.email ? wrappable(user.email) : user.phone}
         onPress={signOut}
       />
       {(isOwner ? ownerExits : workerExits).map(({ href, ...row }) => (

@@ -6,6 +6,7 @@ import { useAccountActions } from '@/hooks/account.hooks';
 import { useBackButton } from '@/hooks/back-button.hooks';
 import { useDraftForm } from '@/hooks/form.hooks';
 import { toast } from '@/stores/feedback.store';
+import { wrappable } from '@/utils/format';
 import { FormHeading } from './FormHeading';
 
 export function CodeForm({ identity, onBack }: { identity: string; onBack: () => void }) {
@@ -27,7 +28,10 @@ export function CodeForm({ identity, onBack }: { identity: string; onBack: () =>
 
   return (
     <>
-      <FormHeading title={t('signIn.codeTitle')} message={t('signIn.codeSent', { identity })} />
+      <FormHeading
+        title={t('signIn.codeTitle')}
+        message={t('signIn.codeSent', { identity: wrappable(identity) })}
+      />
       <TextField
         control={control}
         name="code"
