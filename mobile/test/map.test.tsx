@@ -94,6 +94,14 @@ test('the map follows its markers until the user moves it, and again when asked 
   expect([0, 9000].map(north).map(isInView)).toEqual([true, true]);
 });
 
+test('markers fill most of a small map, and leave more room under a caption', async () => {
+  const markers = [courier('Ana', 0), courier('Ben', 3000)];
+  await show(<StreetMap label="Team" markers={markers} />);
+  expect([-700, -300, 3300, 3700].map(north).map(isInView)).toEqual([false, true, true, false]);
+  screen.rerender(<StreetMap label="Team" markers={markers} caption="1 not on the map" />);
+  expect(isInView(north(3700))).toBe(true);
+});
+
 test('a cluster opens into markers that can each be pressed, even at one door', async () => {
   const onPress = jest.fn();
   const markers = [courier('Ana', 0), courier('Ben', 0, { onPress }), courier('Cem', 5000)];

@@ -58,7 +58,8 @@ function MapContent(props: StreetMapProps & { size: Size }) {
     ...(route?.line.map(pointOf) ?? []),
     ...[ownPosition, pin?.point ?? pin?.near].flatMap((point) => point ?? []),
   ];
-  const camera = view?.camera ?? framing(content, size) ?? home;
+  const camera =
+    view?.camera ?? framing(content, size, wide || props.caption !== undefined) ?? home;
   const lookAt = (to: Camera) => choose({ camera: to, panned: false, subject });
   const movePin = ({ lat, lng }: Point) => {
     lookAt(camera);

@@ -19,8 +19,8 @@ export const ZOOM = { world: 0, town: 13, street: 16, closest: 19 };
 
 /** The world's width at zoom 0, as MapLibre and supercluster count. */
 const WORLD = 512;
-/** Keeps markers clear of the edges, and of the caption above. */
-const MARGIN = { side: 40, top: 64, bottom: 40 };
+/** Keeps markers clear of the edges, of the credit below and of what floats above. */
+const MARGIN = { side: 32, top: 28, underCaption: 64, bottom: 36 };
 const RADIANS = Math.PI / 180;
 
 export const pointOf = ([lng, lat]: LngLat): Point => ({ lat, lng });
@@ -72,16 +72,21 @@ function spanOf(values: number[]) {
 }
 
 /** The closest view that holds every point, and never less than a few streets. */
-export function framing(points: Point[], { width, height }: Size): Camera | null {
+export function framing(
+  points: Point[],
+  { width, height }: Size,
+  topIsCovered: boolean,
+): Camera | null {
   if (points.length === 0) return null;
+  const top = topIsCovered ? MARGIN.underCaption : MARGIN.top;
   const pixels = points.map((point) => project(point, 0));
   const across = spanOf(pixels.map(({ x }) => x));
   const down = spanOf(pixels.map(({ y }) => y));
   const scale = Math.min(
     Math.max(1, width - 2 * MARGIN.side) / across.length,
-    Math.max(1, height - MARGIN.top - MARGIN.bottom) / down.length,
+    Math.max(1, height - top - MARGIN.bottom) / down.length,
   );
   const zoom = clamp(Math.log2(scale), ZOOM.world, ZOOM.street);
   const middle = unproject({ x: across.middle, y: down.middle }, 0);
-  return { ...shifted(middle, { x: 0, y: (MARGIN.bottom - MARGIN.top) / 2 }, zoom), zoom };
+  return { ...shifted(middle, { x: 0, y: (MARGIN.bottom - top) / 2 }, zoom), zoom };
 }

@@ -1,4 +1,5 @@
 import type { Member } from '@tallyrun/contract';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AlertsBell } from '@/components/alerts/AlertsBell';
@@ -11,12 +12,13 @@ import { useOnline } from '@/hooks/read.hooks';
 import { useIsWide } from '@/hooks/theme.hooks';
 import { useLiveStore } from '@/stores/live.store';
 import { CashHeld } from './CashHeld';
+import { CourierSheet } from './CourierSheet';
 import { DayMoney, DayTiles } from './DayFigures';
 import { FirstSteps } from './FirstSteps';
 import { TeamMap } from './TeamMap';
 import { TopAlerts } from './TopAlerts';
 
-const PHONE_MAP_HEIGHT = 200;
+const PHONE_MAP_HEIGHT = 240;
 
 export function CommandScreen() {
   const read = useCommandCentre();
@@ -30,16 +32,20 @@ export function CommandScreen() {
 function Overview({ centre, refresh }: { centre: ShownCentre; refresh: Action }) {
   const hasMap = centre.workers.length > 0;
   const mapIsBeside = useIsWide() && hasMap;
+  const [chosenId, choose] = useState<string>();
+  const chosen = centre.workers.find(({ id }) => id === chosenId);
   return (
     <View style={styles.columns}>
       {mapIsBeside && (
         <View style={styles.largeMap}>
-          <TeamMap centre={centre} height="fill" />
+          <TeamMap centre={centre} height="fill" onChoose={choose} />
         </View>
       )}
       <View style={mapIsBeside ? styles.panels : FILL}>
         <ScrollBody onRefresh={refresh}>
-          {hasMap && !mapIsBeside && <TeamMap centre={centre} height={PHONE_MAP_HEIGHT} />}
+          {hasMap && !mapIsBeside && (
+            <TeamMap centre={centre} height={PHONE_MAP_HEIGHT} onChoose={choose} />
+          )}
           <DayTiles centre={centre} />
           <TopAlerts alerts={centre.alerts} />
           <FirstSteps centre={centre} />
@@ -47,6 +53,9 @@ function Overview({ centre, refresh }: { centre: ShownCentre; refresh: Action })
           <DayMoney centre={centre} />
         </ScrollBody>
       </View>
+      {chosen && (
+        <CourierSheet worker={chosen} now={centre.now} onClose={() => choose(undefined)} />
+      )}
     </View>
   );
 }
