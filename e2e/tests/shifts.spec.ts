@@ -1,4 +1,4 @@
-import { startDriving } from '../../server/test/support/driving';
+import { driveTo, startDriving } from '../../server/test/support/driving';
 import {
   addOrder,
   addVehicle,
@@ -48,6 +48,23 @@ test('acceptance check 9, mileage cost: 1000 to 1050 at 0.2 books 10 and adds 50
   await expect(button(page, /^Mileage/)).toContainText('−€10.00');
   const office = await open(owner, `/vehicle/${car.id}`);
   await expect(figure(office, 'Mileage')).toContainText('1,050 km');
+});
+
+test('a shift starts with the last vehicle, unless another has taken it', async ({
+  server,
+  open,
+}) => {
+  const { owner, worker, car } = await fleet(server);
+  await addVehicle(owner, { plate: 'AC A 1' });
+  await driveTo(worker, car, 1050);
+  const page = await open(worker, '/shift/start');
+  const chosen = page.getByRole('radio', { checked: true });
+  await expect(chosen).toContainText(['Car', car.plate]);
+  await expect(field(page, 'Odometer at start')).toHaveValue('1050');
+
+  await startDriving(await addWorker(owner, { name: 'Ben Okafor', onShift: false }), car);
+  await expect(chosen).toHaveText([/Car/]);
+  await expect(button(page, /^Start shift: /)).toBeDisabled();
 });
 
 test('field case 15: 50 km at 0.125 cost €6.25, and yen show no decimals', async ({
@@ -121,7 +138,7 @@ test('cash, goods and orders in hand warn at the end of a shift, and do not bloc
   await worker.post(`/orders/${refused.id}/refuse`, { reasonCode: 'not_home' });
 
   const page = await open(worker, `/shift/${worker.shift.id}/end`);
-  for (const warning of ['1 order is not finished.', 'the goods of 1 order.', 'You hold €50.00'])
+  for (const warning of ['1 order is not finished', 'the goods of 1 order', 'You hold €50.00'])
     await expect(text(page, warning)).toBeVisible();
   await tap(page, 'End shift');
   await expect(figure(page, 'Shift profit')).toContainText(/€45\.00.*1 delivery · 1 refusal/);

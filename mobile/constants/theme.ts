@@ -6,6 +6,7 @@ const light = {
   border: '#DBE5F0',
   divider: '#F1F5F9',
   outline: '#94A3B8',
+  buttonEdge: '#CBD5E1',
   /** Behind segments and blocked actions. */
   well: '#E2E8F0',
   /** What stands out of a well. */
@@ -58,6 +59,7 @@ const dark: Palette = {
   border: '#27344B',
   divider: '#1E293B',
   outline: '#64748B',
+  buttonEdge: '#4A5B78',
   well: '#27344B',
   raised: '#4A5B78',
   strong: '#F8FAFC',

@@ -17,7 +17,10 @@ const distinct = (values: string[]) => [...new Set(values)].filter((value) => va
 
 export function CurrencyField<Values extends FieldValues>(field: LocaleFieldProps<Values>) {
   const { t } = useTranslation();
-  const names = new Map(useLocales().data?.currencies.map(({ code, name }) => [code, name]));
+  const currencies = [...(useLocales().data?.currencies ?? [])];
+  const names = new Map(
+    currencies.sort((a, b) => a.name.localeCompare(b.name)).map(({ code, name }) => [code, name]),
+  );
   const chosen: string = useWatch(field);
   const options = distinct([
     deviceLocale().currency,

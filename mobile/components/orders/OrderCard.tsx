@@ -35,7 +35,7 @@ export function OrderCard({ order, selection, children }: OrderCardProps) {
         onPress={selection?.toggle ?? (() => router.push(`/order/${order.id}`))}
         style={styles.body}
       >
-        <Inline>
+        <Inline style={styles.firstLine}>
           {selection && (
             <Icon
               name={selection.checked ? 'check-square' : 'square'}
@@ -76,5 +76,6 @@ const useStyles = themedStyles((colors) => ({
   card: { padding: 0, gap: 0 },
   checked: { borderColor: colors.action, boxShadow: `0 0 0 1px ${colors.action}` },
   body: { gap: 6, padding: SPACE.card },
+  firstLine: { alignItems: 'flex-start' },
   foot: { paddingHorizontal: SPACE.card, paddingBottom: SPACE.card },
 }));

@@ -1,7 +1,7 @@
 import type { Member } from '@tallyrun/contract';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { PickerSheet, type Option } from '@/components/ui';
+import { Avatar, PickerSheet, type Option } from '@/components/ui';
 import { useWorkers } from '@/hooks/members.hooks';
 import { confirm } from '@/stores/feedback.store';
 import { dotted, sentences } from '@/utils/format';
@@ -26,7 +26,7 @@ export const onShiftFirst = (a: Member, b: Member) =>
 const optionFor = (t: TFunction, worker: Member): Option<string> => ({
   value: worker.id,
   label: worker.name,
-  icon: 'user',
+  picture: <Avatar name={worker.name} />,
   disabled: worker.status !== 'active',
   detail:
     worker.status === 'active'

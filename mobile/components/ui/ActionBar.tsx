@@ -3,7 +3,7 @@ import { use } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { READABLE, SPACE } from '@/constants/theme';
-import { themedStyles } from '@/hooks/theme.hooks';
+import { themedStyles, useIsWide } from '@/hooks/theme.hooks';
 import { Button, type ButtonProps } from './Button';
 
 interface ActionBarProps {
@@ -15,7 +15,8 @@ interface ActionBarProps {
 export function ActionBar({ main, other }: ActionBarProps) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const aboveTabs = use(TabBarLayoutContext) !== undefined;
+  const wide = useIsWide();
+  const aboveTabs = use(TabBarLayoutContext) !== undefined && !wide;
   return (
     <View style={[styles.bar, !aboveTabs && { paddingBottom: bottom }]}>
       <View style={[READABLE, styles.buttons]}>
@@ -35,7 +36,7 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: SPACE.gap,
   },
   // Each starts from the width of its label, so that neither wraps while both fit.
-  other: { flexGrow: 2, flexShrink: 1 },
+  other: { flexGrow: 2, flexShrink: 1, paddingHorizontal: SPACE.gap },
   main: { flexGrow: 3, maxWidth: '100%' },
-  sharing: { maxWidth: '60%' },
+  sharing: { maxWidth: '62%', paddingHorizontal: SPACE.gap },
 }));

@@ -64,9 +64,9 @@ export function BarPlot({ label, series, bars, formatTick, chosen, onChoose }: B
           {bars.length > 1 && (
             <Path
               d={`M${(chosen + 0.5) * slot} 0V${HEIGHT}`}
-              stroke={colors.bright}
+              stroke={colors.outline}
               strokeWidth={Math.max(slot, 2)}
-              strokeOpacity={slot < 4 ? 0.8 : 0.18}
+              strokeOpacity={slot < 4 ? 0.8 : 0.12}
             />
           )}
           <Path d={ticks.map(ruleAt).join('')} stroke={colors.border} />

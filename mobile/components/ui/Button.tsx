@@ -80,7 +80,7 @@ const useStyles = themedStyles((colors) => ({
   compact: { minHeight: SIZE.touch },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.action },
-  secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
+  secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.buttonEdge },
   danger: { backgroundColor: colors.dangerTint },
   link: { paddingHorizontal: 0 },
   locked: { backgroundColor: colors.well },

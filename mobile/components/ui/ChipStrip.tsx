@@ -11,9 +11,9 @@ interface ChipStripProps extends Pick<ViewProps, 'role' | 'aria-label'> {
 
 /** Chips that scroll sideways. On a wide screen they wrap, since a mouse scrolls only up and down. */
 export function ChipStrip({ ref, wrap, ...group }: ChipStripProps) {
-  const wraps = useIsWide() || wrap;
-  const chips = <View style={[styles.group, wraps && styles.wrap]} {...group} />;
-  if (wraps) return chips;
+  const wide = useIsWide();
+  if (wrap) return <View style={[styles.group, styles.wrap]} {...group} />;
+  // The same views at every width, so that turning a tablet does not close a chip's sheet.
   return (
     <ScrollView
       ref={ref}
@@ -21,9 +21,9 @@ export function ChipStrip({ ref, wrap, ...group }: ChipStripProps) {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.strip}
-      contentContainerStyle={styles.stripContent}
+      contentContainerStyle={[styles.stripContent, wide && styles.unscrolled]}
     >
-      {chips}
+      <View style={[styles.group, wide && [styles.wrap, styles.unscrolled]]} {...group} />
     </ScrollView>
   );
 }
@@ -31,6 +31,7 @@ export function ChipStrip({ ref, wrap, ...group }: ChipStripProps) {
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -SPACE.gutter },
   stripContent: { paddingHorizontal: SPACE.gutter },
+  unscrolled: { width: '100%' },
   group: { flexDirection: 'row', columnGap: SPACE.tight },
   wrap: { flexWrap: 'wrap' },
 });

@@ -12,9 +12,11 @@ interface ChipProps extends TouchableProps {
   label: string;
   icon?: IconName;
   chosen: boolean;
+  /** It opens a list to choose from. */
+  menu?: boolean;
 }
 
-export function Chip({ label, icon, chosen, ...props }: ChipProps) {
+export function Chip({ label, icon, chosen, menu, ...props }: ChipProps) {
   const styles = useStyles();
   const ink = chosen ? 'onAction' : 'neutral';
   return (
@@ -24,6 +26,7 @@ export function Chip({ label, icon, chosen, ...props }: ChipProps) {
         <Text variant="label" color={ink}>
           {label}
         </Text>
+        {menu && <Icon name="chevron-down" size={16} color={ink} />}
       </View>
     </Touchable>
   );

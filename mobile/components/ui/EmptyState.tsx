@@ -31,7 +31,7 @@ export function EmptyState({ icon, tone, title, message, action }: EmptyStatePro
       <Text color="muted" center>
         {message}
       </Text>
-      {action && <Button compact style={styles.spaced} {...action} />}
+      {action && <Button compact style={[styles.spaced, styles.action]} {...action} />}
     </View>
   );
 }
@@ -48,4 +48,5 @@ const styles = StyleSheet.create({
     paddingVertical: 40,
   },
   spaced: { marginTop: 10 },
+  action: { minWidth: 160 },
 });

@@ -1,10 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useOnline, type Loadable } from '@/hooks/read.hooks';
 import { failureCodeOf } from '@/services/api-error';
-import { EmptyState } from './EmptyState';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { Skeleton } from './Skeleton';
+
+/** It scrolls, since a tall header or large text can leave it too little room. */
+const Unavailable = (state: EmptyStateProps) => (
+  <ScrollView tabIndex={0} contentContainerStyle={styles.page}>
+    <EmptyState {...state} />
+  </ScrollView>
+);
 
 export function AccessDenied() {
   const { t } = useTranslation();
@@ -14,7 +22,7 @@ export function AccessDenied() {
     onPress: () => router.replace('/'),
   } as const;
   return (
-    <EmptyState
+    <Unavailable
       icon="lock"
       tone="danger"
       title={t('states.deniedTitle')}
@@ -39,7 +47,7 @@ export function Loaded<Data>({ read: { data, error, refetch }, children }: Loade
   if (data !== undefined) return children(data);
   if (!online)
     return (
-      <EmptyState
+      <Unavailable
         icon="wifi-off"
         tone="neutral"
         title={t('states.offlineTitle')}
@@ -48,7 +56,7 @@ export function Loaded<Data>({ read: { data, error, refetch }, children }: Loade
     );
   if (!failure) return <Skeleton />;
   return (
-    <EmptyState
+    <Unavailable
       icon="alert-triangle"
       tone="danger"
       title={t('states.failedTitle')}
@@ -57,3 +65,5 @@ export function Loaded<Data>({ read: { data, error, refetch }, children }: Loade
     />
   );
 }
+
+const styles = StyleSheet.create({ page: { flexGrow: 1 } });

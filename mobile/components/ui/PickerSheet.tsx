@@ -1,7 +1,8 @@
 import { mentions } from '@tallyrun/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
+import { useColors } from '@/hooks/theme.hooks';
 import { Icon } from './Icon';
 import type { ChooserProps } from './option';
 import { Row } from './Row';
@@ -10,6 +11,8 @@ import { Sheet } from './Sheet';
 import { Text } from './Text';
 
 const SEARCH_FROM = 9;
+
+const Divider = () => <View style={{ height: 1, backgroundColor: useColors().divider }} />;
 
 /** One choice from a list, or a menu of actions. A long list gets a search box. */
 export function PickerSheet<Value>({
@@ -38,6 +41,7 @@ export function PickerSheet<Value>({
         data={found}
         keyExtractor={(option) => String(option.value)}
         keyboardShouldPersistTaps="handled"
+        ItemSeparatorComponent={Divider}
         ListEmptyComponent={
           <Text color="muted" center>
             {t('common.nothingFound')}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE, TYPE, type ColorName } from '@/constants/theme';
+import { clamp } from '@/utils/clamp';
 import { FILL } from './Inline';
 import { Text } from './Text';
 
@@ -14,15 +15,17 @@ export interface RowWordsProps {
 
 // In letters, on a small phone.
 const LINE = 27;
-const PILL = 13;
 
 const NARROWEST_COLUMN = 130;
+const MOST_LINES = 2.5;
+
+const widthOf = (text: string, { fontSize }: { fontSize: number }) => text.length * fontSize * 0.5;
 
 /** Text keeps a readable column, and what does not fit beside that moves below it. */
-const columnFor = (text: string, { fontSize }: { fontSize: number }) => ({
+const columnFor = (textWidth: number) => ({
   flexGrow: 1,
   flexShrink: 1,
-  flexBasis: Math.min(text.length * fontSize * 0.5, NARROWEST_COLUMN),
+  flexBasis: clamp(NARROWEST_COLUMN, textWidth / MOST_LINES, textWidth),
 });
 
 /** Short words stand beside their figure or pill. Long ones get the row's whole width. */
@@ -32,24 +35,25 @@ export function RowWords({ title, detail, value, valueColor = 'strong', pill }: 
       {value}
     </Text>
   );
-  const letters = Math.max(title.length, (detail?.length ?? 0) * 0.8) + (value?.length ?? PILL);
-  const ends = [figure, pill].filter(Boolean).length;
-  const crowded = ends > 1 || (ends === 1 && letters > LINE);
+  const titleWidth = widthOf(title, TYPE.label);
+  const detailWidth = widthOf(detail ?? '', TYPE.small);
+  const letters = Math.max(title.length, (detail?.length ?? 0) * 0.8) + (value?.length ?? 0);
+  const crowded = value !== undefined && (Boolean(pill) || letters > LINE);
   const name = (
-    <Text variant="label" style={crowded && columnFor(title, TYPE.label)}>
+    <Text variant="label" style={crowded && columnFor(titleWidth)}>
       {title}
     </Text>
   );
   const more = detail ? (
-    <Text variant="small" color="muted" style={crowded && columnFor(detail, TYPE.small)}>
+    <Text variant="small" color="muted" style={crowded && columnFor(detailWidth)}>
       {detail}
     </Text>
   ) : null;
 
   if (!crowded)
     return (
-      <View style={styles.line}>
-        <View style={FILL}>
+      <View style={[styles.line, Boolean(pill) && styles.wraps]}>
+        <View style={pill ? columnFor(Math.max(titleWidth, detailWidth)) : FILL}>
           {name}
           {more}
         </View>

@@ -2,7 +2,7 @@ import { useAction } from '@/hooks/action.hooks';
 import { Row, type RowProps } from './Row';
 import { Toggle } from './Toggle';
 
-interface SwitchRowProps extends Pick<RowProps, 'title' | 'detail' | 'icon' | 'tone'> {
+interface SwitchRowProps extends Pick<RowProps, 'title' | 'detail' | 'icon' | 'picture' | 'tone'> {
   on: boolean;
   onChange: (on: boolean) => unknown;
 }

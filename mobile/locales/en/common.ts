@@ -64,13 +64,13 @@ export const banner = {
 };
 
 export const units = {
-  km: '{{value}} km',
+  km: '{{value}}\u00A0km',
   deliveries_one: '{{count}} delivery',
   deliveries_other: '{{count}} deliveries',
   lastDays: 'Last {{days}} days',
-  meters: '{{value}} m',
-  minutes: '{{minutes}} min',
-  hours: '{{hours}} h {{minutes}} min',
+  meters: '{{value}}\u00A0m',
+  minutes: '{{minutes}}\u00A0min',
+  hours: '{{hours}}\u00A0h {{minutes}}\u00A0min',
   days_one: '{{count}} day',
   days_other: '{{count}} days',
   ago: '{{time}} ago',

@@ -46,7 +46,7 @@ export const tabs = {
 export const states = {
   deniedTitle: 'Acceso denegado',
   offlineTitle: 'No está guardado en este teléfono',
-  offline: 'Se cargará solo cuando vuelva la conexión.',
+  offline: 'Se cargará en cuanto vuelva la conexión.',
   failedTitle: 'No se pudo cargar',
   notFoundTitle: 'Aquí no hay nada',
   notFound: 'El enlace es incorrecto o está incompleto.',
@@ -64,13 +64,13 @@ export const banner = {
 };
 
 export const units = {
-  km: '{{value}} km',
+  km: '{{value}}\u00A0km',
   deliveries_one: '{{count}} entrega',
   deliveries_other: '{{count}} entregas',
   lastDays: 'Últimos {{days}} días',
-  meters: '{{value}} m',
-  minutes: '{{minutes}} min',
-  hours: '{{hours}} h {{minutes}} min',
+  meters: '{{value}}\u00A0m',
+  minutes: '{{minutes}}\u00A0min',
+  hours: '{{hours}}\u00A0h {{minutes}}\u00A0min',
   days_one: '{{count}} día',
   days_other: '{{count}} días',
   ago: 'hace {{time}}',

@@ -23,7 +23,7 @@ export const orders = {
     customer_refused: 'El cliente lo rechazó',
     not_home: 'No había nadie',
     wrong_address: 'Dirección errónea',
-    unreachable: 'Ilocalizable',
+    unreachable: 'No contesta',
     no_money: 'No pudo pagar',
     wrong_item: 'Artículo equivocado',
     late: 'Llegó tarde',

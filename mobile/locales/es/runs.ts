@@ -124,7 +124,7 @@ export const importing = {
     check: 'Revisar',
     not_found: 'Sin encontrar',
     duplicate: 'Duplicada',
-    unreadable: 'Ilegible',
+    unreadable: 'Con error',
     unplaced: 'Sin ubicar',
     left_out: 'Excluida',
   },

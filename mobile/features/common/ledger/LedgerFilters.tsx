@@ -87,7 +87,7 @@ function FilterChip({ name, label, options }: FilterChipProps) {
       <Chip
         aria-label={`${label}: ${shown ?? t('ledger.any')}`}
         chosen={value !== undefined}
-        icon="chevron-down"
+        menu
         label={shown ?? label}
         onPress={() => setOpen(true)}
       />

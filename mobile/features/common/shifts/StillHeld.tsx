@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Notice } from '@/components/ui';
+import { Row, RowGroup } from '@/components/ui';
 import { useFormat } from '@/hooks/account.hooks';
 import { useOrdersInHand } from '@/hooks/orders.hooks';
 import { useToday } from '@/hooks/today.hooks';
@@ -12,32 +12,33 @@ export function StillHeld() {
   const orders = useOrdersInHand().data;
   const activeOrders = orders?.active.length ?? 0;
   const goodsInHand = orders?.goods.length ?? 0;
+  if (activeOrders === 0 && goodsInHand === 0 && cashInHand <= 0) return null;
   return (
-    <>
+    <RowGroup>
       {activeOrders > 0 && (
-        <Notice
+        <Row
           tone="warning"
           icon="package"
-          lead={t('shifts.ordersHeld', { count: activeOrders })}
-          message={t('shifts.ordersHeldAdvice')}
+          title={t('shifts.ordersHeld', { count: activeOrders })}
+          detail={t('shifts.ordersHeldAdvice')}
         />
       )}
       {goodsInHand > 0 && (
-        <Notice
+        <Row
           tone="warning"
           icon="rotate-ccw"
-          lead={t('shifts.goodsHeld', { count: goodsInHand })}
-          message={t('shifts.goodsHeldAdvice')}
+          title={t('shifts.goodsHeld', { count: goodsInHand })}
+          detail={t('shifts.goodsHeldAdvice')}
         />
       )}
       {cashInHand > 0 && (
-        <Notice
+        <Row
           tone="warning"
           icon="briefcase"
-          lead={t('shifts.cashHeld', { amount: format.money(cashInHand) })}
-          message={t('shifts.cashHeldAdvice')}
+          title={t('shifts.cashHeld', { amount: format.money(cashInHand) })}
+          detail={t('shifts.cashHeldAdvice')}
         />
       )}
-    </>
+    </RowGroup>
   );
 }

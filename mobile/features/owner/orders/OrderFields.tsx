@@ -39,6 +39,7 @@ export function OrderFields({ control, children }: OrderFieldsProps) {
         name="note"
         label={t('orderEditor.note')}
         placeholder={t('orderEditor.noteHint')}
+        multiline
       />
       <TextField
         control={control}

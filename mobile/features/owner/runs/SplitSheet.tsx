@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { onShiftFirst } from '@/components/orders/WorkerPicker';
-import { Button, Notice, Sheet, SwitchRow, Text } from '@/components/ui';
+import { Avatar, Button, Notice, Sheet, SwitchRow, Text } from '@/components/ui';
 import { dotted, sentences } from '@/utils/format';
 
 interface SplitSheetProps {
@@ -47,7 +47,7 @@ export function SplitSheet({ stops, workers, firstId, onSplit, onClose }: SplitS
         keyExtractor={(worker) => worker.id}
         renderItem={({ item: { id, name, shift, activeOrders, maxActiveOrders } }) => (
           <SwitchRow
-            icon="user"
+            picture={<Avatar name={name} />}
             title={name}
             detail={dotted(
               t(shift ? 'team.sections.onShift' : 'team.sections.offShift'),

@@ -1,8 +1,10 @@
 import type { Order } from '@tallyrun/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { OrderCard } from '@/components/orders/OrderCard';
-import { Button, FILL, Inline, SectionTitle } from '@/components/ui';
+import { Button, Inline, SectionTitle } from '@/components/ui';
+import { SPACE } from '@/constants/theme';
 import { useDeliveryBlock } from '@/hooks/order-rights.hooks';
 import type { Shown } from '@/services/outbox/preview';
 import { dotted } from '@/utils/format';
@@ -25,7 +27,7 @@ export function ActiveOrder({ order, more }: { order: Shown<Order>; more: number
             icon="navigation"
             label={t('order.navigate')}
             onPress={() => navigateTo(order)}
-            style={FILL}
+            style={styles.button}
           />
           <Button
             compact
@@ -33,10 +35,15 @@ export function ActiveOrder({ order, more }: { order: Shown<Order>; more: number
             label={t('orders.actions.deliver')}
             locked={block && t(`orders.locks.${block}`)}
             onPress={() => router.push(`/order/${order.id}/proof`)}
-            style={FILL}
+            style={styles.button}
           />
         </Inline>
       </OrderCard>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Each starts from the width of its label, so that a lock's reason keeps to one line.
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.tight },
+});
