@@ -23,6 +23,11 @@ test('every route of the app has a scene', () => {
   expect(routes.filter((route) => !shown.includes(route))).toEqual([]);
 });
 
+test('no two scenes share a name, which names their pictures', () => {
+  const names = CHAPTERS.flatMap(({ scenes }) => scenes).map(({ name }) => name);
+  expect(names.filter((name, place) => names.indexOf(name) !== place)).toEqual([]);
+});
+
 for (const { title, scenes: all, streets, prepare } of CHAPTERS) {
   for (const language of Object.keys(LOCALES)) {
     const scenes = all.filter(({ name }) => WANTED.test(`${title}/${name}`));

@@ -37,6 +37,9 @@ export async function shoot(phone, name, variants) {
       faults.set(fault, `${name} ${variant.name}: ${fault}`);
   }
 
+  const modals = () => page.locator('[aria-modal]').count();
+  await phone.settle();
+  const opened = await modals();
   // Backwards, so that the next scene starts in the first variant.
   for (const variant of variants.toReversed()) {
     await show(phone, variant);
@@ -47,6 +50,7 @@ export async function shoot(phone, name, variants) {
       ...(variant === firstInScheme ? [accessFaults] : []),
     ]);
   }
+  if ((await modals()) < opened) faults.set('closed', `${name}: resizing closed its sheet`);
   for (let part = 2; part <= MOST_SCREENFULS && (await scroll(page, 1)); part++) {
     await phone.settle();
     await take(variants[0], `.${part}`, [textFaults]);

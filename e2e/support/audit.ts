@@ -43,7 +43,7 @@ export const controlFaults = (page) =>
       });
   });
 
-/** Text that leaves its box or the window, or breaks inside a word or an amount. */
+/** Text that leaves its box or the window, or breaks inside a word, an amount or a button. */
 export const textFaults = (page) =>
   page.evaluate(() => {
     const boxesOf = (node, start = 0, end = node.length) => {
@@ -66,12 +66,14 @@ export const textFaults = (page) =>
 
     function faultOf(node) {
       const box = node.parentElement;
-      const words = [...node.data.matchAll(/[^ \n/–-]+/g)]
-        .filter(([word]) => !word.includes('@'))
-        .map(({ 0: word, index }) => boxesOf(node, index, index + word.length));
+      const words = [...node.data.matchAll(/[^ \n\u200B/–-]+/g)].map(({ 0: word, index }) =>
+        boxesOf(node, index, index + word.length),
+      );
       if (words.some((parts) => parts.some(({ top }) => top > parts[0].top + 4)))
         return 'broken word';
       if (words.flat().some((word) => sticksOut(word, box))) return 'overflows';
+      const isLabel = box.matches('button > *') && box.parentElement.ariaLabel?.endsWith(node.data);
+      if (isLabel && new Set(boxesOf(node).map(({ top }) => top)).size > 1) return 'label wraps';
       const isCut =
         box.scrollWidth > box.clientWidth + 1 || box.scrollHeight > box.clientHeight + 8;
       return isCut && /\p{Sc}/u.test(node.data) && 'amount cut off';
