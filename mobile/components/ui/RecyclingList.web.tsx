@@ -11,7 +11,7 @@ const precedes = (a: Node, b: Node) =>
   (a.compareDocumentPosition(b) & Node.DOCUMENT_POSITION_FOLLOWING) !== 0;
 
 function putInReadingOrder(list: HTMLElement | undefined) {
-  const cells = [...(list?.querySelectorAll<HTMLElement>('[data-cell]') ?? [])].sort(
+  const cells = Array.from(list?.querySelectorAll<HTMLElement>('[data-cell]') ?? []).sort(
     (a, b) => Number(a.dataset.cell) - Number(b.dataset.cell),
   );
   // A cell that is moved loses the focus, so the others are set around that one.
