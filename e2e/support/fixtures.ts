@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { startBuiltServer } from '../../server/test/support/built-server';
+import { noteArrivalOfScreens } from './signal';
 
 export * from '../../server/test/support/company';
 export { expect };
@@ -35,6 +36,7 @@ export const test = base.extend({
         ...options,
       });
       contexts.push(context);
+      context.on('requestfinished', noteArrivalOfScreens);
       context.on('weberror', (failure) => complaints.push(failure.error().stack));
       context.on('console', (message) => {
         if (message.type() === 'error' && !NETWORK_NOISE.test(message.text()))

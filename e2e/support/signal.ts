@@ -17,8 +17,18 @@ export const storedKeys = (page, database, store) =>
 export const savedCalls = async (page) =>
   (await storedKeys(page, 'tallyrun-reads', 'copies')).map((key) => JSON.parse(key)[0]);
 
-/** Cuts the connection, once the phone has saved the answers of these calls. */
+export const SCREENS_FILE = /\/screens-\w+\.js$/;
+
+const withEveryScreen = new WeakSet();
+
+export function noteArrivalOfScreens(request) {
+  if (SCREENS_FILE.test(request.url()) && !request.serviceWorker())
+    withEveryScreen.add(request.frame().page());
+}
+
+/** Cuts the connection, once the phone has every screen and has saved the answers of these calls. */
 export async function loseSignalAfter(page, ...calls) {
+  await expect.poll(() => withEveryScreen.has(page), { intervals: [100] }).toBe(true);
   await expect
     .poll(() => savedCalls(page), { intervals: [100] })
     .toEqual(expect.arrayContaining(calls));

@@ -1,1 +1,3 @@
-export { OnboardingScreen as default } from '@/features/common/onboarding/OnboardingScreen';
+import { laterTab } from '@/features/later/later';
+
+export default laterTab('OnboardingScreen');

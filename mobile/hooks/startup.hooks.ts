@@ -5,6 +5,7 @@ import Feather from '@expo/vector-icons/Feather';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
+import { fetchChosenLanguage } from '@/locales/i18n';
 import { restoreAccount } from '@/services/account';
 import { watchConnection } from '@/services/connection';
 
@@ -17,7 +18,7 @@ function restoreOnce(): Promise<void> {
   return (restoring = restoring?.catch(restoreAccount) ?? restoreAccount());
 }
 
-/** True once the fonts and the saved account are there. Routing any earlier would lose a deep link. */
+/** True once the fonts, words and saved account are there. Routing any earlier would lose a deep link. */
 export function useStartup(): boolean {
   const [fontsLoaded, fontError] = useFonts({
     Manrope_500Medium,
@@ -29,7 +30,9 @@ export function useStartup(): boolean {
   const ready = restored !== false && (fontsLoaded || fontError !== null);
 
   useEffect(() => {
-    restoreOnce().then(() => setRestored(true), setRestored);
+    restoreOnce()
+      .then(fetchChosenLanguage)
+      .then(() => setRestored(true), setRestored);
     return watchConnection();
   }, []);
   useEffect(() => {

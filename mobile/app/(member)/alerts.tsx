@@ -1,1 +1,3 @@
-export { AlertsScreen as default } from '@/features/common/alerts/AlertsScreen';
+import { laterScreen } from '@/features/later/later';
+
+export default laterScreen('AlertsScreen');

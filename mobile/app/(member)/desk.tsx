@@ -1,4 +1,4 @@
 import { onlyFor } from '@/components/navigation/only-for';
-import { DeskScreen } from '@/features/owner/cash/DeskScreen';
+import { laterScreen } from '@/features/later/later';
 
-export default onlyFor('owner', DeskScreen);
+export default onlyFor('owner', laterScreen('DeskScreen'));

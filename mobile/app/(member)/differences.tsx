@@ -1,4 +1,4 @@
 import { onlyFor } from '@/components/navigation/only-for';
-import { DifferencesScreen } from '@/features/owner/cash/DifferencesScreen';
+import { laterScreen } from '@/features/later/later';
 
-export default onlyFor('owner', DifferencesScreen);
+export default onlyFor('owner', laterScreen('DifferencesScreen'));

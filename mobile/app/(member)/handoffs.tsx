@@ -1,1 +1,3 @@
-export { HandoffsScreen as default } from '@/features/common/cash/HandoffsScreen';
+import { laterScreen } from '@/features/later/later';
+
+export default laterScreen('HandoffsScreen');

@@ -1,4 +1,4 @@
 import { onlyFor } from '@/components/navigation/only-for';
-import { InviteScreen } from '@/features/owner/team/InviteScreen';
+import { laterScreen } from '@/features/later/later';
 
-export default onlyFor('owner', InviteScreen);
+export default onlyFor('owner', laterScreen('InviteScreen'));

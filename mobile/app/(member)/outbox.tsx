@@ -1,1 +1,3 @@
-export { OutboxScreen as default } from '@/features/common/outbox/OutboxScreen';
+import { laterScreen } from '@/features/later/later';
+
+export default laterScreen('OutboxScreen');

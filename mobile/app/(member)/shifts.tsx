@@ -1,1 +1,3 @@
-export { ShiftsScreen as default } from '@/features/common/shifts/ShiftsScreen';
+import { laterScreen } from '@/features/later/later';
+
+export default laterScreen('ShiftsScreen');

@@ -1,4 +1,4 @@
 import { onlyFor } from '@/components/navigation/only-for';
-import { TransferScreen } from '@/features/owner/cash/TransferScreen';
+import { laterScreen } from '@/features/later/later';
 
-export default onlyFor('owner', TransferScreen);
+export default onlyFor('owner', laterScreen('TransferScreen'));

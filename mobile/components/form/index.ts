@@ -1,3 +1,4 @@
+// All of these are in a browser's first load, so `PhotoField` and its camera are imported apart.
 export * from './AttachTile';
 export * from './ChoiceField';
 export * from './DateField';
@@ -8,6 +9,5 @@ export * from './LocaleFields';
 export * from './MethodField';
 export * from './NoteField';
 export * from './NumberFields';
-export * from './PhotoField';
 export * from './Select';
 export * from './TextField';

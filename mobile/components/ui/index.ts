@@ -1,7 +1,7 @@
+// All of these are in a browser's first load, so parts with a large library are imported apart.
 export * from './AboveKeyboard';
 export * from './ActionBar';
 export * from './Avatar';
-export * from './BarChart';
 export * from './Button';
 export * from './Card';
 export * from './Chips';

@@ -22,6 +22,6 @@ jest.mock('react-native-maps', () => {
   return { __esModule: true, default: View, Marker: View, Polyline: View };
 });
 // Jest has no import().
-jest.mock('@/features/owner/office/fetch-screens', () => ({
-  fetchScreens: async () => jest.requireActual('@/features/owner/office/screens'),
+jest.mock('@/features/later/fetch-screens', () => ({
+  fetchScreens: async () => jest.requireActual('@/features/later/screens'),
 }));

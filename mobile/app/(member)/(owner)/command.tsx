@@ -1,1 +1,3 @@
-export { CommandScreen as default } from '@/features/owner/command/CommandScreen';
+import { laterTab } from '@/features/later/later';
+
+export default laterTab('CommandScreen');

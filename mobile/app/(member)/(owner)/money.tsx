@@ -1,1 +1,3 @@
-export { MoneyScreen as default } from '@/features/owner/cash/MoneyScreen';
+import { laterTab } from '@/features/later/later';
+
+export default laterTab('MoneyScreen');

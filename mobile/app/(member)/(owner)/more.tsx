@@ -1,1 +1,3 @@
-export { MoreScreen as default } from '@/features/owner/company/MoreScreen';
+import { laterTab } from '@/features/later/later';
+
+export default laterTab('MoreScreen');

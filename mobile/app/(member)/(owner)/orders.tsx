@@ -1,1 +1,3 @@
-export { OrdersScreen as default } from '@/features/owner/orders/OrdersScreen';
+import { laterTab } from '@/features/later/later';
+
+export default laterTab('OrdersScreen');

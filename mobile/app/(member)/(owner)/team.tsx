@@ -1,1 +1,3 @@
-export { TeamScreen as default } from '@/features/owner/team/TeamScreen';
+import { laterTab } from '@/features/later/later';
+
+export default laterTab('TeamScreen');

@@ -1,1 +1,3 @@
-export { MeScreen as default } from '@/features/common/settings/MeScreen';
+import { laterTab } from '@/features/later/later';
+
+export default laterTab('MeScreen');

@@ -1,1 +1,3 @@
-export { MyMoneyScreen as default } from '@/features/worker/cash/MyMoneyScreen';
+import { laterTab } from '@/features/later/later';
+
+export default laterTab('MyMoneyScreen');

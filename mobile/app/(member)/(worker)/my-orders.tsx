@@ -1,1 +1,3 @@
-export { MyOrdersScreen as default } from '@/features/worker/orders/MyOrdersScreen';
+import { laterTab } from '@/features/later/later';
+
+export default laterTab('MyOrdersScreen');

@@ -1,1 +1,3 @@
-export { PoolScreen as default } from '@/features/worker/pool/PoolScreen';
+import { laterTab } from '@/features/later/later';
+
+export default laterTab('PoolScreen');

@@ -1,1 +1,3 @@
-export { MemberCashScreen as default } from '@/features/common/cash/MemberCashScreen';
+import { laterScreen } from '@/features/later/later';
+
+export default laterScreen('MemberCashScreen');

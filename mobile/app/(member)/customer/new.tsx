@@ -1,4 +1,4 @@
 import { onlyFor } from '@/components/navigation/only-for';
-import { NewCustomerScreen } from '@/features/owner/debts/CustomerEditorScreens';
+import { laterScreen } from '@/features/later/later';
 
-export default onlyFor('owner', NewCustomerScreen);
+export default onlyFor('owner', laterScreen('NewCustomerScreen'));

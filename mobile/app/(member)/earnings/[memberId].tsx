@@ -1,1 +1,3 @@
-export { EarningsScreen as default } from '@/features/common/cash/EarningsScreen';
+import { laterScreen } from '@/features/later/later';
+
+export default laterScreen('EarningsScreen');

@@ -1,1 +1,3 @@
-export { NewEntryScreen as default } from '@/features/common/ledger/EntryEditorScreens';
+import { laterScreen } from '@/features/later/later';
+
+export default laterScreen('NewEntryScreen');

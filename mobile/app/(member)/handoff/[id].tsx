@@ -1,1 +1,3 @@
-export { HandoffScreen as default } from '@/features/common/cash/HandoffScreen';
+import { laterScreen } from '@/features/later/later';
+
+export default laterScreen('HandoffScreen');

@@ -1,1 +1,3 @@
-export { NewHandoffScreen as default } from '@/features/common/cash/NewHandoffScreen';
+import { laterScreen } from '@/features/later/later';
+
+export default laterScreen('NewHandoffScreen');

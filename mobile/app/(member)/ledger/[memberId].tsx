@@ -1,1 +1,3 @@
-export { MemberLedgerScreen as default } from '@/features/common/ledger/MemberLedgerScreen';
+import { laterScreen } from '@/features/later/later';
+
+export default laterScreen('MemberLedgerScreen');

@@ -1,4 +1,4 @@
 import { onlyFor } from '@/components/navigation/only-for';
-import { CompanyLedgerScreen } from '@/features/owner/ledger/CompanyLedgerScreen';
+import { laterScreen } from '@/features/later/later';
 
-export default onlyFor('owner', CompanyLedgerScreen);
+export default onlyFor('owner', laterScreen('CompanyLedgerScreen'));

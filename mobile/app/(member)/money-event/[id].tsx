@@ -1,1 +1,3 @@
-export { MoneyEventScreen as default } from '@/features/common/money/MoneyEventScreen';
+import { laterScreen } from '@/features/later/later';
+
+export default laterScreen('MoneyEventScreen');

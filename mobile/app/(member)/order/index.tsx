@@ -1,4 +1,4 @@
 import { onlyFor } from '@/components/navigation/only-for';
-import { CountedOrdersScreen } from '@/features/owner/orders/CountedOrdersScreen';
+import { laterScreen } from '@/features/later/later';
 
-export default onlyFor('owner', CountedOrdersScreen);
+export default onlyFor('owner', laterScreen('CountedOrdersScreen'));

@@ -1,4 +1,4 @@
 import { onlyFor } from '@/components/navigation/only-for';
-import { NewOrderScreen } from '@/features/owner/orders/NewOrderScreen';
+import { laterScreen } from '@/features/later/later';
 
-export default onlyFor('owner', NewOrderScreen);
+export default onlyFor('owner', laterScreen('NewOrderScreen'));

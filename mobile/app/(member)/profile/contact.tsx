@@ -1,1 +1,3 @@
-export { ContactScreen as default } from '@/features/common/settings/ContactScreen';
+import { laterScreen } from '@/features/later/later';
+
+export default laterScreen('ContactScreen');

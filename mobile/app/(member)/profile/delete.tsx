@@ -1,4 +1,4 @@
 import { onlyFor } from '@/components/navigation/only-for';
-import { DeleteAccountScreen } from '@/features/common/settings/DepartureScreens';
+import { laterScreen } from '@/features/later/later';
 
-export default onlyFor('worker', DeleteAccountScreen);
+export default onlyFor('worker', laterScreen('DeleteAccountScreen'));

@@ -1,4 +1,4 @@
 import { onlyFor } from '@/components/navigation/only-for';
-import { MeScreen } from '@/features/common/settings/MeScreen';
+import { laterScreen } from '@/features/later/later';
 
-export default onlyFor('owner', MeScreen);
+export default onlyFor('owner', laterScreen('MeScreen'));

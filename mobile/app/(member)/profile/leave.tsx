@@ -1,4 +1,4 @@
 import { onlyFor } from '@/components/navigation/only-for';
-import { LeaveScreen } from '@/features/common/settings/DepartureScreens';
+import { laterScreen } from '@/features/later/later';
 
-export default onlyFor('worker', LeaveScreen);
+export default onlyFor('worker', laterScreen('LeaveScreen'));

@@ -1,4 +1,4 @@
 import { onlyFor } from '@/components/navigation/only-for';
-import { RunScreen } from '@/features/owner/runs/RunScreen';
+import { laterScreen } from '@/features/later/later';
 
-export default onlyFor('owner', RunScreen);
+export default onlyFor('owner', laterScreen('RunScreen'));

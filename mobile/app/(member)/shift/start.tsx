@@ -1,4 +1,4 @@
 import { onlyFor } from '@/components/navigation/only-for';
-import { ShiftStartScreen } from '@/features/worker/shifts/ShiftStartScreen';
+import { laterScreen } from '@/features/later/later';
 
-export default onlyFor('worker', ShiftStartScreen);
+export default onlyFor('worker', laterScreen('ShiftStartScreen'));

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { DetailHeader, PagedList, Screen } from '@/components/ui';
+import { DetailHeader, Screen } from '@/components/ui';
+import { PagedList } from '@/components/ui/PagedList';
 import { useWorkplace } from '@/hooks/account.hooks';
 import { useHandoffs } from '@/hooks/handoffs.hooks';
 import { HandoffRow } from './HandoffRow';

@@ -1,7 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { CashHolderRow } from '@/components/money/CashHolderRow';
-import { DetailHeader, EmptyState, Loaded, PagedList, Screen } from '@/components/ui';
+import { DetailHeader, EmptyState, Loaded, Screen } from '@/components/ui';
+import { PagedList } from '@/components/ui/PagedList';
 import { useWorkplace } from '@/hooks/account.hooks';
 import { useCashStatement, useHolder } from '@/hooks/cash.hooks';
 import { usePendingHandoffOf } from '@/hooks/handoffs.hooks';

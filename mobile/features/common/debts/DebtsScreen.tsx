@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, PagedList, Screen, SearchBox, Tiles, type ButtonProps } from '@/components/ui';
+import { Button, Screen, SearchBox, Tiles, type ButtonProps } from '@/components/ui';
+import { PagedList } from '@/components/ui/PagedList';
 import { useWorkplace } from '@/hooks/account.hooks';
 import { useCustomerSearch, useDebts } from '@/hooks/debts.hooks';
 import { MoneyHeader } from '../money/MoneyHeader';

@@ -1,7 +1,8 @@
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AttachTile, ChoiceField, PhotoField } from '@/components/form';
+import { AttachTile, ChoiceField } from '@/components/form';
+import { PhotoField } from '@/components/form/PhotoField';
 import { ZoomablePhoto } from '@/components/photo/ZoomablePhoto';
 import type { PhotoRef } from '@/hooks/media.hooks';
 import { useVehicles } from '@/hooks/vehicles.hooks';

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Button, PagedList, Screen, SectionTitle, type ButtonProps } from '@/components/ui';
+import { Button, Screen, SectionTitle, type ButtonProps } from '@/components/ui';
+import { PagedList } from '@/components/ui/PagedList';
 import { useFormat, useWorkplace } from '@/hooks/account.hooks';
 import { useOpenShift } from '@/hooks/author.hooks';
 import { useLedger } from '@/hooks/ledger.hooks';

@@ -3,7 +3,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AttachTile, ChoiceField, DateField, PhotoField } from '@/components/form';
+import { AttachTile, ChoiceField, DateField } from '@/components/form';
+import { PhotoField } from '@/components/form/PhotoField';
 import {
   ActionBar,
   DetailHeader,

@@ -1,6 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ActionBar, DetailHeader, Notice, PagedList, Screen } from '@/components/ui';
+import { ActionBar, DetailHeader, Notice, Screen } from '@/components/ui';
+import { PagedList } from '@/components/ui/PagedList';
 import { useOutboxActions, useUnsentChanges } from '@/hooks/outbox.hooks';
 import { useOutboxStore } from '@/stores/outbox.store';
 import { goBack } from '@/utils/go-back';

@@ -4,7 +4,6 @@ import { ALERT_LOOKS } from '@/components/alerts/alert-looks';
 import { describeAlert } from '@/components/alerts/describe-alert';
 import { openLink } from '@/components/navigation/open-link';
 import { useRefusalDialog } from '@/features/common/outbox/refusal-dialog';
-import { OfficeKeptReady } from '@/features/owner/office/office';
 import { useWorkplace } from '@/hooks/account.hooks';
 import { useAlerts } from '@/hooks/alerts.hooks';
 import { useLiveChanges } from '@/hooks/live.hooks';
@@ -35,7 +34,7 @@ export function Background() {
   useVehicleReminders();
   useNotificationTaps(openLink);
   useRefusalDialog();
-  return useWorkplace().isOwner ? <OfficeKeptReady /> : <KeptOffline />;
+  return useWorkplace().isOwner ? null : <KeptOffline />;
 }
 
 function KeptOffline() {

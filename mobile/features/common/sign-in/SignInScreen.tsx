@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LanguageSwitch } from '@/components/LanguageSwitch';
 import { AboveKeyboard, Card, Logo, PageTitle, Text } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
+import { useLaterScreens } from '@/features/later/later';
 import { themedStyles, useColors, useScheme } from '@/hooks/theme.hooks';
 import { device } from '@/services/device';
 import { CodeForm } from './CodeForm';
@@ -22,6 +23,7 @@ export function SignInScreen() {
       ? ([colors.page, colors.deepEnd] as const)
       : ([colors.brandTint, colors.bright] as const);
   const { SignInAside } = device();
+  useLaterScreens(true);
 
   return (
     <AboveKeyboard style={styles.page}>

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { CashHolderRow } from '@/components/money/CashHolderRow';
-import { Button, PagedList, RowGroup, Screen, SectionTitle, Touchable } from '@/components/ui';
+import { Button, RowGroup, Screen, SectionTitle, Touchable } from '@/components/ui';
+import { PagedList } from '@/components/ui/PagedList';
 import { HandoffRow } from '@/features/common/cash/HandoffRow';
 import { MoneyHeader } from '@/features/common/money/MoneyHeader';
 import { useFormat } from '@/hooks/account.hooks';

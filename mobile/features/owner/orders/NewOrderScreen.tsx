@@ -10,13 +10,11 @@ import { useDispatch } from '@/hooks/orders.hooks';
 import { toast } from '@/stores/feedback.store';
 import { amountTyped } from '@/utils/amount-typed';
 import { goBack } from '@/utils/go-back';
-import { officeScreen } from '../office/office';
+import { RunImport } from '../runs/RunImport';
 import { BLANK_ORDER, bodyOf, ORDER_FORM } from './order-form';
 import { OrderFields } from './OrderFields';
 
 const SIDES = ['one', 'many'] as const;
-
-const RunImport = officeScreen('RunImport');
 
 export function NewOrderScreen() {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import { sumOf, type Report } from '@tallyrun/contract';
 import { useTranslation } from 'react-i18next';
-import { BarChart, Card, SectionTitle } from '@/components/ui';
+import { Card, SectionTitle } from '@/components/ui';
+import { BarChart } from '@/components/ui/BarChart';
 import { useFormat } from '@/hooks/account.hooks';
 
 const MOST_DAYS = 366;

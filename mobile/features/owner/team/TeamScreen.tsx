@@ -2,16 +2,8 @@ import { isOverCashLimit, type Member, mentions } from '@tallyrun/contract';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Avatar,
-  Button,
-  PagedList,
-  Pill,
-  Row,
-  Screen,
-  SearchBox,
-  TabHeader,
-} from '@/components/ui';
+import { Avatar, Button, Pill, Row, Screen, SearchBox, TabHeader } from '@/components/ui';
+import { PagedList } from '@/components/ui/PagedList';
 import { describeStanding, STANDINGS, standingOf } from '@/features/common/member/standing';
 import { useFormat } from '@/hooks/account.hooks';
 import { useNow } from '@/hooks/clock.hooks';

@@ -1,7 +1,8 @@
 import { date, kilometres, shape, upkeepFields, type Vehicle } from '@tallyrun/contract';
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
-import { AmountField, MethodField, NoteField, PhotoField } from '@/components/form';
+import { AmountField, MethodField, NoteField } from '@/components/form';
+import { PhotoField } from '@/components/form/PhotoField';
 import { ActionBar, ScrollBody } from '@/components/ui';
 import { useFormat } from '@/hooks/account.hooks';
 import { useDraftForm } from '@/hooks/form.hooks';

@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  BarChart,
   Button,
   Card,
   Notice,
@@ -13,6 +12,7 @@ import {
   Segments,
   SumLine,
 } from '@/components/ui';
+import { BarChart } from '@/components/ui/BarChart';
 import { useFormat } from '@/hooks/account.hooks';
 import { dotted } from '@/utils/format';
 

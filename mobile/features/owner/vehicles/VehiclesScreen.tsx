@@ -13,12 +13,12 @@ import {
   FILL,
   Icon,
   Inline,
-  PagedList,
   Screen,
   Text,
   Tiles,
   type IconName,
 } from '@/components/ui';
+import { PagedList } from '@/components/ui/PagedList';
 import { SPACE, type ColorName } from '@/constants/theme';
 import { useFormat } from '@/hooks/account.hooks';
 import { useVehicles } from '@/hooks/vehicles.hooks';

@@ -1,5 +1,6 @@
 import { HeldNotices } from '@/components/orders/HeldNotices';
 import { Loaded, Screen, ScrollBody } from '@/components/ui';
+import { useLaterScreens } from '@/features/later/later';
 import { useOpenShift } from '@/hooks/author.hooks';
 import { useHeldDeliveries, useOrdersInHand } from '@/hooks/orders.hooks';
 import { useToday } from '@/hooks/today.hooks';
@@ -18,6 +19,7 @@ export function TodayScreen() {
   const shift = useOpenShift();
   const taxi = shift?.transport === 'taxi';
   const [next, ...later] = orders.data?.active ?? [];
+  useLaterScreens([today, orders].every(({ data, error }) => data ?? error));
   return (
     <Screen header={<TodayHeader />}>
       <Loaded read={today}>

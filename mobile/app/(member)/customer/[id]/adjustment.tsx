@@ -1,4 +1,4 @@
 import { onlyFor } from '@/components/navigation/only-for';
-import { AdjustmentScreen } from '@/features/owner/debts/AdjustmentScreen';
+import { laterScreen } from '@/features/later/later';
 
-export default onlyFor('owner', AdjustmentScreen);
+export default onlyFor('owner', laterScreen('AdjustmentScreen'));

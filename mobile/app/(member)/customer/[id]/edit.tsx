@@ -1,4 +1,4 @@
 import { onlyFor } from '@/components/navigation/only-for';
-import { EditCustomerScreen } from '@/features/owner/debts/CustomerEditorScreens';
+import { laterScreen } from '@/features/later/later';
 
-export default onlyFor('owner', EditCustomerScreen);
+export default onlyFor('owner', laterScreen('EditCustomerScreen'));

@@ -1,1 +1,3 @@
-export { CustomerScreen as default } from '@/features/common/debts/CustomerScreen';
+import { laterScreen } from '@/features/later/later';
+
+export default laterScreen('CustomerScreen');

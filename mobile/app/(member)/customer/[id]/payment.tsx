@@ -1,1 +1,3 @@
-export { PaymentScreen as default } from '@/features/common/debts/PaymentScreen';
+import { laterScreen } from '@/features/later/later';
+
+export default laterScreen('PaymentScreen');

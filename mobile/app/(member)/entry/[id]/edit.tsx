@@ -1,1 +1,3 @@
-export { EditEntryScreen as default } from '@/features/common/ledger/EntryEditorScreens';
+import { laterScreen } from '@/features/later/later';
+
+export default laterScreen('EditEntryScreen');

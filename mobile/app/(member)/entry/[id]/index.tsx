@@ -1,1 +1,3 @@
-export { EntryScreen as default } from '@/features/common/ledger/EntryScreen';
+import { laterScreen } from '@/features/later/later';
+
+export default laterScreen('EntryScreen');

@@ -1,1 +1,3 @@
-export { DocumentScreen as default } from '@/features/common/member/DocumentScreen';
+import { laterScreen } from '@/features/later/later';
+
+export default laterScreen('DocumentScreen');

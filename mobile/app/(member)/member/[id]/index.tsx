@@ -1,1 +1,3 @@
-export { MemberScreen as default } from '@/features/common/member/MemberScreen';
+import { laterScreen } from '@/features/later/later';
+
+export default laterScreen('MemberScreen');

@@ -1,4 +1,4 @@
 import { onlyFor } from '@/components/navigation/only-for';
-import { LimitsScreen } from '@/features/owner/team/LimitsScreen';
+import { laterScreen } from '@/features/later/later';
 
-export default onlyFor('owner', LimitsScreen);
+export default onlyFor('owner', laterScreen('LimitsScreen'));

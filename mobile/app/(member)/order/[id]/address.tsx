@@ -1,4 +1,4 @@
 import { onlyFor } from '@/components/navigation/only-for';
-import { FixAddressScreen } from '@/features/owner/orders/FixAddressScreen';
+import { laterScreen } from '@/features/later/later';
 
-export default onlyFor('owner', FixAddressScreen);
+export default onlyFor('owner', laterScreen('FixAddressScreen'));

@@ -1,4 +1,4 @@
 import { onlyFor } from '@/components/navigation/only-for';
-import { EditOrderScreen } from '@/features/owner/orders/EditOrderScreen';
+import { laterScreen } from '@/features/later/later';
 
-export default onlyFor('owner', EditOrderScreen);
+export default onlyFor('owner', laterScreen('EditOrderScreen'));

@@ -1,1 +1,3 @@
-export { OrderScreen as default } from '@/features/common/orders/OrderScreen';
+import { laterScreen } from '@/features/later/later';
+
+export default laterScreen('OrderScreen');

@@ -1,4 +1,4 @@
 import { onlyFor } from '@/components/navigation/only-for';
-import { ProofScreen } from '@/features/worker/proof/ProofScreen';
+import { laterScreen } from '@/features/later/later';
 
-export default onlyFor('worker', ProofScreen);
+export default onlyFor('worker', laterScreen('ProofScreen'));

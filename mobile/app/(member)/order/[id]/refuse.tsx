@@ -1,4 +1,4 @@
 import { onlyFor } from '@/components/navigation/only-for';
-import { RefusalScreen } from '@/features/worker/proof/ReasonScreen';
+import { laterScreen } from '@/features/later/later';
 
-export default onlyFor('worker', RefusalScreen);
+export default onlyFor('worker', laterScreen('RefusalScreen'));

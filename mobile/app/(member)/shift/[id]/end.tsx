@@ -1,1 +1,3 @@
-export { ShiftEndScreen as default } from '@/features/common/shifts/ShiftEndScreen';
+import { laterScreen } from '@/features/later/later';
+
+export default laterScreen('ShiftEndScreen');

@@ -1,1 +1,3 @@
-export { ShiftScreen as default } from '@/features/common/shifts/ShiftScreen';
+import { laterScreen } from '@/features/later/later';
+
+export default laterScreen('ShiftScreen');

@@ -1,4 +1,4 @@
 import { onlyFor } from '@/components/navigation/only-for';
-import { officeScreen } from '@/features/owner/office/office';
+import { laterScreen } from '@/features/later/later';
 
-export default onlyFor('owner', officeScreen('EditVehicleScreen'));
+export default onlyFor('owner', laterScreen('EditVehicleScreen'));

@@ -2,7 +2,8 @@ import { ROW_MARKS, type PreviewRow, type RowMark, type RunPreview } from '@tall
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionBar, Chips, DetailHeader, PagedList, Screen } from '@/components/ui';
+import { ActionBar, Chips, DetailHeader, Screen } from '@/components/ui';
+import { PagedList } from '@/components/ui/PagedList';
 import { useBackButton } from '@/hooks/back-button.hooks';
 import type { RunImporting } from '@/hooks/run-import.hooks';
 import { confirm, toast } from '@/stores/feedback.store';
