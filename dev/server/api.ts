@@ -2,7 +2,7 @@ import { createApp } from '@tallyrun/server/create-app';
 import { blame } from '@tallyrun/server/platform/startup';
 import { openStorage } from '@tallyrun/server/platform/storage';
 import { DemoClock } from './demo/demo-clock';
-import { runDemo, type RunningDemo } from './demo/running-demo';
+import { keepWorking, openDemo, type RunningDemo } from './demo/running-demo';
 import { addDevRoutes } from './dev-routes';
 import { Mailbox } from './mailbox';
 import { provideMap } from './map';
@@ -13,7 +13,8 @@ import { showProgress as report } from './terminal';
 const DAYS_OF_HISTORY = 30;
 
 /** The real server with the stand-ins handed in, a map, and the demo company at work. */
-export async function startApi({ settings, host, lan, reset }: Options): Promise<RunningDemo> {
+export async function startApi(options: Options): Promise<RunningDemo> {
+  const { settings, host, lan, reset } = options;
   const clock = new DemoClock();
   const mailbox = new Mailbox();
   const app = await createApp({
@@ -36,9 +37,10 @@ export async function startApi({ settings, host, lan, reset }: Options): Promise
   const demo = app
     .listen(settings.PORT, lan ? '0.0.0.0' : LOOPBACK)
     .catch(blame('PORT'))
-    .then(() => provideMap(app, settings.DATA_DIR, report))
+    .then(() => provideMap(app, options, report))
     .then((mapFolder) =>
-      runDemo({ app, clock }, { mapFolder, reset, report, days: DAYS_OF_HISTORY }),
+      openDemo({ app, clock }, { mapFolder, reset, report, days: DAYS_OF_HISTORY }),
     );
+  void keepWorking(await demo);
   return demo;
 }

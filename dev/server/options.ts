@@ -1,13 +1,15 @@
+import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { readSettings, SETTINGS } from '@tallyrun/server/platform/settings';
 import { StartupError } from '@tallyrun/server/platform/startup';
-import { number } from 'yup';
+import { number, string } from 'yup';
 import { lanAddress, LOOPBACK } from './network';
 
 const DEFAULTS = {
   DATABASE_URL: 'postgres://postgres:postgres@127.0.0.1:5432/tallyrun_dev',
-  DATA_DIR: fileURLToPath(new URL('../.data', import.meta.url)),
+  // Outside the workspaces, whose every file the bundler watches.
+  DATA_DIR: fileURLToPath(new URL('../../.data', import.meta.url)),
 };
 
 const DEV_SETTINGS = SETTINGS.omit(['SMTP_URL', 'MAIL_FROM']).shape({
@@ -17,6 +19,7 @@ const DEV_SETTINGS = SETTINGS.omit(['SMTP_URL', 'MAIL_FROM']).shape({
     .min(1)
     .max(65_535)
     .default(8081),
+  MAP_EXTRACT: string(),
 });
 
 function readFlags() {
@@ -32,7 +35,11 @@ export function readOptions() {
   const { lan, reset } = readFlags();
   const settings = readSettings(DEV_SETTINGS, { ...DEFAULTS, ...process.env });
   const host = lan ? lanAddress() : LOOPBACK;
-  return { lan, reset, settings, host, serverUrl: `http://${host}:${settings.PORT}` };
+  // npm runs this in another folder than the one in which the path was typed.
+  const extract = settings.MAP_EXTRACT
+    ? resolve(process.env.INIT_CWD ?? '', settings.MAP_EXTRACT)
+    : '';
+  return { lan, reset, settings, extract, host, serverUrl: `http://${host}:${settings.PORT}` };
 }
 
 export type Options = ReturnType<typeof readOptions>;

@@ -3,10 +3,11 @@ import { DAY } from '@tallyrun/server/platform/durations';
 import { useTownServer } from '@tallyrun/server/test/support/maps';
 import { expect, test } from 'vitest';
 import { accountOf } from '../server/demo/accounts';
+import { inTheAfternoon } from '../server/demo/afternoon';
 import { DemoClock } from '../server/demo/demo-clock';
 import { simulate } from '../server/demo/live/simulation';
-import { inTheAfternoon } from '../server/demo/past/seed';
 import { provideDemo } from '../server/demo/provide-demo';
+import { openDemo } from '../server/demo/running-demo';
 
 // Ten past midnight on a Saturday, so that the short history holds a pay day.
 let present = new Date(2027, 2, 13, 0, 10).getTime();
@@ -14,9 +15,15 @@ const clock = new DemoClock({ now: () => new Date(present) });
 const server = useTownServer({ clock });
 const stage = () => ({ app: server.app, clock });
 
+const usualWish = () => ({
+  days: 0,
+  reset: false,
+  report: () => undefined,
+  mapFolder: server.settings.DATA_DIR,
+});
+
 async function provide(wish = {}) {
-  const usual = { days: 0, reset: false, report: () => undefined };
-  await provideDemo(stage(), { ...usual, mapFolder: server.settings.DATA_DIR, ...wish });
+  await provideDemo(stage(), { ...usualWish(), ...wish });
   return accountOf(stage(), 'owner');
 }
 
@@ -97,9 +104,22 @@ test('the team works on around what the user does, and leaves the user their par
   expect(server.logged).toEqual([]);
 });
 
+test('after a lively start, jobs come as seldom as in the history', async () => {
+  const owner = await provide();
+  const memberId = named((await commandCentre(owner)).workers, 'Samir').id;
+  const query = { memberId, category: 'fare' };
+  const fares = async () => (await owner.call('listLedger', { query })).items.length;
+  const before = await fares();
+  const tick = await simulate(stage(), 120);
+
+  for (let minutes = 0; minutes < 120; minutes += 2) await tick();
+
+  expect((await fares()) - before).toSatisfy((added) => added >= 4 && added <= 7);
+});
+
 test('a fresh demo is kept, and an interrupted or stale one is made anew, the same each time', async () => {
   const nameOf = async (owner) => (await owner.call('getCompany', {})).name;
-  const first = await provide();
+  const first = await provide({ reset: true });
   const { totals } = await commandCentre(first);
   await first.call('updateCompany', { body: { name: 'Renamed' } });
   expect(await nameOf(await provide())).toBe('Renamed');
@@ -112,6 +132,22 @@ test('a fresh demo is kept, and an interrupted or stale one is made anew, the sa
 
   present += 7 * DAY;
   expect((await commandCentre(await provide())).totals).toEqual(totals);
+});
+
+test('a running demo is made anew after the machine has slept, and after it was closed', async () => {
+  const demo = await openDemo(stage(), usualWish());
+  const seen = async () => {
+    const { totals, alerts } = await commandCentre(await demo.signIn('owner'));
+    return { totals, alerts: alerts.length };
+  };
+  const opening = await seen();
+
+  present += 3 * DAY;
+  await demo.tick();
+  expect(await seen()).toEqual(opening);
+
+  await (await demo.signIn('owner')).call('closeCompany', { body: { name: 'Swift Couriers' } });
+  expect(await Promise.all([seen(), seen()])).toEqual([opening, opening]);
 });
 
 test('a company that the user made is never touched, even under a test login', async () => {

@@ -9,6 +9,8 @@ export interface Address extends Point {
 }
 
 const STREETS_SERVED = 120;
+/** Real maps also have whole blocks, such as "18,20", which no customer gives as an address. */
+const ONE_DOOR = /^\d+[a-z]?$/i;
 
 const offCentre = (axis: Column) =>
   sql`(${axis} - (select percentile_cont(0.5) within group (order by ${axis}) from ${streets})) ^ 2`;
@@ -25,7 +27,9 @@ export async function readAddresses(database: Database) {
       .execute(),
   );
   const houses = central.flatMap(({ name, houses }) =>
-    houses.map(({ number, lat, lng }): Address => ({ address: `${number} ${name}`, lat, lng })),
+    houses
+      .filter(({ number }) => ONE_DOOR.test(number))
+      .map(({ number, lat, lng }): Address => ({ address: `${number} ${name}`, lat, lng })),
   );
   const [base] = houses;
   if (!base) throw new StartupError('The demo needs a map with house numbers. Check MAP_EXTRACT.');

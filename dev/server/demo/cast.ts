@@ -20,7 +20,7 @@ export interface Part {
 }
 
 export const CAST: Part[] = [
-  { ...COURIER_LOGIN, transport: 'car', plate: 'WZ24 KLM', run: 'Morning run', jobs: 8 },
+  { ...COURIER_LOGIN, transport: 'car', plate: 'WZ24 KLM', run: 'Town round', jobs: 8 },
   { handle: 'marco', name: 'Marco Bellini', transport: 'scooter', plate: 'WZ23 RTV', jobs: 6 },
   {
     handle: 'tom',

@@ -8,7 +8,7 @@ import { seedDemo, type Seeding } from './past/seed';
 import type { Stage } from './person';
 
 /** The demo opens before 19:00, so this long after it is still the same day there. */
-const FRESH_FOR = 4 * HOUR;
+export const FRESH_FOR = 4 * HOUR;
 
 export interface DemoWish extends Seeding {
   /** The folder of the map in use. A new map has a new folder, and so gets a new demo. */

@@ -2,36 +2,43 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { accountOf } from './accounts';
 import { simulate } from './live/simulation';
 import type { Person, Stage } from './person';
-import { findDemo, provideDemo, type DemoWish } from './provide-demo';
+import { findDemo, FRESH_FOR, provideDemo, type DemoWish } from './provide-demo';
 
 const TICK_SECONDS = 3;
 
 export interface RunningDemo {
+  /** Moves the team on. A machine that has slept for hours gets a new demo first. */
+  tick(): Promise<unknown>;
   /** If the user has closed the company, this brings it back first. */
   signIn(handle: string): Promise<Person>;
 }
 
-/** Provides the demo company, and keeps it working for as long as the process lives. */
-export async function runDemo(stage: Stage, wish: DemoWish): Promise<RunningDemo> {
+export async function openDemo(stage: Stage, wish: DemoWish): Promise<RunningDemo> {
   await provideDemo(stage, wish);
-  let tick = await simulate(stage, TICK_SECONDS);
-  let reopening: Promise<void> | undefined;
+  let moveOn = await simulate(stage, TICK_SECONDS);
+  let tickedAt = stage.clock.now().getTime();
+  let renewal: Promise<void> | undefined;
 
-  async function keepTicking(): Promise<never> {
-    for (;;) await Promise.all([tick().catch(console.error), sleep(TICK_SECONDS * 1000)]);
+  async function provideAgain(): Promise<void> {
+    await provideDemo(stage, { ...wish, reset: false, report: () => undefined });
+    moveOn = await simulate(stage, TICK_SECONDS);
   }
+  const renew = () => (renewal ??= provideAgain().finally(() => (renewal = undefined)));
 
-  async function reopenIfClosed(): Promise<void> {
-    if (await findDemo(stage)) return;
-    await provideDemo(stage, { ...wish, report: () => undefined });
-    tick = await simulate(stage, TICK_SECONDS);
-  }
-
-  void keepTicking();
   return {
+    async tick() {
+      const before = tickedAt;
+      tickedAt = stage.clock.now().getTime();
+      if (tickedAt - before > FRESH_FOR) await renew();
+      return moveOn();
+    },
     async signIn(handle) {
-      await (reopening ??= reopenIfClosed().finally(() => (reopening = undefined)));
+      if (renewal !== undefined || !(await findDemo(stage))) await renew();
       return accountOf(stage, handle);
     },
   };
+}
+
+export async function keepWorking(demo: RunningDemo): Promise<never> {
+  for (;;) await Promise.all([demo.tick().catch(console.error), sleep(TICK_SECONDS * 1000)]);
 }

@@ -1,6 +1,6 @@
 import { add, pinOf, type Order, type Point, type Shift, type Transport } from '@tallyrun/contract';
 import { Roads } from '@tallyrun/server/maps/roads/roads';
-import { HOUR } from '@tallyrun/server/platform/durations';
+import { HOUR, MINUTE } from '@tallyrun/server/platform/durations';
 import { pick, whole, type Chance } from '../../town/chance';
 import { proofFor, taxiFare } from '../doorstep';
 import type { Market } from '../market';
@@ -15,6 +15,9 @@ const METERS_A_SECOND = { foot: 1.8, scooter: 6, car: 6, van: 5, taxi: 7 };
 const SHIFT_LENGTH = 9 * HOUR;
 const HAND_OFF_FROM = 200;
 
+/** Jobs come fast at first, for a lively map, and then as seldom as in the history. */
+const gapAfter = (jobsFound: number) => Math.min(jobsFound * 5 * MINUTE, HOUR);
+
 export interface Scene {
   stage: Stage;
   owner: Person;
@@ -26,6 +29,8 @@ export interface Scene {
 export class Driver {
   private position: Point;
   private transport: Transport = 'foot';
+  private jobsFound = 0;
+  private untilNextJob = 0;
 
   constructor(
     private readonly scene: Scene,
@@ -48,8 +53,13 @@ export class Driver {
     const worked = this.scene.stage.clock.now().getTime() - Date.parse(shift.startedAt);
     if (worked > SHIFT_LENGTH) await this.changeShift(shift);
     else if (activeOrder) yield* this.deliver(activeOrder);
-    else if (shift.transport === 'taxi') yield* this.driveFare();
-    else yield* this.fetchOrder();
+    else if (this.untilNextJob > 0) yield* this.follow([]);
+    else yield* this.findJob();
+  }
+
+  private findJob(): Errand {
+    this.untilNextJob = gapAfter(this.jobsFound++);
+    return this.transport === 'taxi' ? this.driveFare() : this.fetchOrder();
   }
 
   private async *deliver({ id, status, lat, lng }: Order): Errand {
@@ -101,13 +111,17 @@ export class Driver {
     await this.person.call('startShift', { body: { transport, vehicleId, odoStart: reading } });
   }
 
-  /** Follows the roads to a place, and stays a while. */
   private async *travel(goal: Point): Errand {
     const { stage, tickSeconds } = this.scene;
     const { line } = await stage.app.get(Roads).route([this.position, goal], this.transport);
-    const steps = stepsAlong(line, METERS_A_SECOND[this.transport] * tickSeconds);
-    const stay = Array<Point>(Math.floor(this.chance(20, 90) / tickSeconds)).fill(
-      steps.at(-1) ?? goal,
+    yield* this.follow(stepsAlong(line, METERS_A_SECOND[this.transport] * tickSeconds));
+  }
+
+  /** Takes one step a tick, and then stays a while. */
+  private async *follow(steps: Point[]): Errand {
+    const { tickSeconds } = this.scene;
+    const stay = Array<Point>(Math.ceil(this.chance(20, 90) / tickSeconds)).fill(
+      steps.at(-1) ?? this.position,
     );
     for (const { lat, lng } of [...steps, ...stay]) {
       this.position = { lat, lng };
@@ -116,6 +130,7 @@ export class Driver {
         body: this.position,
       });
       if (!onShift) return;
+      this.untilNextJob -= tickSeconds * 1000;
       yield;
     }
   }

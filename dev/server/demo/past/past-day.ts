@@ -5,7 +5,8 @@ import { importRun, planDuty, takeOrders, type Duty } from './dispatch';
 import { endShift } from './evening';
 import type { Firm } from './founding';
 import { doPaperwork } from './paperwork';
-import { buy, workShift } from './shift-work';
+import { buy } from './purchases';
+import { workShift } from './shift-work';
 
 /** How busy each weekday is, from Monday, and what share of the team works on it. */
 const RHYTHM = [

@@ -8,7 +8,8 @@ import { nextOrder, nextOrders, type OrderTest } from '../market';
 import type { Person, Stage } from '../person';
 import { importRun, planDuty, takeOrders, type Duty } from './dispatch';
 import { FLOAT, type Firm } from './founding';
-import { buy, workShift } from './shift-work';
+import { buy } from './purchases';
+import { workShift } from './shift-work';
 
 const STOPS_LEFT = 5;
 
@@ -74,7 +75,7 @@ async function stockPool(firm: Firm, chance: Chance): Promise<void> {
 }
 
 /** Today up to this minute, with everything that waits for the user. It is the same on any date. */
-export async function playThisMorning(stage: Stage, firm: Firm): Promise<void> {
+export async function playToday(stage: Stage, firm: Firm): Promise<void> {
   const chance = seededChance(8_120_311);
   await Promise.all([firm.owner, ...firm.workers.map(({ person }) => person)].map(clearOldAlerts));
 
