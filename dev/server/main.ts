@@ -4,7 +4,7 @@ import { createDatabaseIfMissing } from './database';
 import { requireFreePort } from './network';
 import { readOptions } from './options';
 import { showProgress, showWelcome } from './terminal';
-import { TEST_LOGINS } from './test-logins';
+import { OWNER_LOGIN, TEST_LOGINS } from './test-logins';
 
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit());
 
@@ -26,9 +26,10 @@ await runCommand(async () => {
       identity: (await demo.signIn(handle)).identity,
     })),
   );
+  const { timezone } = await (await demo.signIn(OWNER_LOGIN.handle)).call('getCompany', {});
 
   showProgress('Bundling the app');
   await bundler.ready;
-  showWelcome(options, logins);
+  showWelcome(options, { timezone, logins });
   bundler.showLog();
 });

@@ -1,28 +1,35 @@
+import { DateTime } from 'luxon';
 import { renderUnicodeCompact } from 'uqr';
 import type { Options } from './options';
 
 const { stdout } = process;
-const withoutNumbers = (text: string) => text.replace(/\d+/g, '');
-let shown = '';
 
-/** One line that rewrites itself. A log gets each step once, without its counting. */
+/** One line that rewrites itself. A log gets a line for each step. */
 export function showProgress(step: string): void {
   if (stdout.isTTY) {
     stdout.cursorTo(0);
     stdout.write(step.slice(0, stdout.columns - 1));
     stdout.clearLine(1);
-  } else if (withoutNumbers(step) !== withoutNumbers(shown)) {
+  } else if (step) {
     console.log(step);
   }
-  shown = step;
 }
 
-interface Login {
-  role: string;
-  identity: string;
+/** Says why the demo's times differ from this machine's, when they do. */
+export function clockNote(here: DateTime, timezone: string): string[] {
+  const there = here.setZone(timezone).setLocale('en');
+  if (there.offset === here.offset) return [];
+  const time = there.toFormat('cccc HH:mm');
+  return [`The demo keeps ${timezone} time, where it is ${time}, so that its day is under way.`];
 }
 
-export function showWelcome({ lan, host, serverUrl, settings }: Options, logins: Login[]): void {
+interface Demo {
+  timezone: string;
+  logins: { role: string; identity: string }[];
+}
+
+export function showWelcome(options: Options, { timezone, logins }: Demo): void {
+  const { lan, host, serverUrl, settings } = options;
   const expoUrl = `exp://${host}:${settings.APP_PORT}`;
   const forPhones = lan
     ? [
@@ -35,6 +42,7 @@ export function showWelcome({ lan, host, serverUrl, settings }: Options, logins:
   console.log(
     [
       ...forPhones,
+      ...clockNote(DateTime.now(), timezone),
       'To start the demo afresh: npm run dev -- --reset',
       `The API is at ${serverUrl}/api. Ctrl-C ends everything.`,
       '',

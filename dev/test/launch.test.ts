@@ -2,8 +2,10 @@ import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { promisify } from 'node:util';
+import { DateTime } from 'luxon';
 import { expect, test } from 'vitest';
 import { lanAddress, requireFreePort } from '../server/network';
+import { clockNote } from '../server/terminal';
 
 async function listener() {
   const server = createServer((socket) => socket.end()).listen(0, '127.0.0.1');
@@ -41,4 +43,10 @@ test('--lan prefers the home network to a virtual one, and says when there is no
     '192.168.1.20',
   );
   expect(() => lanAddress({ lo })).toThrow('on no network');
+});
+
+test('the welcome gives the demo’s time only where it differs from this machine’s', () => {
+  const here = DateTime.fromISO('2027-03-13T00:10', { zone: 'Europe/Berlin' });
+  expect(clockNote(here, 'America/New_York')).toEqual([expect.stringContaining('Friday 18:10')]);
+  expect(clockNote(here, 'Europe/Paris')).toEqual([]);
 });
