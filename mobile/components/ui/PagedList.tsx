@@ -65,7 +65,13 @@ export function PagedList<Data extends { items: readonly { id: string }[] }>({
               {as === 'cards' ? (
                 renderItem(item)
               ) : (
-                <View style={[styles.row, opens && styles.firstRow, closes && styles.lastRow]}>
+                <View
+                  style={[
+                    styles.row,
+                    opens ? styles.firstRow : styles.laterRow,
+                    closes && styles.lastRow,
+                  ]}
+                >
                   <View style={!opens && styles.divided}>{renderItem(item)}</View>
                 </View>
               )}
@@ -113,6 +119,8 @@ const useStyles = themedStyles((colors) => ({
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
   },
+  // The list places a cell to within a pixel, and the overlap hides that seam.
+  laterRow: { marginTop: -1, paddingTop: 1 },
   lastRow: {
     paddingBottom: 4,
     borderBottomWidth: 1,
