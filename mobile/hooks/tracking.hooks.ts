@@ -1,5 +1,10 @@
 import { useEffect } from 'react';
-import { startTracking, stopTracking, superviseTracking } from '@/services/tracking/tracking';
+import {
+  repeatLostPing,
+  startTracking,
+  stopTracking,
+  superviseTracking,
+} from '@/services/tracking/tracking';
 import { useWorkplace } from './account.hooks';
 import { useOpenShift } from './author.hooks';
 import { useOnline } from './read.hooks';
@@ -9,12 +14,14 @@ export function useShiftTracking(): void {
   const memberId = useWorkplace().member.id;
   const shift = useOpenShift();
   const shiftId = shift ? shift.id : shift;
-  // Pings are lost until the server is in reach and has the shift, so one follows when both hold.
   const isHeard = useOnline() && !shift?.pending;
 
   useEffect(() => superviseTracking(), []);
   useEffect(() => {
+    if (isHeard) repeatLostPing();
+  }, [isHeard]);
+  useEffect(() => {
     if (shiftId) startTracking(memberId);
     else if (shiftId === null) stopTracking();
-  }, [memberId, shiftId, isHeard]);
+  }, [memberId, shiftId]);
 }

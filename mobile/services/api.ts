@@ -17,11 +17,23 @@ http.interceptors.request.use((request) => {
   return request;
 });
 
+const SECOND_OPINION_MS = 5000;
+
 let answersHeard = 0;
+let secondOpinion: Promise<unknown> | undefined;
 
 function noteAnswer(): void {
   answersHeard++;
   onlineManager.setOnline(true);
+}
+
+/** A weak signal loses single requests. Going offline for each would move every screen under the thumb. */
+function noteSilence(name: CallName): void {
+  if (name === 'getHealth') onlineManager.setOnline(false);
+  else if (onlineManager.isOnline())
+    secondOpinion ??= send('getHealth', {}, { timeout: SECOND_OPINION_MS })
+      .catch(() => undefined)
+      .finally(() => (secondOpinion = undefined));
 }
 
 /** A transport whose every outcome also tells the app whether it is online and still signed in. */
@@ -36,7 +48,7 @@ export function transportFor(token: string | undefined): Transport {
     } catch (error) {
       const code = failureCodeOf(error);
       // A request that set out in a dead spot can time out long after the signal is back.
-      if (code === 'offline' && answersHeard === heardBefore) onlineManager.setOnline(false);
+      if (code === 'offline' && answersHeard === heardBefore) noteSilence(request[0]);
       if (code === 'no_session' && useSessionStore.getState().session?.token === token) {
         useSessionStore.setState({ session: null });
       }

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { ONLINE_WINDOW_MS } from '@tallyrun/contract';
-import { QueryClientProvider } from '@tanstack/react-query';
+import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
 import { WorkplaceContext } from '@/hooks/account.hooks';
 import { useShiftTracking } from '@/hooks/tracking.hooks';
@@ -132,6 +132,23 @@ test('started with no screens, a reading pings until the server says that the sh
   }
   expect(pings).toHaveLength(2);
   expect(location.stop).toHaveBeenCalled();
+});
+
+test('a signal that comes and goes brings a ping only when the last one was lost', async () => {
+  async function flap() {
+    for (const online of [false, true]) {
+      act(() => onlineManager.setOnline(online));
+      await pass(1000);
+    }
+  }
+  await launch();
+  await flap();
+  expect(pings).toHaveLength(1);
+
+  send.mockRejectedValueOnce(new Error('lost'));
+  await takeReading(MARKET);
+  await flap();
+  expect(bodies().slice(1)).toEqual([MARKET]);
 });
 
 test('signing out stops tracking', async () => {

@@ -15,6 +15,7 @@ let trail: Trail | null = null;
 let timers: ReturnType<typeof setInterval>[] = [];
 /** Screens know of queued shifts. With none up, the server says whether the shift goes on. */
 let screensAreUp = false;
+let lastWasKept = true;
 const inTurn = takeTurns();
 
 /** In order, so that a stop cannot overtake a start that waits for permission. */
@@ -23,7 +24,6 @@ function withSource(act: (source: LocationSource) => Promise<void> | void): void
   inTurn(async () => act(device().location)).catch(() => undefined);
 }
 
-/** Tracks a worker who is on shift. Called again, it pings at once. */
 export function startTracking(memberId: string): void {
   if (trail?.memberId !== memberId) trail = new Trail(memberId);
   if (timers.length === 0) {
@@ -34,7 +34,12 @@ export function startTracking(memberId: string): void {
     withSource(() => AsyncStorage.setItem(TRACKED_KEY, memberId));
     withSource((source) => source.watch({ mayAsk: true }));
   }
-  trail.retell();
+  void pingIfDue();
+}
+
+/** Pings are lost until the server is in reach and has the shift. This makes up for the last. */
+export function repeatLostPing(): void {
+  if (!lastWasKept) trail?.retell();
   void pingIfDue();
 }
 
@@ -83,8 +88,12 @@ async function pingIfDue(): Promise<void> {
 
   const body = pinged.nextPing();
   if (!body) return;
+  lastWasKept = false;
   const isOver = await send('ping', { params: { id: pinged.memberId }, body }).then(
-    ({ onShift }) => !onShift && !screensAreUp,
+    ({ onShift }) => {
+      lastWasKept = onShift;
+      return !onShift && !screensAreUp;
+    },
     (error: unknown) => FINAL_REFUSALS.includes(failureCodeOf(error)),
   );
   if (isOver && trail === pinged) stopTracking();
