@@ -1,4 +1,4 @@
-import { addWorker, createCompany, deliverNew, expect, test } from '../support/fixtures';
+import { addOrder, addWorker, createCompany, deliverNew, expect, test } from '../support/fixtures';
 import { addEntry } from '../support/field-work';
 import {
   button,
@@ -142,4 +142,15 @@ test("field cases 9 and 10: after a 401, A's work waits for A, and nothing of it
     .poll(async () => (await owner.get(`/ledger?memberId=${worker.id}`)).items)
     .toMatchObject([773, 772, 771, 777].map((amount) => ({ amount })));
   expect((await shownToAna.jsonValue()).join()).not.toMatch(/Ben|€55/);
+});
+
+test('a claim whose answer is lost is won all the same, and says so', async ({ server, open }) => {
+  const { owner, worker } = await team(server);
+  await addOrder(owner);
+  const page = await open(worker, '/pool');
+  const loseAnswer = (route) => route.fetch().then(() => route.abort());
+  await page.route('**/claim', loseAnswer, { times: 1 });
+  await tap(page, /^Claim/);
+  await expect(page.getByRole('status')).toContainText('Claimed.');
+  await expect(page.getByRole('dialog')).toBeHidden();
 });

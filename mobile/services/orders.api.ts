@@ -1,6 +1,7 @@
 import type { Order, Query } from '@tallyrun/contract';
 import { usePositionStore } from '@/stores/position.store';
 import { send } from './api';
+import { failureCodeOf } from './api-error';
 import { listed } from './listed';
 import { withBlankDetails } from './previews/orders';
 import { refreshTopics } from './query-client';
@@ -9,6 +10,21 @@ import { read, readPages, readWhole } from './reads';
 function asListed(id: string) {
   const order = listed('listOrders', id);
   return order && { ...order, value: withBlankDetails(order.value) };
+}
+
+/** Every try has one key, so a worker whose answer was lost is not told that another took the order. */
+async function askFor({ id, version }: Order): Promise<void> {
+  const body = { version, ...usePositionStore.getState().position };
+  try {
+    await send(
+      'claimOrder',
+      { params: { id }, body },
+      { idempotencyKey: `claim:${id}:${version}` },
+    );
+  } catch (error) {
+    // An earlier try won it, from another position.
+    if (failureCodeOf(error) !== 'key_reused') throw error;
+  }
 }
 
 export const ordersApi = {
@@ -27,10 +43,12 @@ export const ordersApi = {
   customersLike: (q: string) => read('listCustomers', { query: { q, limit: 4 } }),
 
   /** Never queued: only the server can say who was first. */
-  async claim({ id, version }: Order): Promise<void> {
-    const { position } = usePositionStore.getState();
-    await send('claimOrder', { params: { id }, body: { version, ...position } }).finally(() =>
-      refreshTopics(['orders', 'pool']),
-    );
+  async claim(order: Order): Promise<void> {
+    await askFor(order)
+      .catch((error: unknown) => {
+        if (failureCodeOf(error) !== 'offline') throw error;
+        return askFor(order);
+      })
+      .finally(() => refreshTopics(['orders', 'pool']));
   },
 };
