@@ -91,6 +91,8 @@ test('a whole shift with no signal shows the same figures before and after it sy
   await page.goto('/my-orders?view=delivered');
   await expect(button(page, /21 Mill Lane/)).toContainText('Pending');
   await openTab(page, 'Money');
+  await expect(button(page, /Order 1.*Pending/)).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Receipt' })).toHaveCount(0);
   await addEntry(page, '42', 'Income');
   await addEntry(page, '9', 'Parking');
   await addEntry(page, '20', 'Fuel');

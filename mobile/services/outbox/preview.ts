@@ -84,13 +84,17 @@ export function writesAfter(items: readonly OutboxItem[], sentUpTo: number): Out
   return items.filter((item) => (item.sentAt === null ? counts(item) : item.sentAt > sentUpTo));
 }
 
-const marksOf = ({ sentAt, file }: OutboxItem): Shown<unknown> =>
+const marksOf = ({ sentAt, file }: Pick<OutboxItem, 'sentAt' | 'file'>): Shown<unknown> =>
   sentAt === null ? { pending: true, ...(file && { localFile: file.name }) } : {};
 
 /** The money rows of those writes, newest first. `effectOf` turns them into balances and totals. */
 export const previewedRows = (writes: readonly OutboxItem[]): Shown<MoneyRow>[] =>
   writes
-    .flatMap((write) => (write.preview?.rows ?? []).map((row) => ({ ...row, ...marksOf(write) })))
+    .flatMap(({ preview, sentAt, file }) => {
+      // A delivery's photo belongs to its order, and is no receipt.
+      const marks = marksOf({ sentAt, file: file?.field === 'receiptKey' ? file : undefined });
+      return (preview?.rows ?? []).map((row) => ({ ...row, ...marks }));
+    })
     .reverse();
 
 /** A list as it will be after those writes. Records that it lacked come first, newest on top. */
