@@ -154,3 +154,31 @@ test('a claim whose answer is lost is won all the same, and says so', async ({ s
   await expect(page.getByRole('status')).toContainText('Claimed.');
   await expect(page.getByRole('dialog')).toBeHidden();
 });
+
+test('a phone that was offline while its account changed company mixes nothing of the two', async ({
+  server,
+  open,
+}) => {
+  const owner = await createCompany(server);
+  const worker = await addWorker(owner, { onShift: false });
+  await addOrder(owner, { assigneeId: worker.id });
+  const page = await open(worker);
+  await loseSignalAfter(page, 'getToday', 'listOrdersInHand', 'listVehicles', 'listLedger');
+  await button(page, 'Start shift').first().click();
+  await choose(page, /^On foot/);
+  await tap(page, 'Start shift');
+  await openTab(page, 'Money');
+  await addEntry(page, '7', 'Parking');
+  await openTab(page, 'Today');
+  await expect(figure(page, 'Expenses')).toContainText('€7.00');
+
+  const rapid = await createCompany(server, { name: 'Rapid' });
+  await owner.delete(`/members/${worker.id}`);
+  await worker.post('/companies/join', { inviteCode: rapid.company.inviteCode, name: 'Ana' });
+  await page.context().setOffline(false);
+  await expect(page.getByRole('dialog')).toContainText('You are no longer in this company.');
+  await tap(page, 'Not now');
+  await expect(figure(page, 'Expenses')).toContainText('€0.00');
+  await expect(text(page, '21 Mill Lane')).toBeHidden();
+  expect((await rapid.get('/shifts')).items).toEqual([]);
+});

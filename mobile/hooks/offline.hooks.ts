@@ -27,7 +27,6 @@ export function useKeptOffline(): void {
   const shiftId = useOpenShift()?.id ?? '';
   const shiftIsOnServer = !useIsQueued(shiftId, 'startShift') && shiftId !== '';
 
-  useHandoffsKeptOffline();
   useQuery({ ...todayApi.today(), ...UNSEEN });
   useQuery({ ...ordersApi.inHand(), ...UNSEEN });
   useQuery({ ...ordersApi.held(), ...UNSEEN });

@@ -8,7 +8,7 @@ import { useWorkplace } from '@/hooks/account.hooks';
 import { useAlerts } from '@/hooks/alerts.hooks';
 import { useLiveChanges } from '@/hooks/live.hooks';
 import { useNotificationTaps, useVehicleReminders } from '@/hooks/notifications.hooks';
-import { useKeptOffline } from '@/hooks/offline.hooks';
+import { useHandoffsKeptOffline, useKeptOffline } from '@/hooks/offline.hooks';
 import { useShiftTracking } from '@/hooks/tracking.hooks';
 import { notifyOnce } from '@/services/notifications';
 
@@ -34,6 +34,7 @@ export function Background() {
   useVehicleReminders();
   useNotificationTaps(openLink);
   useRefusalDialog();
+  useHandoffsKeptOffline();
   return useWorkplace().isOwner ? null : <KeptOffline />;
 }
 
