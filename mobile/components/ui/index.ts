@@ -20,7 +20,6 @@ export * from './InputBox';
 export * from './Loaded';
 export * from './Logo';
 export * from './Notice';
-export * from './PagedList';
 export * from './PageTitle';
 export * from './PickerSheet';
 export * from './Pill';

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HeldNotices } from '@/components/orders/HeldNotices';
 import { OrderCard } from '@/components/orders/OrderCard';
-import { type EmptyStateProps } from '@/components/ui';
+import type { EmptyStateProps } from '@/components/ui';
 import { PagedList } from '@/components/ui/PagedList';
 import { useHeldDeliveries, useOrders } from '@/hooks/orders.hooks';
 import { BulkActions } from './BulkActions';
