@@ -1,6 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useRef } from 'react';
+import { Freeze } from 'react-freeze';
 import { View, type ViewProps } from 'react-native';
+import { useIsShowing } from '@/hooks/read.hooks';
 
 function NumberedCell({ index, ...view }: ViewProps & { index: number }) {
   const numbered = { ...view, dataSet: { cell: index } };
@@ -30,14 +32,18 @@ function putInReadingOrder(list: HTMLElement | undefined) {
 /** A recycled cell moves on the screen but not in the document, which Tab and screen readers follow. */
 export function RecyclingList<Item>(props: FlashListProps<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
+  const showing = useIsShowing();
   return (
-    <FlashList
-      {...props}
-      ref={list}
-      CellRendererComponent={NumberedCell}
-      onCommitLayoutEffect={() =>
-        putInReadingOrder(list.current?.getScrollableNode() as HTMLElement | undefined)
-      }
-    />
+    // A covered screen's cells measure 0 high, so the list would draw them all and load every page.
+    <Freeze freeze={!showing}>
+      <FlashList
+        {...props}
+        ref={list}
+        CellRendererComponent={NumberedCell}
+        onCommitLayoutEffect={() =>
+          putInReadingOrder(list.current?.getScrollableNode() as HTMLElement | undefined)
+        }
+      />
+    </Freeze>
   );
 }
