@@ -1,6 +1,6 @@
 import type { MoneyRow } from '@tallyrun/contract';
 import type { ReactNode } from 'react';
-import { type EmptyStateProps } from '@/components/ui';
+import type { EmptyStateProps } from '@/components/ui';
 import { PagedList } from '@/components/ui/PagedList';
 import { useFormat } from '@/hooks/account.hooks';
 import type { LoadableList } from '@/hooks/read.hooks';

@@ -43,40 +43,39 @@ export function PagedList<Data extends { items: readonly { id: string }[] }>({
   const online = useOnline();
   const { bottom } = useSafeAreaInsets();
 
-  const cellsOf = ({ items }: Data) => {
-    const sections = items.map((item) => sectionOf?.(item) ?? '');
-    return items.map((item, index) => ({
-      item,
-      section: sections[index],
-      opens: sections[index] !== sections[index - 1],
-      closes: sections[index] !== sections[index + 1],
-    }));
-  };
+  // Only for cells that are drawn: wording the headings of thousands of items is slow.
+  function renderCell(items: Data['items'], item: Data['items'][number], index: number) {
+    const [before, section, after] = [items[index - 1], item, items[index + 1]].map(
+      (neighbour) => neighbour && (sectionOf?.(neighbour) ?? ''),
+    );
+    const [opens, closes] = [section !== before, section !== after];
+    return (
+      <View style={[styles.cell, (as === 'cards' || closes) && styles.spaced]}>
+        {opens && section ? <SectionTitle>{section}</SectionTitle> : null}
+        {as === 'cards' ? (
+          renderItem(item)
+        ) : (
+          <View
+            style={[
+              styles.row,
+              opens ? styles.firstRow : styles.laterRow,
+              closes && styles.lastRow,
+            ]}
+          >
+            <View style={!opens && styles.divided}>{renderItem(item)}</View>
+          </View>
+        )}
+      </View>
+    );
+  }
 
   return (
     <Loaded read={list}>
       {(data) => (
         <RecyclingList
-          data={cellsOf(data)}
-          keyExtractor={({ item }) => item.id}
-          renderItem={({ item: { item, section, opens, closes } }) => (
-            <View style={[styles.cell, (as === 'cards' || closes) && styles.spaced]}>
-              {opens && section ? <SectionTitle>{section}</SectionTitle> : null}
-              {as === 'cards' ? (
-                renderItem(item)
-              ) : (
-                <View
-                  style={[
-                    styles.row,
-                    opens ? styles.firstRow : styles.laterRow,
-                    closes && styles.lastRow,
-                  ]}
-                >
-                  <View style={!opens && styles.divided}>{renderItem(item)}</View>
-                </View>
-              )}
-            </View>
-          )}
+          data={data.items}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item, index }) => renderCell(data.items, item, index)}
           ListHeaderComponent={
             above && <View style={[styles.cell, styles.spaced]}>{above(data)}</View>
           }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { type ButtonProps } from '@/components/ui';
+import type { ButtonProps } from '@/components/ui';
 import { PagedList } from '@/components/ui/PagedList';
 import { useFormat } from '@/hooks/account.hooks';
 import { useLedger, useLedgerTotals } from '@/hooks/ledger.hooks';

@@ -1,8 +1,9 @@
-import { isUnfinished, pinOf, type RunDetail } from '@tallyrun/contract';
+import { isUnfinished, pinOf, type RunDetail, type RunStop } from '@tallyrun/contract';
 import { router } from 'expo-router';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { StreetMap } from '@/components/map';
+import { StreetMap, type MapMarker } from '@/components/map';
 import { Button, Card, Notice, ProgressBar } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/account.hooks';
@@ -58,24 +59,29 @@ export function RunOverview({ run }: { run: RunDetail }) {
   );
 }
 
+function markerOf(t: TFunction, stop: RunStop): MapMarker | [] {
+  const point = stop.status !== 'cancelled' && pinOf(stop);
+  if (!point) return [];
+  return {
+    id: stop.id,
+    point,
+    // Worded only if it is drawn. Most stops of a long run are inside a cluster.
+    get name() {
+      return t('runs.stopAt', { stop: stop.stop, address: stop.address });
+    },
+    label: String(stop.stop),
+    tone: isUnfinished(stop) ? 'brand' : 'neutral',
+    onPress: () => router.push(`/order/${stop.id}`),
+  };
+}
+
 function RunMap({ run }: { run: RunDetail }) {
   const { t } = useTranslation();
   const format = useFormat();
   const wide = useIsWide();
   const found = useRunRoute(run.id);
   const route = found?.line.length ? found : undefined;
-  const markers = run.stops.flatMap((stop) => {
-    const point = stop.status !== 'cancelled' && pinOf(stop);
-    if (!point) return [];
-    return {
-      id: stop.id,
-      point,
-      name: t('runs.stopAt', { stop: stop.stop, address: stop.address }),
-      label: String(stop.stop),
-      tone: isUnfinished(stop) ? 'brand' : 'neutral',
-      onPress: () => router.push(`/order/${stop.id}`),
-    } as const;
-  });
+  const markers = run.stops.flatMap((stop) => markerOf(t, stop));
   if (markers.length === 0) return null;
   const crowded = markers.length > MOST_SINGLE_PINS;
   return (
