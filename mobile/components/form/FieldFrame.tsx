@@ -10,6 +10,8 @@ interface Labelling {
   /** At the end of the label's line. */
   aside?: ReactNode;
   hint?: string;
+  /** Closer words for a problem than its usual ones. */
+  problems?: Partial<Record<Problem, string>>;
 }
 
 export interface FieldProps<Values extends FieldValues> extends Labelling {
@@ -22,11 +24,13 @@ export function FieldFrame({
   label,
   aside,
   hint,
+  problems,
   error,
   children,
 }: Labelling & { error?: FieldError; children: ReactNode }) {
   const { t } = useTranslation();
-  const note = error ? (error.message ?? t(`problems.${error.type as Problem}`)) : hint;
+  const wordsFor = (problem: Problem) => problems?.[problem] ?? t(`problems.${problem}`);
+  const note = error ? (error.message ?? wordsFor(error.type as Problem)) : hint;
   return (
     <View style={styles.field}>
       <Inline>

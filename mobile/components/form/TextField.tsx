@@ -15,6 +15,7 @@ export function TextField<Values extends FieldValues>({
   label,
   aside,
   hint,
+  problems,
   onEnter,
   ...input
 }: TextFieldProps<Values>) {
@@ -24,7 +25,7 @@ export function TextField<Values extends FieldValues>({
   } = useController({ control, name });
   const { run } = useAction(onEnter);
   return (
-    <FieldFrame label={label} aside={aside} hint={hint} error={error}>
+    <FieldFrame label={label} aside={aside} hint={hint} problems={problems} error={error}>
       <InputBox
         ref={ref}
         aria-label={label}

@@ -13,7 +13,7 @@ import { TABS } from './tabs';
 export function BesideRail({ children }: { children: ReactNode }) {
   return (
     <View style={useStyles().window}>
-      {useIsWide() && <SideRail />}
+      <SideRail />
       <View style={FILL}>{children}</View>
     </View>
   );
@@ -30,6 +30,7 @@ function SideRail() {
   const { t } = useTranslation();
   const { company, member } = useWorkplace();
   const styles = useStyles();
+  const wide = useIsWide();
   const { top } = useSafeAreaInsets();
   const tabs = TABS[member.role];
   const path = usePathname();
@@ -38,6 +39,7 @@ function SideRail() {
   const shown = tabs.find(({ route }) => `/${route}` === path)?.route;
   if (shown && (shown !== current || links[shown] !== link))
     setVisits({ current: shown, links: { ...links, [shown]: link } });
+  if (!wide) return null;
 
   // From a detail, navigating would stack a second set of tabs on it.
   const open = (to: string) => (shown ? router.navigate(to) : router.dismissTo(to));

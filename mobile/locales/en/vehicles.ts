@@ -20,7 +20,7 @@ export const vehicles = {
   free: 'Free',
   archived: 'Archived',
   freeOnes: 'Free',
-  dueOnes: 'Something due',
+  dueOnes: 'Need care',
   with: 'With {{name}}',
   dueToday: 'Due today',
   dueIn: 'Due in {{span}}',

@@ -99,7 +99,7 @@ export const vehicles = {
     yes: 'Eliminar',
     done: 'Vehículo eliminado',
   },
-  cannotArchive: 'Se podrá archivar cuando termine su turno',
+  cannotArchive: 'Para archivarlo, cierra su turno',
   restore: 'Restaurar',
   queued: {
     save: 'Vehículo {{plate}}',

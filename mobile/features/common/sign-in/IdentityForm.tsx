@@ -55,6 +55,7 @@ export function IdentityForm({ onSent }: { onSent: (identity: string) => void })
         name="identity"
         label={t(`signIn.${channel}`)}
         placeholder={t(`signIn.${channel}Example`)}
+        problems={{ bad_identity: t(`signIn.${channel}Invalid`) }}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
