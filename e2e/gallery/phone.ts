@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import { SCREENS_FILE } from '../support/signal';
 import { LOCALES } from './variants';
 
 const require = createRequire(import.meta.url);
@@ -47,8 +48,10 @@ export async function openPhone(open, { person, ids, position, language }) {
   /** Follows a link as the browser's Back button would, which spares a reload. */
   async function visit(link) {
     const path = link.replace(/:(\w+)/g, (_, name) => ids[name]);
-    if (page.url() === 'about:blank') await page.goto(path);
-    else {
+    if (page.url() === 'about:blank') {
+      const screens = page.waitForResponse(SCREENS_FILE, { timeout: 60_000 });
+      await Promise.all([page.goto(path), screens.then((file) => file.finished())]);
+    } else {
       await page.evaluate((to) => {
         history.replaceState(null, '', to);
         dispatchEvent(new PopStateEvent('popstate'));

@@ -51,7 +51,7 @@ export const orders = [
     'order-new-customer',
     'owner',
     '/order/new',
-    type('common.customer', 'er'),
+    type('common.customer', 'He'),
     see(/Hermanos/),
   ),
   scene('runs', 'owner', '/orders?side=runs'),

@@ -17,6 +17,7 @@ export const pending = [
     'today-offline',
     'ana',
     '/pool',
+    see(/Flowers/),
     visit('/my-money', '/customer/:customer', '/me', '/today'),
     loseSignal,
   ),
