@@ -3,7 +3,7 @@ import { claimDrafts } from '@/stores/drafts.store';
 import { useOutboxStore } from '@/stores/outbox.store';
 import { useSessionStore } from '@/stores/session.store';
 import { send, transportFor } from './api';
-import { queryClient, refreshTopics } from './query-client';
+import { refreshTopics } from './query-client';
 import { read } from './reads';
 
 export const accountApi = {
@@ -26,12 +26,6 @@ export const accountApi = {
   signOut(): void {
     send('signOut', {}).catch(() => undefined);
     forgetSession();
-  },
-
-  /** Wipes the phone's copy of a company that the account is no longer in. */
-  async forgetCompany(): Promise<void> {
-    queryClient.removeQueries({ predicate: ({ queryKey: [name] }) => name !== 'getMe' });
-    await useOutboxStore.getState().outbox?.forgetSentUpTo(Infinity);
   },
 
   /** Nobody can send the unsent work of a deleted account, so that goes too. */

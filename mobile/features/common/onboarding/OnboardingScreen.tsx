@@ -1,5 +1,5 @@
 import { Redirect } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FieldFrame } from '@/components/form';
 import { Button, ChoiceCards, Screen, ScrollBody, TabHeader } from '@/components/ui';
@@ -17,10 +17,6 @@ export function OnboardingScreen() {
   const account = useAccountActions();
   const [path, setPath] = useState<keyof typeof FORMS>();
   const deleteAccount = useDepart('delete');
-  const companyless = me?.member === null;
-  useEffect(() => {
-    if (companyless) void account.forgetCompany();
-  }, [companyless, account]);
   if (me?.member) return <Redirect href="/" />;
 
   const Body = path ? FORMS[path] : ScrollBody;
