@@ -73,12 +73,13 @@ async function inADeadSpot() {
       await app.enqueue('addEntry', { body: { occurredAt } }, { subject: occurredAt });
       await settle();
     },
-    async reconnect(time) {
+    async reconnect(time, { answersLost = false } = {}) {
       const ahead = Date.now() - at(time) - 30_000;
       const told = [];
       server.mockImplementation(async (call, { body }) => {
         app.hearServerTime(Date.now() - ahead, 0);
         if (body) told.push(body.occurredAt.slice(11, 16));
+        if (body && answersLost) throw new app.ApiError('offline');
         return me;
       });
       await jest.advanceTimersByTimeAsync(MINUTE);
@@ -129,4 +130,13 @@ test('a phone that only slept keeps its dates', async () => {
   await work();
   sleepOrSetClock(60);
   expect(await reconnect('12:00')).toEqual(['11:00']);
+});
+
+test('a write that the server may have is repeated as it was, whatever the time turns out to be', async () => {
+  const { work, sleepOrSetClock, reconnect } = await inADeadSpot();
+  sleepOrSetClock(120);
+  await work();
+  expect(await reconnect('11:00', { answersLost: true })).toContain('11:00');
+  sleepOrSetClock(5);
+  expect(await reconnect('10:00')).toEqual(['11:00']);
 });
