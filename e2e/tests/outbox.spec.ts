@@ -144,16 +144,21 @@ test("field cases 9 and 10: after a 401, A's work waits for A, and nothing of it
   expect((await shownToAna.jsonValue()).join()).not.toMatch(/Ben|€55/);
 });
 
-test('a claim whose answer is lost is won all the same, and says so', async ({ server, open }) => {
-  const { owner, worker } = await team(server);
-  await addOrder(owner);
-  const page = await open(worker, '/pool');
-  const loseAnswer = (route) => route.fetch().then(() => route.abort());
-  await page.route('**/claim', loseAnswer, { times: 1 });
-  await tap(page, /^Claim/);
-  await expect(page.getByRole('status')).toContainText('Claimed.');
-  await expect(page.getByRole('dialog')).toBeHidden();
-});
+for (const times of [1, 2]) {
+  test(`a claim that is won says so, with ${times} of its answers lost`, async ({
+    server,
+    open,
+  }) => {
+    const { owner, worker } = await team(server);
+    await addOrder(owner);
+    const page = await open(worker, '/pool');
+    const loseAnswer = (route) => route.fetch().then(() => route.abort());
+    await page.route('**/claim', loseAnswer, { times });
+    await tap(page, /^Claim/);
+    await expect(page.getByRole('status')).toContainText('Claimed.');
+    await expect(page.getByRole('dialog')).toBeHidden();
+  });
+}
 
 test('a phone that was offline while its account changed company mixes nothing of the two', async ({
   server,

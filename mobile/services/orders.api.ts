@@ -49,6 +49,11 @@ export const ordersApi = {
         if (failureCodeOf(error) !== 'offline') throw error;
         return askFor(order);
       })
-      .finally(() => refreshTopics(['orders', 'pool']));
+      .finally(() => refreshTopics(['orders', 'pool']))
+      .catch((error: unknown) => {
+        // With both answers lost, their own orders tell.
+        if (failureCodeOf(error) !== 'offline' || !listed('listOrdersInHand', order.id))
+          throw error;
+      });
   },
 };
