@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { create } from 'axios';
-import { Avatar, Notice, Row, RowGroup, SectionTitle } from '@/components/ui';
+import { Avatar, Notice, Row, RowGroup } from '@/components/ui';
 import { accountApi } from '@/services/account.api';
 import { API_URL } from '@/services/api';
 import { TEST_LOGINS } from '../server/test-logins';
@@ -35,19 +35,16 @@ export function TestLogins({ codeSentTo }: { codeSentTo: string | null }) {
     );
   }
   return (
-    <>
-      <SectionTitle>Demo company</SectionTitle>
-      <RowGroup>
-        {TEST_LOGINS.map(({ handle, name, role, scene }) => (
-          <Row
-            key={handle}
-            picture={<Avatar name={name} />}
-            title={name}
-            detail={`${role} · ${scene}`}
-            onPress={() => signInAs(handle)}
-          />
-        ))}
-      </RowGroup>
-    </>
+    <RowGroup>
+      {TEST_LOGINS.map(({ handle, name, role, scene }) => (
+        <Row
+          key={handle}
+          picture={<Avatar name={name} />}
+          title={`Try the demo as ${name}`}
+          detail={`${role} · ${scene}`}
+          onPress={() => signInAs(handle)}
+        />
+      ))}
+    </RowGroup>
   );
 }

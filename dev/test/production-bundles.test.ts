@@ -12,7 +12,7 @@ const read = (folder, pattern) =>
 /** Texts that would survive minifying, from each part of `dev/`. */
 const TELLTALES = [
   'Olga Brandt',
-  'Demo company',
+  'Try the demo as',
   'The demo sends no mail',
   '/mailbox',
   '/dev/login',

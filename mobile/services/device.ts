@@ -40,7 +40,7 @@ interface Device {
   location: LocationSource;
   notifier: Notifier;
   crashes: CrashReporter;
-  /** Shown under the sign-in form, and told who a code was last sent to. */
+  /** Shown above the sign-in form, and told who a code was last sent to. */
   SignInAside?: ComponentType<{ codeSentTo: string | null }>;
 }
 

@@ -47,6 +47,7 @@ export function SignInScreen() {
           </Text>
         </LinearGradient>
         <View style={styles.column}>
+          {SignInAside && <SignInAside codeSentTo={identity} />}
           <Card style={styles.card}>
             {identity === null ? (
               <IdentityForm onSent={setIdentity} />
@@ -54,7 +55,6 @@ export function SignInScreen() {
               <CodeForm identity={identity} onBack={() => setIdentity(null)} />
             )}
           </Card>
-          {SignInAside && <SignInAside codeSentTo={identity} />}
           <LanguageSwitch />
         </View>
       </ScrollView>
