@@ -53,6 +53,9 @@ export const CAST: Part[] = [
   { handle: 'grace', name: 'Grace Mensah', transport: 'taxi', plate: 'WZ25 TXF', jobs: 6 },
 ];
 
+/** For a user who joins the team. */
+export const SPARE_CAR = { transport: 'car', plate: 'WZ20 FLS' } as const;
+
 export const NEWCOMER = { handle: 'noah', name: 'Noah Lindqvist' };
 
 /** Whose turn it is to need the owner today. */

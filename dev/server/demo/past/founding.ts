@@ -4,7 +4,7 @@ import type { DateTime } from 'luxon';
 import { OWNER_LOGIN } from '../../test-logins';
 import { fork, whole, type Chance } from '../../town/chance';
 import { accountOf } from '../accounts';
-import { CAST, COMPANY, fictionalPhone, PLOT, type Part } from '../cast';
+import { CAST, COMPANY, fictionalPhone, PLOT, SPARE_CAR, type Part } from '../cast';
 import { surveyMarket, type Market } from '../market';
 import type { Person, Stage } from '../person';
 import { drawCard } from '../pictures/papers';
@@ -36,7 +36,9 @@ const COST_PER_KM = { scooter: 0.05, car: 0.12, van: 0.18, taxi: 0.14 };
 
 export const dateOf = (time: DateTime) => time.toFormat('yyyy-MM-dd');
 
-async function buyVehicle({ owner, now }: Office, part: Part, chance: Chance, at: number) {
+type Wheels = Pick<Part, 'transport' | 'plate'> & { handle?: string };
+
+async function buyVehicle({ owner, now }: Office, part: Wheels, chance: Chance, at: number) {
   const { transport: type, plate, handle } = part;
   if (type === 'foot' || !plate) return null;
   const mileage = whole(chance, 8000, type === 'scooter' ? 15_000 : 90_000);
@@ -118,6 +120,7 @@ export async function foundFirm(
   );
 
   const office = { owner, market, now, inviteCode: company.inviteCode ?? '' };
+  await buyVehicle(office, SPARE_CAR, chance, at);
   const hires = CAST.map((part, index) =>
     hire(stage, office, part, fork(chance), at + (index + 1) * 5 * MINUTE),
   );
