@@ -1,4 +1,5 @@
 import { calls, type OrderDetail } from '@tallyrun/contract';
+import { useDeferredValue } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -28,7 +29,9 @@ export function ProofScreen() {
   );
 }
 
-function ProofForm({ order }: { order: OrderDetail }) {
+function ProofForm(latest: { order: OrderDetail }) {
+  // The form closes as the order turns delivered, and must not be drawn that way first.
+  const order = useDeferredValue(latest.order);
   const { t } = useTranslation();
   const { format, member } = useWorkplace();
   const { amountToCollect, customer } = order;
