@@ -2,6 +2,8 @@ import { addOrder, addWorker, createCompany, expect, test } from '../support/fix
 import { button, choose, field, openTab, tap, text } from '../support/gestures';
 import { loseSignalAfter, SCREENS_FILE } from '../support/signal';
 
+const IN_SPANISH = 'Acceso denegado';
+
 async function courierWithOrder(server, open) {
   const owner = await createCompany(server);
   const ana = await addWorker(owner);
@@ -21,7 +23,9 @@ test('after Today alone, other screens and the other language open without signa
   open,
 }) => {
   const page = await courierWithOrder(server, open);
-  await page.goto('/');
+  const isSpanish = async (file) =>
+    file.url().endsWith('.js') && (await file.text()).includes(IN_SPANISH);
+  await Promise.all([page.waitForResponse(isSpanish), page.goto('/')]);
   await loseSignalAfter(page, 'listOrdersInHand');
 
   await tap(page, 'Deliver');
@@ -71,7 +75,7 @@ test('words that did not arrive at the start are fetched again on request', asyn
 
 test('a language that did not arrive leaves the app in the one that it has', async ({ open }) => {
   const page = await open(null, 'about:blank');
-  await withholdWords(page, 'Acceso denegado');
+  await withholdWords(page, IN_SPANISH);
   await page.goto('/');
   await choose(page, 'Español');
   await expect(text(page, /server cannot be reached/)).toBeVisible();

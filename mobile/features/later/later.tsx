@@ -21,9 +21,9 @@ const SETTLING_MS = 200;
 const useScreens = create<Loadable<Screens>>(() => ({ data: undefined, error: null, refetch }));
 
 async function refetch(): Promise<void> {
-  fetchEveryLanguage();
   try {
     useScreens.setState({ data: await fetchScreens(), error: null });
+    fetchEveryLanguage();
   } catch {
     useScreens.setState({ error: new ApiError('offline') });
   }
