@@ -7,6 +7,8 @@ const serverUrl = env.EXPO_PUBLIC_SERVER_URL ?? '';
 // The address is written into the code, so what was cached for another one must not be used.
 config.cacheVersion += serverUrl;
 
+config.transformer.minifierPath = require.resolve('./minify');
+
 const { getTransformOptions } = config.transformer;
 config.transformer.getTransformOptions = (entries, build, ...rest) => {
   // Phones refuse plain HTTP in a release, and have no page whose address they could fall back on.
