@@ -104,7 +104,7 @@ test('the team works on around what the user does, and leaves the user their par
   expect(server.logged).toEqual([]);
 });
 
-test('after a lively start, jobs come as seldom as in the history', async () => {
+test('after a lively start, jobs come as seldom as in the history, unless the user gives one', async () => {
   const owner = await provide();
   const memberId = named((await commandCentre(owner)).workers, 'Samir').id;
   const query = { memberId, category: 'fare' };
@@ -115,6 +115,16 @@ test('after a lively start, jobs come as seldom as in the history', async () => 
   for (let minutes = 0; minutes < 120; minutes += 2) await tick();
 
   expect((await fares()) - before).toSatisfy((added) => added >= 4 && added <= 7);
+
+  const body = {
+    address: '12 High Street',
+    amountToCollect: 9,
+    courierFee: 4,
+    assigneeId: memberId,
+  };
+  const { id } = await owner.call('createOrder', { body });
+  for (let minutes = 0; minutes < 40; minutes += 2) await tick();
+  expect(await owner.call('getOrder', { params: { id } })).toMatchObject({ status: 'delivered' });
 });
 
 test('a fresh demo is kept, and an interrupted or stale one is made anew, the same each time', async () => {
