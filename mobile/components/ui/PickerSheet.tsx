@@ -1,5 +1,5 @@
-import { mentions } from '@tallyrun/contract';
-import { useState } from 'react';
+import { foldText } from '@tallyrun/contract';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { useColors } from '@/hooks/theme.hooks';
@@ -11,6 +11,8 @@ import { Sheet } from './Sheet';
 import { Text } from './Text';
 
 const SEARCH_FROM = 9;
+/** By default 21 are, and each key would draw them all again. */
+const SCREENFULS_DRAWN = 5;
 
 const Divider = () => <View style={{ height: 1, backgroundColor: useColors().divider }} />;
 
@@ -25,9 +27,13 @@ export function PickerSheet<Value>({
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const searchable = options.length >= SEARCH_FROM;
-  const found = options.filter((option) =>
-    mentions(`${option.label} ${option.detail ?? ''}`, typed),
+  // Folded once and not at every key, since a run offers thousands of places.
+  const texts = useMemo(
+    () => options.map((option) => foldText(`${option.label} ${option.detail ?? ''}`)),
+    [options],
   );
+  const wanted = foldText(typed);
+  const found = options.filter((_, index) => texts[index]?.includes(wanted));
 
   function choose(chosen: Value) {
     onClose();
@@ -39,6 +45,7 @@ export function PickerSheet<Value>({
       {searchable && <SearchBox label={t('common.search')} value={typed} onChange={setTyped} />}
       <FlatList
         data={found}
+        windowSize={SCREENFULS_DRAWN}
         keyExtractor={(option) => String(option.value)}
         keyboardShouldPersistTaps="handled"
         ItemSeparatorComponent={Divider}
