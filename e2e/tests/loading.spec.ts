@@ -36,6 +36,19 @@ test('after Today alone, other screens and the other language open without signa
   await expect(page.getByRole('tab', { name: 'Hoy' })).toBeVisible();
 });
 
+test('screens that did not arrive behind Today are fetched again unasked', async ({
+  server,
+  open,
+}) => {
+  const page = await courierWithOrder(server, open);
+  await page.route(SCREENS_FILE, (route) => route.abort(), { times: 1 });
+  await page.goto('/');
+  await loseSignalAfter(page, 'listOrdersInHand');
+
+  await tap(page, 'Deliver');
+  await expect(field(page, 'Received by')).toBeVisible();
+});
+
 for (const [mended, mend] of [
   ['on request', (page) => tap(page, 'Try again')],
   [

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { DetailHeader, Loaded, Screen, Skeleton, TabHeader } from '@/components/ui';
-import type { Loadable } from '@/hooks/read.hooks';
+import { useIsShowing, type Loadable } from '@/hooks/read.hooks';
 import { fetchEveryLanguage } from '@/locales/i18n';
 import { ApiError } from '@/services/api-error';
 import { fetchScreens } from './fetch-screens';
@@ -17,6 +17,7 @@ type Screens = typeof screens;
 
 /** Lets the first screen finish drawing. Safari has no `requestIdleCallback`. */
 const SETTLING_MS = 200;
+const RETRY_MS = 5000;
 
 const useScreens = create<Loadable<Screens>>(() => ({ data: undefined, error: null, refetch }));
 
@@ -38,11 +39,13 @@ if (Platform.OS !== 'web') void refetch();
 
 /** Fetches the other screens once a first one shows, so that they open at once and without signal. */
 export function useLaterScreens(firstIsShown: boolean): void {
+  const due = useIsShowing() && firstIsShown;
+  const failure = useScreens(({ error }) => error);
   useEffect(() => {
-    if (!firstIsShown) return;
-    const timer = setTimeout(() => void refetch(), SETTLING_MS);
+    if (!due) return;
+    const timer = setTimeout(() => void refetch(), failure ? RETRY_MS : SETTLING_MS);
     return () => clearTimeout(timer);
-  }, [firstIsShown]);
+  }, [due, failure]);
 }
 
 function Awaited({ Header }: { Header: typeof TabHeader }) {
