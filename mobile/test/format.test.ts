@@ -26,6 +26,11 @@ test('an amount field puts the currency sign where shown amounts have it', () =>
   });
 });
 
+test('a rate is typed with its cents, and keeps its further decimals', () => {
+  const { typedRate } = formatFor({ locale: 'es-ES' });
+  expect([0.2, 0.25, 0.125, 12].map(typedRate)).toEqual(['0,20', '0,25', '0,1250', '12']);
+});
+
 test("an instant falls on the company's date, not the phone's", () => {
   expect(formatFor({ timezone: 'Pacific/Auckland' }).dateOf('2027-04-03T11:30:00.000Z')).toBe(
     '2027-04-04',

@@ -27,6 +27,11 @@ function numberFormats({ locale, currency, t }: FormatSettings) {
   const decimalMark = plain.format(1.5).charAt(1);
   const money = (amount: number) => (amount < 0 ? MINUS : '') + exact.format(Math.abs(amount));
   const km = (distance: number) => t('units.km', { value: plain.format(distance) });
+  /** A reading as the text that a field starts with. Three decimals get a fourth, or they could be thousands. */
+  const typedNumber = (value?: number | null) =>
+    String(value ?? '')
+      .replace(/\.\d{3}$/, '$&0')
+      .replace('.', decimalMark);
 
   return {
     money,
@@ -43,11 +48,9 @@ function numberFormats({ locale, currency, t }: FormatSettings) {
       amount
         ?.toFixed(Number.isInteger(amount) ? Math.min(decimals, 2) : 2)
         .replace('.', decimalMark) ?? '',
-    /** The same for a reading or a rate. Three decimals get a fourth, or they could be thousands. */
-    typedNumber: (value?: number | null) =>
-      String(value ?? '')
-        .replace(/\.\d{3}$/, '$&0')
-        .replace('.', decimalMark),
+    typedNumber,
+    /** A rate shows both places of its cents, and any further ones that it has. */
+    typedRate: (perKm?: number) => typedNumber(perKm).replace(/\D\d$/, '$&0'),
   };
 }
 

@@ -18,7 +18,7 @@ function valuesOf(vehicle: Partial<Vehicle>, format: Format) {
     type: vehicle.type ?? 'car',
     plate: vehicle.plate ?? '',
     mileage: format.typedNumber(vehicle.mileage),
-    costPerKm: format.typedNumber(vehicle.costPerKm),
+    costPerKm: format.typedRate(vehicle.costPerKm),
     garage: vehicle.garage ?? '',
     insuranceUntil: vehicle.insuranceUntil ?? null,
     nextServiceAt: vehicle.nextServiceAt ?? null,

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { amountOf } from '@/components/orders/describe-order';
 import { Facts } from '@/components/orders/Facts';
 import { Button, Card, FILL, FittedFigure, Inline, Notice, Text, Touchable } from '@/components/ui';
-import { SIZE } from '@/constants/theme';
+import { SIZE, SPACE } from '@/constants/theme';
 import { useWorkplace } from '@/hooks/account.hooks';
 import type { Action } from '@/hooks/action.hooks';
 import type { PoolOrder } from '@/hooks/pool.hooks';
@@ -65,5 +65,5 @@ export function PoolCard({ order, locked, onClaim }: PoolCardProps) {
 
 const styles = StyleSheet.create({
   summary: { minHeight: SIZE.touch, gap: 6 },
-  claim: { minWidth: 132, maxWidth: '62%' },
+  claim: { minWidth: 132, maxWidth: '66%', paddingHorizontal: SPACE.gap },
 });
