@@ -1,5 +1,4 @@
 import { createRequire } from 'node:module';
-import { SCREENS_FILE } from '../support/signal';
 import { LOCALES } from './variants';
 
 const require = createRequire(import.meta.url);
@@ -48,16 +47,18 @@ export async function openPhone(open, { person, ids, position, language }) {
   /** Follows a link as the browser's Back button would, which spares a reload. */
   async function visit(link) {
     const path = link.replace(/:(\w+)/g, (_, name) => ids[name]);
-    if (page.url() === 'about:blank') {
-      const screens = page.waitForResponse(SCREENS_FILE, { timeout: 60_000 });
-      await Promise.all([page.goto(path), screens.then((file) => file.finished())]);
-    } else {
+    if (page.url() === 'about:blank') await page.goto(path);
+    else {
       await page.evaluate((to) => {
         history.replaceState(null, '', to);
         dispatchEvent(new PopStateEvent('popstate'));
       }, path);
     }
-    await page.locator('h1:visible, h2:visible').first().waitFor({ timeout: 30_000 });
+    // The app's name alone heads a screen that has yet to arrive.
+    await page
+      .locator('h1:visible, h2:visible', { hasNotText: /^Tallyrun$/ })
+      .first()
+      .waitFor({ timeout: 30_000 });
     await settle();
   }
 

@@ -1,3 +1,5 @@
+import { loseSignalAfter } from '../support/signal';
+
 /**
  * One picture: who opens which link, and what they then do. `:name` in a link stands for that
  * record's id in the sample company, and a null link stays on the screen of the scene before.
@@ -24,7 +26,7 @@ export const visit =
   };
 
 export async function loseSignal(phone) {
-  await phone.page.context().setOffline(true);
+  await loseSignalAfter(phone.page);
   await see('banner.offline')(phone);
 }
 
