@@ -18,6 +18,10 @@ test('the side rail stays beside a detail, and leads to each tab as it was left'
   await tap(page, /21 Mill Lane/);
   await expect(button(page, 'Back')).toBeVisible();
   await expect(currentTab).toContainText('Orders');
+  await page.setViewportSize({ width: 800, height: 1280 });
+  await expect(currentTab).toBeHidden();
+  await page.setViewportSize(DESK.viewport);
+  await expect(currentTab).toContainText('Orders');
 
   await openTab(page, 'Money');
   await expect(page.getByRole('radio', { name: 'Debts' })).toBeChecked();

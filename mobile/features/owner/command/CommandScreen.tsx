@@ -1,4 +1,3 @@
-import type { Member } from '@tallyrun/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -23,7 +22,7 @@ const PHONE_MAP_HEIGHT = 240;
 export function CommandScreen() {
   const read = useCommandCentre();
   return (
-    <Screen header={<CommandHeader workers={read.data?.workers} />}>
+    <Screen header={<CommandHeader centre={read.data} />}>
       <Loaded read={read}>{(centre) => <Overview centre={centre} refresh={read.refetch} />}</Loaded>
     </Screen>
   );
@@ -60,16 +59,17 @@ function Overview({ centre, refresh }: { centre: ShownCentre; refresh: Action })
   );
 }
 
-function CommandHeader({ workers = [] }: { workers?: readonly Member[] }) {
+function CommandHeader({ centre }: { centre: ShownCentre | undefined }) {
   const { t } = useTranslation();
   const { company } = useWorkplace();
   const connected = useOnline();
   const live = useLiveStore((state) => state.live) && connected;
+  const workers = centre?.workers ?? [];
   const count = workers.filter(({ status }) => status !== 'former').length;
   const online = workers.filter((worker) => worker.online).length;
   return (
     <TabHeader
-      fullWidth
+      fullWidth={!centre || workers.length > 0}
       title={t('tabs.command')}
       subtitle={count > 0 ? t('command.online', { online, count }) : company.name}
       end={
