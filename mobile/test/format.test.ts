@@ -43,3 +43,14 @@ test('in a sentence a minus is joined to its amount, and other text stays as typ
     '<A&B> will owe −\u2060€5.00.',
   );
 });
+
+test('a phone that knows a timezone only by its former name still tells the time there', () => {
+  const { DateTimeFormat } = Intl;
+  const older = jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+    if (options?.timeZone === 'Europe/Kyiv') throw new RangeError('Invalid timezone name!');
+    return new DateTimeFormat(locale, options);
+  });
+  const { time } = formatFor({ locale: 'en-GB', timezone: 'Europe/Kyiv' });
+  older.mockRestore();
+  expect(time('2027-04-03T09:00:00Z')).toBe('12:00');
+});

@@ -54,10 +54,20 @@ function numberFormats({ locale, currency, t }: FormatSettings) {
   };
 }
 
+/** An older Android throws on a zone's new name, and every system still knows the former one. */
+const FORMER_NAMES: Partial<Record<string, string>> = {
+  'America/Nuuk': 'America/Godthab',
+  'Asia/Yangon': 'Asia/Rangoon',
+  'Europe/Kyiv': 'Europe/Kiev',
+  'Pacific/Kanton': 'Pacific/Enderbury',
+};
+
+const formatIn = (zone: string, locale: string, options: Intl.DateTimeFormatOptions) =>
+  new Intl.DateTimeFormat(locale, { ...options, timeZone: FORMER_NAMES[zone] ?? zone });
+
 /** Gives the date, `YYYY-MM-DD`, of an instant in a timezone. A date stays as it is. */
 export function datesIn(timeZone: string) {
-  const numeric = new Intl.DateTimeFormat('en-US', {
-    timeZone,
+  const numeric = formatIn(timeZone, 'en-US', {
     year: 'numeric',
     month: '2-digit',
     day: '2-digit',
@@ -69,7 +79,7 @@ export function datesIn(timeZone: string) {
 }
 
 function timeFormats({ locale, timezone: timeZone, companyDate, t }: FormatSettings) {
-  const clock = new Intl.DateTimeFormat(locale, { timeZone, timeStyle: 'short' });
+  const clock = formatIn(timeZone, locale, { timeStyle: 'short' });
   const dateOf = datesIn(timeZone);
   const calendar = (options: Intl.DateTimeFormatOptions) => {
     const format = new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
