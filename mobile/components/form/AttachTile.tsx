@@ -32,7 +32,7 @@ export function AttachTile({
   const styles = useStyles();
   if (children) {
     return (
-      <View style={styles.tile}>
+      <View style={[styles.tile, styles.filled]}>
         {children}
         <View style={styles.remove}>
           <IconButton icon="trash-2" label={removeLabel} onPress={onRemove} />
@@ -62,6 +62,8 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
+  // Any wider, a photo would be cropped to a strip.
+  filled: { maxWidth: 400 },
   empty: {
     alignItems: 'center',
     justifyContent: 'center',
