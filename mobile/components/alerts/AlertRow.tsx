@@ -1,7 +1,7 @@
 import { STANDING_ALERTS, type Alert } from '@tallyrun/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { openLink } from '@/components/navigation/open-link';
+import { useOpenLink } from '@/components/navigation/open-link';
 import { Button, IconBadge, IconButton, Row } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/account.hooks';
@@ -15,6 +15,7 @@ export function AlertRow({ alert, unread }: { alert: Alert; unread?: boolean }) 
   const { t } = useTranslation();
   const styles = useStyles();
   const actions = useAlertActions();
+  const openLink = useOpenLink();
   const { title, detail } = describeAlert(alert, useFormat(), t);
   const { icon, tone, link } = ALERT_LOOKS[alert.kind];
   const stands = STANDING_ALERTS.includes(alert.kind);

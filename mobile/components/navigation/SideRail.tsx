@@ -1,4 +1,4 @@
-import { router, usePathname, useUnstableGlobalHref } from 'expo-router';
+import { usePathname, useUnstableGlobalHref } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +7,7 @@ import { FILL, Icon, Inline, Logo, Text, Touchable } from '@/components/ui';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { useWorkplace } from '@/hooks/account.hooks';
 import { themedStyles, useIsWide } from '@/hooks/theme.hooks';
+import { useOpenLink } from './open-link';
 import { TABS } from './tabs';
 
 /** In a wide window the tabs stand at the side, and stay there while details and forms are open. */
@@ -32,6 +33,7 @@ function SideRail() {
   const styles = useStyles();
   const wide = useIsWide();
   const { top } = useSafeAreaInsets();
+  const openLink = useOpenLink();
   const tabs = TABS[member.role];
   const path = usePathname();
   const link = useUnstableGlobalHref();
@@ -40,9 +42,6 @@ function SideRail() {
   if (shown && (shown !== current || links[shown] !== link))
     setVisits({ current: shown, links: { ...links, [shown]: link } });
   if (!wide) return null;
-
-  // From a detail, navigating would stack a second set of tabs on it.
-  const open = (to: string) => (shown ? router.navigate(to) : router.dismissTo(to));
 
   return (
     <View style={[styles.rail, { paddingTop: top }]}>
@@ -60,7 +59,7 @@ function SideRail() {
               key={route}
               role="tab"
               aria-selected={route === current}
-              onPress={() => open(links[route] ?? `/${route}`)}
+              onPress={() => openLink(links[route] ?? `/${route}`)}
               style={[styles.tab, route === current && styles.currentTab]}
             >
               <Icon name={icon} size={20} color={ink} />

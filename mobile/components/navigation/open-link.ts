@@ -1,11 +1,17 @@
-import { router } from 'expo-router';
+import type { Route } from '@react-navigation/native';
+import { router, useNavigationContainerRef } from 'expo-router';
 import { TABS } from './tabs';
 
 const TAB_PATHS = [...TABS.worker, ...TABS.owner].map(({ route }) => `/${route}`);
 
 /** A link to a tab closes the screens above the tabs. Navigating would stack a second set on them. */
-export function openLink(link: string): void {
-  const [path = ''] = link.split('?');
-  if (TAB_PATHS.includes(path) && router.canDismiss()) router.dismissTo(link);
-  else router.navigate(link);
+export function useOpenLink(): (link: string) => void {
+  const navigation = useNavigationContainerRef();
+  return (link) => {
+    const [path = ''] = link.split('?');
+    const shown = navigation.getCurrentRoute() as Route<string> | undefined;
+    const isOnTab = TAB_PATHS.includes(`/${shown?.name}`);
+    if (TAB_PATHS.includes(path) && !isOnTab) router.dismissTo(link);
+    else router.navigate(link);
+  };
 }

@@ -1,7 +1,7 @@
 import { isOverCashLimit, type Member } from '@tallyrun/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { openLink } from '@/components/navigation/open-link';
+import { useOpenLink } from '@/components/navigation/open-link';
 import { Row, RowGroup, Tiles } from '@/components/ui';
 import { useFormat, useWorkplace } from '@/hooks/account.hooks';
 
@@ -36,6 +36,7 @@ export function HoldingRows({
 }) {
   const { t } = useTranslation();
   const { format, isOwner } = useWorkplace();
+  const openLink = useOpenLink();
   const openOrders = (view: string) =>
     openLink(isOwner ? `/order?view=${view}&assigneeId=${id}` : `/my-orders?view=${view}`);
   const total = t(differences < 0 ? 'card.totalShortage' : 'card.totalOverage');

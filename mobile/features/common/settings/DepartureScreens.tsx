@@ -1,6 +1,6 @@
 import { add, leftInHand, type Member } from '@tallyrun/contract';
 import { useTranslation } from 'react-i18next';
-import { openLink } from '@/components/navigation/open-link';
+import { useOpenLink } from '@/components/navigation/open-link';
 import {
   ActionBar,
   DetailHeader,
@@ -39,6 +39,7 @@ function Departure({ way, worker }: { way: Way; worker: Member }) {
   const format = useFormat();
   const { unsent } = useOutboxCounts();
   const depart = useDepart(way);
+  const openLink = useOpenLink();
   const left = leftInHand(worker);
   const blocked = left.length + unsent > 0;
   const owed = add(worker.earningsOwed, Math.max(0, -worker.cashInHand));

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ALERT_LOOKS } from '@/components/alerts/alert-looks';
 import { describeAlert } from '@/components/alerts/describe-alert';
-import { openLink } from '@/components/navigation/open-link';
+import { useOpenLink } from '@/components/navigation/open-link';
 import { useRefusalDialog } from '@/features/common/outbox/refusal-dialog';
 import { useWorkplace } from '@/hooks/account.hooks';
 import { useAlerts } from '@/hooks/alerts.hooks';
@@ -32,7 +32,7 @@ export function Background() {
   useShiftTracking();
   useAlertNotifications();
   useVehicleReminders();
-  useNotificationTaps(openLink);
+  useNotificationTaps(useOpenLink());
   useRefusalDialog();
   useHandoffsKeptOffline();
   return useWorkplace().isOwner ? null : <KeptOffline />;
