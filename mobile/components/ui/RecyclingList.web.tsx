@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useRef } from 'react';
+import { useDeferredValue, useRef } from 'react';
 import { Freeze } from 'react-freeze';
 import { View, type ViewProps } from 'react-native';
 import { useIsShowing } from '@/hooks/read.hooks';
@@ -33,12 +33,15 @@ function putInReadingOrder(list: HTMLElement | undefined) {
 export function RecyclingList<Item>(props: FlashListProps<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
   const showing = useIsShowing();
+  // The first paint does not wait for cells that are out of sight.
+  const drawDistance = useDeferredValue(props.drawDistance, 0);
   return (
     // A covered screen's cells measure 0 high, so the list would draw them all and load every page.
     <Freeze freeze={!showing}>
       <FlashList
         {...props}
         ref={list}
+        drawDistance={drawDistance}
         CellRendererComponent={NumberedCell}
         onCommitLayoutEffect={() =>
           putInReadingOrder(list.current?.getScrollableNode() as HTMLElement | undefined)
