@@ -5,6 +5,7 @@ import { invalid } from './refusal';
 
 const NO_FIELDS = shape({}) as AnyObjectSchema;
 const OPTIONS = { abortEarly: false, disableStackTrace: true };
+const STRICTLY = { ...OPTIONS, strict: true };
 const DEEPEST = 5;
 
 /** yup checks every item of a list and prints any value that it refuses, whatever their size. */
@@ -29,7 +30,7 @@ function checked(check: () => unknown): unknown {
 function checkBody(schema: AnyObjectSchema, body: unknown) {
   if (Array.isArray(body)) throw invalid({ body: 'wrong_type' });
   checkBulk(body);
-  return checked(() => schema.cast(schema.validateSync(body, { ...OPTIONS, strict: true })));
+  return checked(() => schema.cast(schema.validateSync(body, STRICTLY)));
 }
 
 /** A query or a path is all text, so its values are converted first. */

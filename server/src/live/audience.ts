@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { LIVE, TOPICS, type LiveMessage, type Topic } from '@tallyrun/contract';
 import type { WebSocket } from 'ws';
@@ -10,6 +11,8 @@ import { ChangeRelay } from './change-relay';
 import { CompanyNews } from './company-news';
 
 const TRY_AGAIN_LATER = 1013;
+/** Phones that hear of a change at the same moment all read at that moment, and wait for each other. */
+const SPREAD_MS = 150;
 
 interface Listener {
   socket: WebSocket;
@@ -66,7 +69,7 @@ export class Audience {
       for (const listener of this.byCompany.get(companyId) ?? []) {
         const topics = news.topicsFor(listener.member);
         if (news.touchesStandingOf(listener.member)) void this.checkThenTell(listener, topics);
-        else if (topics.length > 0) tell(listener, topics);
+        else if (topics.length > 0) setTimeout(tell, randomInt(SPREAD_MS), listener, topics);
       }
     }
   }
