@@ -10,8 +10,8 @@ import { ApiError } from '@/services/api-error';
 import { fetchScreens } from './fetch-screens';
 import type * as screens from './screens';
 
-// A browser starts with sign-in and Today alone. Not through the router's async routes, which blank
-// each screen as it first opens and never ask again for a file that failed.
+// A browser starts with sign-in, Today and Command alone. Not through the router's async routes,
+// which blank each screen as it first opens and never ask again for a file that failed.
 
 type Screens = typeof screens;
 

@@ -25,7 +25,6 @@ export { DeskScreen } from '../owner/cash/DeskScreen';
 export { DifferencesScreen } from '../owner/cash/DifferencesScreen';
 export { MoneyScreen } from '../owner/cash/MoneyScreen';
 export { TransferScreen } from '../owner/cash/TransferScreen';
-export { CommandScreen } from '../owner/command/CommandScreen';
 export { CloseCompanyScreen } from '../owner/company/CloseCompanyScreen';
 export { CompanyScreen } from '../owner/company/CompanyScreen';
 export { MoreScreen } from '../owner/company/MoreScreen';

@@ -1,3 +1,1 @@
-import { laterTab } from '@/features/later/later';
-
-export default laterTab('CommandScreen');
+export { CommandScreen as default } from '@/features/owner/command/CommandScreen';

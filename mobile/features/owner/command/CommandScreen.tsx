@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AlertsBell } from '@/components/alerts/AlertsBell';
 import { FILL, Loaded, Pill, Screen, ScrollBody, TabHeader } from '@/components/ui';
 import { SPACE } from '@/constants/theme';
+import { useLaterScreens } from '@/features/later/later';
 import { useWorkplace } from '@/hooks/account.hooks';
 import type { Action } from '@/hooks/action.hooks';
 import { useCommandCentre, type ShownCentre } from '@/hooks/command.hooks';
@@ -21,6 +22,7 @@ const PHONE_MAP_HEIGHT = 240;
 
 export function CommandScreen() {
   const read = useCommandCentre();
+  useLaterScreens(Boolean(read.data ?? read.error));
   return (
     <Screen header={<CommandHeader centre={read.data} />}>
       <Loaded read={read}>{(centre) => <Overview centre={centre} refresh={read.refetch} />}</Loaded>
