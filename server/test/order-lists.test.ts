@@ -76,5 +76,9 @@ test("a worker's pages weave their own orders into the pool, and leave a colleag
   for (const holder of [worker, undefined, colleague, worker, worker, undefined]) {
     await addOrder(other, { assigneeId: holder?.id });
   }
-  expect((await everyPage(worker, '/orders?limit=2')).map(numbersOf)).toEqual([[6, 5], [4, 2], [1]]);
+  expect((await everyPage(worker, '/orders?limit=2')).map(numbersOf)).toEqual([
+    [6, 5],
+    [4, 2],
+    [1],
+  ]);
 });

@@ -1,4 +1,4 @@
-import type { Route } from '@react-navigation/native';
+import type { NavigationContainerRef, ParamListBase } from '@react-navigation/native';
 import { router, useNavigationContainerRef } from 'expo-router';
 import { TABS } from './tabs';
 
@@ -6,11 +6,10 @@ const TAB_PATHS = [...TABS.worker, ...TABS.owner].map(({ route }) => `/${route}`
 
 /** A link to a tab closes the screens above the tabs. Navigating would stack a second set on them. */
 export function useOpenLink(): (link: string) => void {
-  const navigation = useNavigationContainerRef();
+  const navigation = useNavigationContainerRef() as NavigationContainerRef<ParamListBase>;
   return (link) => {
     const [path = ''] = link.split('?');
-    const shown = navigation.getCurrentRoute() as Route<string> | undefined;
-    const isOnTab = TAB_PATHS.includes(`/${shown?.name}`);
+    const isOnTab = TAB_PATHS.includes(`/${navigation.getCurrentRoute()?.name}`);
     if (TAB_PATHS.includes(path) && !isOnTab) router.dismissTo(link);
     else router.navigate(link);
   };

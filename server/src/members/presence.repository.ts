@@ -42,7 +42,10 @@ const pinging = prepared((db) =>
 );
 
 /** Keeps a ping only while the member has an open shift, and says whether they have. */
-export async function savePing(db: Db, { memberId, now, position, locationOff }: Ping): Promise<boolean> {
+export async function savePing(
+  db: Db,
+  { memberId, now, position, locationOff }: Ping,
+): Promise<boolean> {
   const fix = { lat: position?.lat, lng: position?.lng, locatedAt: position && now };
   const { rowCount } = await pinging(db).execute({ memberId, now, locationOff, ...fix });
   return rowCount === 1;

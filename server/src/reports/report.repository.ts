@@ -1,5 +1,5 @@
 import { ENTRY_TYPES, type ReasonCode } from '@tallyrun/contract';
-import { and, count, desc, eq, gte, lt, sql, type Column } from 'drizzle-orm';
+import { and, count, desc, gte, lt, sql, type Column } from 'drizzle-orm';
 import { journal } from '../books/books.tables';
 import { during, SUMS } from '../books/journal.repository';
 import type { Db } from '../database/connection';
