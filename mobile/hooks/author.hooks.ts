@@ -1,13 +1,12 @@
 import type { Answer, Shift } from '@tallyrun/contract';
 import type { Author } from '@/services/author';
-import { knownCompanyId } from '@/services/company';
-import { isForCompany, type OutboxItem } from '@/services/outbox/outbox-item';
-import { previewedList, writesAfter, type Shown } from '@/services/outbox/preview';
+import type { OutboxItem } from '@/services/outbox/outbox-item';
+import { previewedList, type Shown } from '@/services/outbox/preview';
 import { queryClient } from '@/services/query-client';
 import { todayApi } from '@/services/today.api';
-import { useOutboxStore } from '@/stores/outbox.store';
 import { useWorkplace } from './account.hooks';
 import { useRead } from './read.hooks';
+import { companyWritesAfter } from './writes.hooks';
 
 function openShiftOf(today: Answer<'getToday'> | undefined, writes: readonly OutboxItem[]) {
   const shifts = previewedList(writes, 'shift', today?.shift ? [today.shift] : []);
@@ -24,10 +23,7 @@ export function useOpenShift(): Shown<Shift> | null | undefined {
 /** Today is in the worker's offline set, so a write need not keep a read of its own. */
 function openShiftNow(): Shift | null {
   const today = queryClient.getQueryData(todayApi.today().queryKey);
-  const writes = writesAfter(useOutboxStore.getState().items, today?.sentUpTo ?? 0).filter(
-    (write) => isForCompany(write, knownCompanyId()),
-  );
-  return openShiftOf(today?.value, writes) ?? null;
+  return openShiftOf(today?.value, companyWritesAfter(today?.sentUpTo)) ?? null;
 }
 
 /** Gives a domain's write its author, so that a screen passes only what the user chose. */

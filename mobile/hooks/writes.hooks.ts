@@ -10,14 +10,18 @@ const rest = () => () => undefined;
 const showAlike = (a: OutboxItem, b: OutboxItem | undefined) =>
   a.key === b?.key && a.sentAt === b.sentAt && a.file === b.file && a.preview === b.preview;
 
+export function companyWritesAfter(sentUpTo = 0): OutboxItem[] {
+  const companyId = knownCompanyId();
+  return writesAfter(useOutboxStore.getState().items, sentUpTo).filter((write) =>
+    isForCompany(write, companyId),
+  );
+}
+
 /** The writes that a read does not hold yet. A covered screen hears of none until it shows again. */
 export function useWritesAfter(sentUpTo: number | undefined, showing: boolean) {
   const shown = useRef<readonly OutboxItem[]>([]);
   return useSyncExternalStore(showing ? useOutboxStore.subscribe : rest, () => {
-    const companyId = knownCompanyId();
-    const writes = writesAfter(useOutboxStore.getState().items, sentUpTo ?? 0).filter((write) =>
-      isForCompany(write, companyId),
-    );
+    const writes = companyWritesAfter(sentUpTo);
     const same =
       writes.length === shown.current.length &&
       writes.every((write, index) => showAlike(write, shown.current[index]));
